@@ -1,0 +1,33 @@
+import { object, type InferType } from 'yup';
+import { DEFAULT_TIME_ZONE, isTimeZone } from '../dates/time-zone';
+import { syncRecordFields, type EntityDefinition } from '../sync/entity-definition';
+import { booleanField, createEnumField, createStringField, currencyField } from '../validation/fields';
+
+export const LANGUAGES = ['es', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
+
+/** The single record whose `id` is the user's id. */
+export const preferencesSchema = object({
+  ...syncRecordFields,
+  defaultCurrency: currencyField,
+  theme: createEnumField(THEME_PREFERENCES),
+  language: createEnumField(LANGUAGE_PREFERENCES),
+  timeZone: createStringField('time_zone_invalid', isTimeZone),
+  calendarLinked: booleanField,
+});
+export type Preferences = InferType<typeof preferencesSchema>;
+
+export const preferencesDefinition = {
+  schema: preferencesSchema,
+  defaults: {
+    defaultCurrency: 'ARS',
+    theme: 'system',
+    language: 'system',
+    timeZone: DEFAULT_TIME_ZONE,
+    calendarLinked: false,
+  },
+  serverOwnedFields: ['calendarLinked'],
+} satisfies EntityDefinition<Preferences>;

@@ -1,0 +1,2 @@
+export * from './task-series';
+export * from './task';
