@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import manifest from '../package.json';
+
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  // The domain package is TypeScript source, so it is bundled; every other dependency loads from node_modules.
+  external: [...Object.keys(manifest.dependencies).filter((name) => name !== '@libreta/domain'), 'papaparse'],
+});

@@ -1,0 +1,45 @@
+import { hash, randomBytes } from 'node:crypto';
+import { eq, lt } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import { sessions } from './tables';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+function hashToken(token: string): string {
+  return hash('sha256', token);
+}
+
+function computeExpiry(nowMs: number): string {
+  return new Date(nowMs + SESSION_LIFETIME_MS).toISOString();
+}
+
+/** Returns the bearer token; only its hash is stored. */
+export async function createSession({ database, getNowMs }: ServerContext, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await database.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt: computeExpiry(getNowMs()) });
+  return token;
+}
+
+/** Returns the id of the token's user, or null. It extends the expiry at most once a day. */
+export async function authenticateToken({ database, getNowMs }: ServerContext, token: string): Promise<string | null> {
+  const matchesToken = eq(sessions.tokenHash, hashToken(token));
+  const [session] = await database.select().from(sessions).where(matchesToken);
+  const remainingMs = session ? Date.parse(session.expiresAt) - getNowMs() : 0;
+  if (!session || remainingMs <= 0) return null;
+  if (remainingMs < SESSION_LIFETIME_MS - DAY_MS) {
+    await database
+      .update(sessions)
+      .set({ expiresAt: computeExpiry(getNowMs()) })
+      .where(matchesToken);
+  }
+  return session.userId;
+}
+
+export async function deleteSession({ database }: ServerContext, token: string): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
+export async function deleteExpiredSessions({ database, getNowMs }: ServerContext): Promise<void> {
+  await database.delete(sessions).where(lt(sessions.expiresAt, new Date(getNowMs()).toISOString()));
+}

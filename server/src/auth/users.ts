@@ -1,0 +1,53 @@
+import {
+  completeRecord,
+  createDefaultCategories,
+  EPOCH_TIMESTAMP,
+  getNextTimestamp,
+  isTimeZone,
+  type SignInRequest,
+  type User,
+} from '@libreta/domain';
+import type { ServerContext } from '../context';
+import { runTransaction } from '../database/connection';
+import { getOnlyRow } from '../database/rows';
+import { RecordWriter } from '../sync/record-writer';
+import type { Identity } from './google-verifier';
+import { users } from './tables';
+
+type DeviceSettings = Pick<SignInRequest, 'language' | 'timeZone'>;
+
+/** The defaults are stamped just after the epoch, so that any edit wins over them whatever its device's clock says. */
+async function writeDefaultRecords(writer: RecordWriter, { language = 'es', timeZone }: DeviceSettings): Promise<void> {
+  const updatedAt = getNextTimestamp(EPOCH_TIMESTAMP, 0);
+  const preferences = {
+    id: writer.userId,
+    updatedAt,
+    deleted: false,
+    ...(timeZone && isTimeZone(timeZone) && { timeZone }),
+  };
+  await writer.upsertRecords('preferences', [completeRecord('preferences', preferences, undefined)]);
+  await writer.upsertRecords(
+    'categories',
+    createDefaultCategories(writer.userId, language).map((category) => ({ ...category, updatedAt })),
+  );
+}
+
+/** Finds the user by `identity.subject`, or creates it together with its preferences and default categories. */
+export function upsertUser(context: ServerContext, identity: Identity, device: DeviceSettings): Promise<User> {
+  return runTransaction(context.database, async (transaction) => {
+    const nowMs = context.getNowMs();
+    const { displayName } = identity;
+    const { id, createdAt, lastSyncedAt } = getOnlyRow(
+      await transaction
+        .insert(users)
+        .values({ googleSub: identity.subject, displayName, createdAt: new Date(nowMs).toISOString() })
+        .onConflictDoUpdate({ target: users.googleSub, set: { displayName } })
+        .returning(),
+    );
+    return RecordWriter.runLocked(transaction, id, nowMs, async (writer) => {
+      if (lastSyncedAt === 0) await writeDefaultRecords(writer, device);
+      const { defaultCurrency, theme, calendarLinked } = await writer.getPreferences();
+      return { id, displayName, createdAt, defaultCurrency, theme, calendarLinked };
+    });
+  });
+}

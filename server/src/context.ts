@@ -1,0 +1,9 @@
+import type { Logger } from 'pino';
+import type { Database } from './database/connection';
+
+/** What every route, job and command needs. */
+export interface ServerContext {
+  database: Database;
+  logger: Logger;
+  getNowMs: () => number;
+}

@@ -1,0 +1,53 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import { registerAppLinkRoutes, type AppLinks } from './auth/app-link-routes';
+import { requireSession } from './auth/require-session';
+import { registerSignInRoutes, registerSignOutRoute, type SignInDependencies } from './auth/routes';
+import { registerErrorHandlers } from './http/error-handlers';
+import { registerHealthRoute } from './http/health-route';
+import { registerRateLimit } from './http/rate-limit';
+import { registerSyncRoutes } from './sync/routes';
+import { rewriteNavigationUrl } from './web/navigation';
+
+export interface ServerDependencies extends SignInDependencies {
+  appLinks?: AppLinks;
+  /** Serves the web app; without it the server is the API alone. */
+  webApp?: FastifyPluginAsync;
+  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
+  trustedProxies?: string;
+}
+
+export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const logger: FastifyBaseLogger = dependencies.logger;
+  const server = fastify({
+    loggerInstance: logger,
+    trustProxy: dependencies.trustedProxies ?? false,
+    requestTimeout: 120_000,
+    ...(dependencies.webApp && { rewriteUrl: rewriteNavigationUrl }),
+  });
+  registerErrorHandlers(server);
+  if (dependencies.webApp) await server.register(dependencies.webApp);
+
+  await server.register(async (api) => {
+    api.addHook('onRequest', async (_request, reply) => {
+      reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff', vary: 'Accept' });
+    });
+    await api.register(compress, {
+      globalDecompression: false,
+      brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+      zlibOptions: { level: 1 },
+    });
+    await registerRateLimit(api, dependencies);
+    registerHealthRoute(api, dependencies);
+    registerAppLinkRoutes(api, dependencies.appLinks ?? {});
+    registerSignInRoutes(api, dependencies);
+
+    await api.register(async (userApi) => {
+      requireSession(userApi, dependencies);
+      registerSignOutRoute(userApi, dependencies);
+      await registerSyncRoutes(userApi, dependencies);
+    });
+  });
+  return server;
+}

@@ -1,0 +1,57 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const MAX_CONNECTION_COUNT = 10;
+const CONNECTION_TIMEOUT_MS = 30_000;
+
+/** Runs queries, on the pool or inside a transaction. Transactions start through `runTransaction`. */
+export type QueryRunner = Omit<PgDatabase<NodePgQueryResultHKT>, 'transaction'>;
+export type Database = QueryRunner & { $client: pg.Pool };
+
+export function openDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners a dropped connection, idle or in use, is an uncaught exception.
+  const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'Database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** Runs `work` on one connection of the pool. */
+export async function runOnConnection<Result>(
+  database: Database,
+  work: (connection: NodePgDatabase) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect().catch((cause: unknown) => {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`, { cause });
+  });
+  try {
+    return await work(drizzle(client, { casing: 'snake_case' }));
+  } finally {
+    client.release();
+  }
+}
+
+/** Checks the connection out itself, so that it returns to the pool even when BEGIN fails. */
+export function runTransaction<Result>(
+  database: Database,
+  work: (transaction: QueryRunner) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  return runOnConnection(database, (connection) => connection.transaction(work, config));
+}
+
+/** Runs the queries of `work` against one snapshot. */
+export function readSnapshot<Result>(
+  database: Database,
+  work: (snapshot: QueryRunner) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(database, work, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+}

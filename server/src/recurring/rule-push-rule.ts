@@ -1,0 +1,57 @@
+import {
+  findRuleLimitCode,
+  getEarlierDate,
+  mergeTemplateChanges,
+  type CalendarDate,
+  type RecurringRule,
+} from '@libreta/domain';
+import { and, eq } from 'drizzle-orm';
+import type { PushedVersion, PushRule, Resolution } from '../sync/push-rule';
+import { recurringRules } from '../sync/tables';
+import { updateRuleProgress } from './rule-progress';
+
+/** Last write wins, except that `templateChanges` is the union of both versions and a deleted rule ends by `today`. */
+function mergeVersions(
+  { pushedRecord, storedRecord }: PushedVersion<RecurringRule>,
+  today: CalendarDate,
+): Resolution<RecurringRule> {
+  const winner = storedRecord && storedRecord.updatedAt >= pushedRecord.updatedAt ? storedRecord : pushedRecord;
+  const mergedRule = {
+    ...winner,
+    templateChanges: mergeTemplateChanges(pushedRecord.templateChanges, storedRecord?.templateChanges ?? []),
+    endDate: winner.deleted ? getEarlierDate(today, winner.endDate) : winner.endDate,
+  };
+  const isWinnerUnchanged =
+    mergedRule.templateChanges.length === winner.templateChanges.length && mergedRule.endDate === winner.endDate;
+  return {
+    id: winner.id,
+    writes: isWinnerUnchanged && winner === storedRecord ? [] : [mergedRule],
+    supersedingRecord: isWinnerUnchanged && winner === pushedRecord ? undefined : mergedRule,
+  };
+}
+
+export const rulePushRule: PushRule<'recurringRules'> = {
+  async resolveVersions(versions, writer) {
+    const today = await writer.getToday();
+    const isLiveRule = and(eq(recurringRules.userId, writer.userId), eq(recurringRules.deleted, false));
+    let ruleCount = await writer.transaction.$count(recurringRules, isLiveRule);
+
+    return versions.map((version) => {
+      const { pushedRecord, storedRecord } = version;
+      const { id, frequency, startDate } = pushedRecord;
+      if (storedRecord && (storedRecord.frequency !== frequency || storedRecord.startDate !== startDate)) {
+        return { id, rejectionCode: 'schedule_changed' };
+      }
+      // A new tombstone counts too, because it also produces movements.
+      const isAdded = !storedRecord || (storedRecord.deleted && !pushedRecord.deleted);
+      const rejectionCode = isAdded && findRuleLimitCode(startDate, ruleCount, today);
+      if (rejectionCode) return { id, rejectionCode };
+
+      const resolution = mergeVersions(version, today);
+      if (isAdded) ruleCount++;
+      else if (!storedRecord.deleted && resolution.writes?.[0]?.deleted) ruleCount--;
+      return resolution;
+    });
+  },
+  afterPush: updateRuleProgress,
+};

@@ -1,0 +1,57 @@
+import {
+  appendChanges,
+  ENTITY_NAMES,
+  MAX_SYNC_BYTES,
+  MAX_SYNC_RECORD_COUNT,
+  type EntityName,
+  type PullResponse,
+  type RecordChanges,
+} from '@libreta/domain';
+import { between, sql } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import { readSnapshot, type QueryRunner } from '../database/connection';
+import { readChangeState } from './change-notifications';
+import { formatCursor } from './cursor';
+import { ENTITY_TABLES, selectRecords } from './entity-tables';
+
+/** Returns each entity that has records in the page after `since`, with its greatest `syncedAt` in that page. */
+async function measurePage(snapshot: QueryRunner, userId: string, since: number): Promise<Map<EntityName, number>> {
+  const candidateQueries = ENTITY_NAMES.map(
+    (entity) => sql`(
+      select ${entity}::text as entity, synced_at, byte_count from ${ENTITY_TABLES[entity]}
+      where user_id = ${userId} and synced_at > ${since} order by synced_at limit ${MAX_SYNC_RECORD_COUNT}
+    )`,
+  );
+  const { rows } = await snapshot.execute<{ entity: EntityName; last_synced_at: string }>(sql`
+    select entity, max(synced_at) as last_synced_at from (
+      select entity, synced_at, byte_count, sum(byte_count) over (order by synced_at) as page_byte_count
+      from (${sql.join(candidateQueries, sql` union all `)}) as candidates
+      order by synced_at limit ${MAX_SYNC_RECORD_COUNT}
+    ) as page
+    where page_byte_count <= greatest(${MAX_SYNC_BYTES}, byte_count) group by entity
+  `);
+  return new Map(rows.map((row) => [row.entity, Number(row.last_synced_at)]));
+}
+
+/** Reads the next page of records whose `syncedAt` is greater than `since`. */
+export function readPullPage(context: ServerContext, userId: string, since: number): Promise<PullResponse> {
+  return readSnapshot(context.database, async (snapshot) => {
+    const { lastSyncedAt } = await readChangeState(snapshot, userId);
+    const changes: RecordChanges = {};
+    let pageEnd = since;
+    if (lastSyncedAt > since) {
+      const pageEnds = await measurePage(snapshot, userId, since);
+      pageEnd = pageEnds.size > 0 ? Math.max(...pageEnds.values()) : lastSyncedAt;
+      for (const entity of pageEnds.keys()) {
+        const isInPage = between(ENTITY_TABLES[entity].syncedAt, since + 1, pageEnd);
+        appendChanges(changes, entity, await selectRecords(snapshot, userId, entity, isInPage));
+      }
+    }
+    return {
+      changes,
+      nextCursor: formatCursor(pageEnd),
+      hasMore: pageEnd < lastSyncedAt,
+      serverTime: new Date(context.getNowMs()).toISOString(),
+    };
+  });
+}
