@@ -6,4 +6,6 @@ export interface ServerContext {
   database: Database;
   logger: Logger;
   getNowMs: () => number;
+  /** Records per pull page; by default the protocol's maximum. */
+  pullPageSize?: number;
 }

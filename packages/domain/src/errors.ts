@@ -12,3 +12,7 @@ export interface ErrorResponse {
   code: string;
   message: string;
 }
+
+export function getErrorCode(error: unknown): string {
+  return error instanceof CodedError ? error.code : 'unexpected';
+}

@@ -6,9 +6,12 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '');
 }
 
+/** Keeps a condition far below SQLite's depth limit of 1,000 when a whole page is pasted as a query. */
+const MAX_SEARCH_TERM_COUNT = 50;
+
 /** Returns the normalized words of `query`; a record matches when it contains all of them. */
 export function listSearchTerms(query: string): string[] {
-  return [...new Set(normalizeSearchText(query).split(/\s+/).filter(Boolean))];
+  return [...new Set(normalizeSearchText(query).split(/\s+/).filter(Boolean))].slice(0, MAX_SEARCH_TERM_COUNT);
 }
 
 export function countUtf8Bytes(text: string): number {

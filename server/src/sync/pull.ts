@@ -15,18 +15,23 @@ import { formatCursor } from './cursor';
 import { ENTITY_TABLES, selectRecords } from './entity-tables';
 
 /** Returns each entity that has records in the page after `since`, with its greatest `syncedAt` in that page. */
-async function measurePage(snapshot: QueryRunner, userId: string, since: number): Promise<Map<EntityName, number>> {
+async function measurePage(
+  snapshot: QueryRunner,
+  userId: string,
+  since: number,
+  pageSize: number,
+): Promise<Map<EntityName, number>> {
   const candidateQueries = ENTITY_NAMES.map(
     (entity) => sql`(
       select ${entity}::text as entity, synced_at, byte_count from ${ENTITY_TABLES[entity]}
-      where user_id = ${userId} and synced_at > ${since} order by synced_at limit ${MAX_SYNC_RECORD_COUNT}
+      where user_id = ${userId} and synced_at > ${since} order by synced_at limit ${pageSize}
     )`,
   );
   const { rows } = await snapshot.execute<{ entity: EntityName; last_synced_at: string }>(sql`
     select entity, max(synced_at) as last_synced_at from (
       select entity, synced_at, byte_count, sum(byte_count) over (order by synced_at) as page_byte_count
       from (${sql.join(candidateQueries, sql` union all `)}) as candidates
-      order by synced_at limit ${MAX_SYNC_RECORD_COUNT}
+      order by synced_at limit ${pageSize}
     ) as page
     where page_byte_count <= greatest(${MAX_SYNC_BYTES}, byte_count) group by entity
   `);
@@ -40,7 +45,7 @@ export function readPullPage(context: ServerContext, userId: string, since: numb
     const changes: RecordChanges = {};
     let pageEnd = since;
     if (lastSyncedAt > since) {
-      const pageEnds = await measurePage(snapshot, userId, since);
+      const pageEnds = await measurePage(snapshot, userId, since, context.pullPageSize ?? MAX_SYNC_RECORD_COUNT);
       pageEnd = pageEnds.size > 0 ? Math.max(...pageEnds.values()) : lastSyncedAt;
       for (const entity of pageEnds.keys()) {
         const isInPage = between(ENTITY_TABLES[entity].syncedAt, since + 1, pageEnd);

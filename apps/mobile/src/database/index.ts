@@ -1,0 +1,5 @@
+export * from './conditions';
+export * from './local-database';
+export * from './local-values';
+export * from './record-repository';
+export * from './schema';

@@ -1,0 +1,41 @@
+import { createTabLock } from '../platform/tabs';
+import type { SqliteStorage } from './sql-connection';
+import { sendToHost } from './web/host-client';
+import { HOST_CHANGED, type HostCommand, type HostResult } from './web/host-protocol';
+
+const runWithAccessLock = createTabLock('libreta.sqlite.access');
+
+/** Runs `work` with exclusive access across tabs, from its start again whenever the hosting tab closes. */
+function runLease<Result>(
+  work: (send: (command: HostCommand) => Promise<HostResult>) => Promise<Result>,
+): Promise<Result> {
+  return runWithAccessLock(async () => {
+    for (;;) {
+      const lease = { id: crypto.randomUUID(), commandCount: 0, isBroken: false };
+      try {
+        return await work((command) =>
+          sendToHost({ ...command, leaseId: lease.id, isLeaseStart: lease.commandCount++ === 0 }).catch(
+            (error: Error) => {
+              lease.isBroken ||= error.message === HOST_CHANGED;
+              throw error;
+            },
+          ),
+        );
+      } catch (error) {
+        if (!lease.isBroken) throw error;
+      }
+    }
+  });
+}
+
+/** Only one tab can open the SQLite files, so every tab sends its statements to that one. */
+export const deviceSqliteStorage: SqliteStorage = {
+  async openConnection(databaseName) {
+    await runLease((send) => send({ kind: 'open', databaseName }));
+    return (work) =>
+      runLease((send) => work((sql, parameters) => send({ kind: 'execute', databaseName, sql, parameters })));
+  },
+  async deleteDatabase(databaseName) {
+    await runLease((send) => send({ kind: 'delete', databaseName }));
+  },
+};

@@ -1,0 +1,9 @@
+/** What only a browser page has. */
+export interface BrowserPage {
+  getUrl(): URL;
+  resetUrl(): void;
+  setTitle(title: string): void;
+  setAppearance(appearance: { language: string; colorScheme: 'light' | 'dark' }): void;
+  /** Makes the browser ask before the tab closes or reloads, until the returned function is called. */
+  guardUnload(): () => void;
+}

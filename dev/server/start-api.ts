@@ -1,0 +1,3 @@
+import { startDevelopmentServer } from './development-server';
+
+await startDevelopmentServer();

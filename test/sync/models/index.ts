@@ -1,0 +1,8 @@
+import { MOVEMENT_EDITS } from './movements';
+import { REPLICA_INVARIANTS } from './replicas';
+
+/** What a user can do. Each takes `{ writer, choice, device, sequenceNumber }`, where `choice` is a random integer. */
+export const EDITS = { ...MOVEMENT_EDITS };
+
+/** Each takes the simulation with `serverRecords`, by entity, and `today`, after every device has synced. */
+export const INVARIANTS = [...REPLICA_INVARIANTS];
