@@ -1,0 +1,61 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_FILL = '#C6F12E';
+
+/** Paths of the server's origin that open in the phone app. */
+const APP_LINK_PATHS = ['/auth/app', '/join/'];
+
+/** `appDirectory` is the path of this directory from the Expo project that uses the configuration. */
+export function createAppConfig(appDirectory: string, applicationId: string): ExpoConfig {
+  const serverUrl = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost');
+  const linkHosts = serverUrl.protocol === 'https:' ? [serverUrl.hostname] : [];
+  const assetsDirectory = `${appDirectory}/assets`;
+
+  return {
+    name: 'Libreta',
+    slug: 'libreta',
+    scheme: 'libreta',
+    version: '1.0.0',
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetsDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: applicationId,
+      // The first version whose ASWebAuthenticationSession accepts an https callback.
+      deploymentTarget: '17.4',
+      supportsTablet: true,
+      associatedDomains: linkHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
+    },
+    android: {
+      package: applicationId,
+      // A restored database would share its device id with the phone that it came from.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetsDirectory}/adaptive-icon.png`,
+        backgroundColor: BRAND_FILL,
+      },
+      intentFilters: linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: APP_LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+      })),
+    },
+    web: { output: 'single', favicon: `${assetsDirectory}/favicon.png` },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      ['expo-localization', { supportedLocales: ['es', 'en'] }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        { image: `${assetsDirectory}/adaptive-icon.png`, imageWidth: 200, backgroundColor: BRAND_FILL },
+      ],
+      'expo-sqlite',
+      'expo-web-browser',
+      '@react-native-community/datetimepicker',
+    ],
+  };
+}
+
+export default createAppConfig('.', process.env.APPLICATION_ID ?? 'ar.libreta.app');

@@ -1,0 +1,1 @@
+export { EditMovementScreen as default } from '../../../src/features/movements';

@@ -1,0 +1,1 @@
+export { NewMovementScreen as default } from '../../../src/features/movements';

@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createGoogleIdentityProvider } from './src/features/auth';
+import { App, createDeviceServices } from './src/root';
+
+const deviceServices = createDeviceServices(process.env.EXPO_PUBLIC_SERVER_URL);
+const services = { ...deviceServices, identityProvider: createGoogleIdentityProvider(deviceServices) };
+
+registerRootComponent(() => <App services={services} />);

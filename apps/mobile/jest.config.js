@@ -1,0 +1,40 @@
+const TEST_DIRECTORY = '<rootDir>/../../test/native';
+
+/** Packages that ship only ES modules or untranspiled source to React Native. */
+const TRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+
+function createProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  return {
+    displayName: platform,
+    preset,
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFilesAfterEnv: [`${TEST_DIRECTORY}/mock-native-modules.ts`],
+  };
+}
+
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="es">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Libreta</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#f1f2ee, #0b0c0a);
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      /* Two tones, so that the ring shows on lime, light and dark surfaces; inset, so that a rounded group does not clip it. */
+      :where(:focus-visible) {
+        outline: 2px solid light-dark(#131411, #f1f3ec);
+        outline-offset: -2px;
+      }
+      :is(button, [role]):not(input, [contenteditable]):focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 2px;
+        border: 2px solid light-dark(#ffffff, #131411);
+        border-radius: inherit;
+        pointer-events: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Libreta necesita JavaScript. Libreta needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

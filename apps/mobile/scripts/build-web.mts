@@ -1,0 +1,40 @@
+import { execFileSync } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { build } from 'esbuild';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expo-command.mjs';
+
+// Builds the Expo project in the working directory, `apps/mobile` or `dev`, into its `dist` directory.
+const OUTPUT_DIRECTORY = 'dist';
+
+/** Writes the `.br` and `.gz` files that the server sends in place of the original. */
+async function precompressFile(filePath: string): Promise<void> {
+  const content = await readFile(filePath);
+  const brotliOptions = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+  await writeFile(`${filePath}.br`, await promisify(zlib.brotliCompress)(content, brotliOptions));
+  await writeFile(`${filePath}.gz`, await promisify(zlib.gzip)(content));
+}
+
+execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
+  env: { ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
+  stdio: 'inherit',
+});
+
+await build({
+  entryPoints: [path.join(import.meta.dirname, '../auth-callback.ts')],
+  outfile: path.join(OUTPUT_DIRECTORY, 'auth/callback.js'),
+  bundle: true,
+  minify: true,
+  alias: { 'react-native': 'react-native-web' },
+  resolveExtensions: ['.web.ts', '.web.js', '.ts', '.tsx', '.js'],
+  define: { __DEV__: 'false', 'process.env.EXPO_OS': '"web"', global: 'globalThis' },
+});
+
+const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+await Promise.all(
+  fileNames
+    .filter((name) => /\.(js|css|wasm|ttf)$/.test(name))
+    .map((name) => precompressFile(path.join(OUTPUT_DIRECTORY, name))),
+);

@@ -1,0 +1,5 @@
+export { FirstSyncStatus } from './first-sync-status';
+export { SignOutButton } from './sign-out-button';
+export { SyncScreen } from './sync-screen';
+export { useDeviceTimeZone } from './use-device-time-zone';
+export { useSyncStatus, useSyncStatusLabel } from './use-sync-status';

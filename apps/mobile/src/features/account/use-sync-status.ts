@@ -1,0 +1,35 @@
+import { useConnectionState } from '../../state';
+import type { IconName } from '../../ui';
+import { useOutboxCounts } from './queries';
+import { useTranslate } from './translations';
+
+interface SyncStatus {
+  kind: 'synced' | 'waiting' | 'offline' | 'attention';
+  icon: IconName;
+  label: string;
+  detail: string;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const t = useTranslate();
+  const connectionState = useConnectionState();
+  const { unsentCount: count = 0, rejectedCount = 0 } = useOutboxCounts().data ?? {};
+
+  if (rejectedCount > 0 || connectionState === 'failing') {
+    const detail = t(rejectedCount > 0 ? 'rejectedDetail' : 'failingDetail');
+    return { kind: 'attention', icon: 'alert-circle-outline', label: t('attention'), detail };
+  }
+  if (connectionState === 'offline') {
+    const label = t(count > 0 ? 'offlineWaiting' : 'offline', { count });
+    return { kind: 'offline', icon: 'cloud-offline-outline', label, detail: t('offlineDetail') };
+  }
+  if (count > 0 || connectionState === 'connecting') {
+    const label = t(count > 0 ? 'waiting' : 'syncing', { count });
+    return { kind: 'waiting', icon: 'cloud-upload-outline', label, detail: t('waitingDetail') };
+  }
+  return { kind: 'synced', icon: 'cloud-done-outline', label: t('synced'), detail: t('syncedDetail') };
+}
+
+export function useSyncStatusLabel(): string {
+  return useSyncStatus().label;
+}

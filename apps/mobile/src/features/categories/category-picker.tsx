@@ -1,0 +1,74 @@
+import { addMonthsToDate, getMonthKey, type Category, type CategoryKind } from '@libreta/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../state';
+import { Card, Row, SPACING, Text, TextButton, type FieldProps } from '../../ui';
+import { CategoryChoice } from './category-choice';
+import { CategorySheet } from './category-sheet';
+import { useCategories, useCategoryUsage } from './queries';
+import { useTranslate } from './translations';
+
+const QUICK_CHOICE_COUNT = 4;
+const USAGE_MONTH_COUNT = 12;
+
+/** Returns the categories of `kind`, most used first. */
+function useRankedCategories(kind: CategoryKind): Category[] {
+  const categories = useCategories().data;
+  const usage = useCategoryUsage(getMonthKey(addMonthsToDate(useToday(), -USAGE_MONTH_COUNT))).data;
+  if (!categories || !usage) return [];
+  return categories
+    .filter((category) => category.kind === kind)
+    .sort((first, second) => (usage[second.id] ?? 0) - (usage[first.id] ?? 0));
+}
+
+export function CategoryPicker({
+  kind,
+  value,
+  onChange,
+}: FieldProps<string | null> & { kind: CategoryKind }): ReactNode {
+  const t = useTranslate();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const categories = useRankedCategories(kind);
+  const selectedOutsideTop = categories.slice(QUICK_CHOICE_COUNT).filter(({ id }) => id === value);
+  const quickChoices = [...selectedOutsideTop, ...categories].slice(0, QUICK_CHOICE_COUNT);
+
+  return (
+    <Card style={styles.card}>
+      <Row isSpread>
+        <Text variant="footnote" color="textSecondary" style={styles.label}>
+          {t('category')}
+        </Text>
+        <TextButton
+          label={t('seeAll')}
+          aria-label={`${t('seeAll')}: ${t('title')}`}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Row>
+      <Row role="radiogroup" aria-label={t('category')} style={styles.choices}>
+        {quickChoices.map((category) => (
+          <CategoryChoice
+            key={category.id}
+            hasCaption
+            category={category}
+            isSelected={category.id === value}
+            onPress={() => onChange(category.id === value ? null : category.id)}
+          />
+        ))}
+      </Row>
+      <CategorySheet
+        kind={kind}
+        categories={categories}
+        value={value}
+        onChange={onChange}
+        isVisible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: SPACING.sm, paddingTop: SPACING.xs },
+  label: { paddingLeft: SPACING.sm },
+  choices: { minHeight: 80 },
+});

@@ -1,0 +1,17 @@
+import type { Category } from '@libreta/domain';
+import type { ReactNode } from 'react';
+import { IconTile, isIconName, type IconName, type Option } from '../../ui';
+
+interface CategoryTileProps {
+  category: Pick<Category, 'icon' | 'color'> | null | undefined;
+  fallbackIcon?: IconName;
+}
+
+export function CategoryTile({ category, fallbackIcon = 'pricetag-outline' }: CategoryTileProps): ReactNode {
+  const iconName = `${category?.icon}-outline`;
+  return <IconTile icon={isIconName(iconName) ? iconName : fallbackIcon} color={category?.color} />;
+}
+
+export function toCategoryOption(category: Category): Option<string> {
+  return { value: category.id, label: category.name, leading: <CategoryTile category={category} /> };
+}

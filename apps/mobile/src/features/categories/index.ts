@@ -1,0 +1,6 @@
+export { CategoriesScreen } from './categories-screen';
+export { EditCategoryScreen, NewCategoryScreen } from './category-form';
+export { CategoryPicker } from './category-picker';
+export { CategoryTile, toCategoryOption } from './category-tile';
+export { listCategories, useCategories, useCategory } from './queries';
+export { useCategoriesSummary } from './use-categories-summary';

@@ -1,0 +1,51 @@
+import { defineErrorTexts, defineTranslations } from '../../i18n';
+
+export const { useTranslate } = defineTranslations('categories', {
+  en: {
+    title: 'Categories',
+    category: 'Category',
+    newCategory: 'New category',
+    editCategory: 'Edit category',
+    categoryCount_one: '{{count}} category',
+    categoryCount_other: '{{count}} categories',
+    kind: 'Kind',
+    icon: 'Icon',
+    expense: 'Expenses',
+    income: 'Incomes',
+    saving: 'Savings',
+    seeAll: 'See all',
+    noCategory: 'No category',
+    findOrCreate: 'Find or create a category',
+    create: 'Create “{{name}}”',
+    emptyTitle: 'No categories',
+    emptyMessage: 'Categories show where your money goes.',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'Its movements stay, without a category.',
+  },
+  es: {
+    title: 'Categorías',
+    category: 'Categoría',
+    newCategory: 'Nueva categoría',
+    editCategory: 'Editar categoría',
+    categoryCount_one: '{{count}} categoría',
+    categoryCount_other: '{{count}} categorías',
+    kind: 'Tipo',
+    icon: 'Ícono',
+    expense: 'Gastos',
+    income: 'Ingresos',
+    saving: 'Ahorros',
+    seeAll: 'Ver todas',
+    noCategory: 'Sin categoría',
+    findOrCreate: 'Buscá o creá una categoría',
+    create: 'Crear “{{name}}”',
+    emptyTitle: 'No hay categorías',
+    emptyMessage: 'Las categorías te muestran a dónde va tu plata.',
+    deleteTitle: '¿Eliminar “{{name}}”?',
+    deleteMessage: 'Sus movimientos quedan, sin categoría.',
+  },
+});
+
+defineErrorTexts({
+  en: { category_exists: 'You already have a category with that name.' },
+  es: { category_exists: 'Ya tenés una categoría con ese nombre.' },
+});

@@ -1,0 +1,68 @@
+import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Chip, Column, defineStyles, Row, Screen, SPACING, useIsWideLayout } from '../../ui';
+import { useSyncStatus } from '../account';
+import { DashboardHeader } from './dashboard-header';
+import { RecentMovements } from './recent-movements';
+import { useTranslate } from './translations';
+
+const MAX_WIDTH = 1_120;
+
+/** A phone has no sidebar to show the sync status, so it appears here when it is not routine. */
+function SyncStatusChip(): ReactNode {
+  const { kind, icon, label } = useSyncStatus();
+  if (kind !== 'offline' && kind !== 'attention') return null;
+  return <Chip role="link" icon={icon} label={label} onPress={() => router.push('/settings/sync')} />;
+}
+
+function PhoneContent(): ReactNode {
+  const t = useTranslate();
+  const linkProps = { role: 'link', containerStyle: useStyles().link } as const;
+  return (
+    <>
+      <DashboardHeader />
+      <Row isWrapping gap="sm">
+        <Chip {...linkProps} icon="receipt-outline" label={t('movements')} onPress={() => router.push('/movements')} />
+      </Row>
+      <SyncStatusChip />
+      <RecentMovements />
+    </>
+  );
+}
+
+function WideContent(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="xxl" style={styles.columns}>
+      <Column gap="xl" style={styles.mainColumn}>
+        <DashboardHeader />
+        <RecentMovements />
+      </Column>
+    </Row>
+  );
+}
+
+export function DashboardScreen(): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {isFocused && !isWide && <StatusBar style="dark" />}
+      <View style={[{ height: useSafeAreaInsets().top }, !isWide && styles.statusBarBackground]} />
+      <Screen title={useTranslate()('title')} level="tab" hasHeader={false} maxWidth={MAX_WIDTH}>
+        {isWide ? <WideContent /> : <PhoneContent />}
+      </Screen>
+    </>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  statusBarBackground: { backgroundColor: colors.headerBackground },
+  link: { flexGrow: 1 },
+  columns: { alignItems: 'flex-start', paddingTop: SPACING.xl },
+  mainColumn: { flex: 3 },
+}));

@@ -1,0 +1,7 @@
+export { EditMovementScreen, NewMovementScreen } from './movement-form';
+export { MovementRow } from './movement-row';
+export { MovementsScreen } from './movements-screen';
+export { NoMovementsState } from './no-movements-state';
+export { useRecentMovements } from './queries';
+export { sumMovements } from './read-movements';
+export { useMovementsSummary } from './use-movements-summary';

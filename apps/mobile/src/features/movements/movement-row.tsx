@@ -1,0 +1,43 @@
+import type { MovementType } from '@libreta/domain';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useDateFormatter } from '../../i18n';
+import { useToday } from '../../state';
+import { AmountText, ListRow, type ColorToken, type IconName } from '../../ui';
+import { CategoryTile } from '../categories';
+import type { ListedMovement } from './read-movements';
+import { useTranslate } from './translations';
+
+const TYPE_STYLES: Record<MovementType, { icon: IconName; amountColor: ColorToken }> = {
+  expense: { icon: 'arrow-up-outline', amountColor: 'textPrimary' },
+  income: { icon: 'arrow-down-outline', amountColor: 'success' },
+  saving: { icon: 'wallet-outline', amountColor: 'savings' },
+  debt: { icon: 'swap-vertical-outline', amountColor: 'textSecondary' },
+};
+
+interface MovementRowProps {
+  movement: ListedMovement;
+  /** For lists that have no day headers. */
+  hasDate?: boolean;
+}
+
+export const MovementRow = memo(function MovementRow({ movement, hasDate }: MovementRowProps): ReactNode {
+  const t = useTranslate();
+  const today = useToday();
+  const { formatDay } = useDateFormatter();
+  const { id, type, amountMinor, currency, category, note, date } = movement;
+  const { icon, amountColor } = TYPE_STYLES[type];
+  const [title = '', detail] = [note, category?.name, t(type)].filter(Boolean);
+  return (
+    <ListRow
+      testID="movement-row"
+      title={title}
+      subtitle={[detail, hasDate && formatDay(date, today)].filter(Boolean).join(' · ')}
+      leading={<CategoryTile category={category} fallbackIcon={icon} />}
+      value={
+        <AmountText amountMinor={amountMinor} currency={currency} hasPlusSign={type === 'income'} color={amountColor} />
+      }
+      onPress={() => router.push(`/movements/${id}`)}
+    />
+  );
+});

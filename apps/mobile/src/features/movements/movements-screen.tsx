@@ -1,0 +1,65 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useDateFormatter } from '../../i18n';
+import { useToday } from '../../state';
+import { Button, EmptyState, IconButton, PagedList, Screen, SearchField, useDebouncedValue } from '../../ui';
+import { FilterBar } from './filter-bar';
+import { FilterSummary } from './filter-summary';
+import { EMPTY_FILTER, parseMovementFilter, type MovementFilter } from './movement-filter';
+import { MovementRow } from './movement-row';
+import { NoMovementsState } from './no-movements-state';
+import { useMovementPages } from './queries';
+import type { ListedMovement } from './read-movements';
+import { useTranslate } from './translations';
+
+const SEARCH_DELAY_MS = 60;
+
+function getMovementDate({ date }: ListedMovement): string {
+  return date;
+}
+
+export function MovementsScreen(): ReactNode {
+  const t = useTranslate();
+  const today = useToday();
+  const { formatDay } = useDateFormatter();
+  const urlFilter = parseMovementFilter(useLocalSearchParams());
+  const [searchText, setSearchText] = useState(urlFilter.searchText ?? '');
+  const filter = { ...urlFilter, searchText: useDebouncedValue(searchText, SEARCH_DELAY_MS) };
+  const changeFilter = (changedFields: MovementFilter): void => router.setParams({ ...changedFields });
+  const resetFilter = (): void => {
+    setSearchText('');
+    changeFilter(EMPTY_FILTER);
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      level="section"
+      isScrollable={false}
+      actions={<IconButton icon="add" label={t('newMovement')} onPress={() => router.push('/movements/new')} />}
+    >
+      <PagedList
+        query={useMovementPages(filter)}
+        renderRow={(movement) => <MovementRow movement={movement} />}
+        getSectionKey={getMovementDate}
+        formatSectionTitle={(date) => formatDay(date, today, 'long')}
+        header={
+          <>
+            <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
+            <FilterBar filter={filter} onChange={changeFilter} />
+            <FilterSummary filter={filter} />
+          </>
+        }
+        emptyState={
+          Object.values(filter).some(Boolean) ? (
+            <EmptyState icon="search-outline" title={t('noMatchesTitle')} message={t('noMatchesMessage')}>
+              <Button label={t('resetFilters')} variant="secondary" onPress={resetFilter} />
+            </EmptyState>
+          ) : (
+            <NoMovementsState />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import {
+  getMonthKey,
+  getPeriodRange,
+  listSearchTerms,
+  normalizeSearchText,
+  parseAmountOrZero,
+  type Category,
+  type Movement,
+  type MovementAmount,
+} from '@libreta/domain';
+import { and, desc, eq, getTableColumns, gt, gte, lte, or, sql, type SQL } from 'drizzle-orm';
+import { categories, isAnyOf, isLive, matchesSearch, movements, movementTotals, type Reader } from '../../database';
+import { NO_CATEGORY_ID, type MovementFilter } from './movement-filter';
+
+export type ListedMovement = Movement & { category: Pick<Category, 'name' | 'icon' | 'color'> | null };
+export type MovementCursor = Pick<Movement, 'date' | 'createdAt' | 'id'>;
+
+export interface MovementSum extends MovementAmount {
+  movementCount: number;
+}
+
+/** The part of `filter` that `movements` and `movementTotals` both have columns for. */
+function matchesClassification(
+  table: typeof movements | typeof movementTotals,
+  { type, currency, categoryId }: MovementFilter,
+): SQL | undefined {
+  const hasNoCategory = sql`coalesce(${table.categoryId}, '') not in (select id from ${categories} where not deleted)`;
+  return and(
+    type && eq(table.type, type),
+    currency && eq(table.currency, currency),
+    categoryId === NO_CATEGORY_ID ? hasNoCategory : categoryId ? eq(table.categoryId, categoryId) : undefined,
+  );
+}
+
+/** Each word of `searchText` must be in the note, be in the category's name, or be the amount. */
+async function buildSearchCondition(reader: Reader, searchText = ''): Promise<SQL | undefined> {
+  const terms = listSearchTerms(searchText);
+  if (terms.length === 0) return undefined;
+  const liveCategories = await reader.select().from(categories).where(isLive(categories));
+  const termConditions = terms.map((term) => {
+    const categoryIds = liveCategories
+      .filter(({ name }) => normalizeSearchText(name).includes(term))
+      .map(({ id }) => id);
+    return or(
+      matchesSearch(movements, term),
+      eq(movements.amountMinor, parseAmountOrZero(term)),
+      categoryIds.length > 0 ? isAnyOf(movements.categoryId, categoryIds) : undefined,
+    );
+  });
+  return and(...termConditions);
+}
+
+async function buildFilterCondition(reader: Reader, filter: MovementFilter): Promise<SQL | undefined> {
+  return and(
+    isLive(movements),
+    matchesClassification(movements, filter),
+    filter.startDate ? gte(movements.date, filter.startDate) : undefined,
+    filter.endDate ? lte(movements.date, filter.endDate) : undefined,
+    await buildSearchCondition(reader, filter.searchText),
+  );
+}
+
+/** Returns up to `limit` movements that match `filter`, newest first, starting after `cursor`. */
+export async function listMovements(
+  reader: Reader,
+  filter: MovementFilter,
+  limit: number,
+  cursor?: MovementCursor | null,
+): Promise<ListedMovement[]> {
+  const { date, createdAt, id } = movements;
+  const isAfterCursor = cursor
+    ? sql`(${date}, ${createdAt}, ${id}) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`
+    : undefined;
+  return reader
+    .select({
+      ...getTableColumns(movements),
+      category: { name: categories.name, icon: categories.icon, color: categories.color },
+    })
+    .from(movements)
+    .leftJoin(categories, and(eq(categories.id, movements.categoryId), isLive(categories)))
+    .where(and(await buildFilterCondition(reader, filter), isAfterCursor))
+    .orderBy(desc(date), desc(createdAt), desc(id))
+    .limit(limit);
+}
+
+function coversWholeMonths({ startDate, endDate }: MovementFilter): boolean {
+  return (
+    (!startDate || startDate.endsWith('-01')) && (!endDate || endDate === getPeriodRange('month', endDate).endDate)
+  );
+}
+
+/** Sums the movements that match `filter` by type and currency, from the monthly totals whenever those can answer. */
+export async function sumMovements(reader: Reader, filter: MovementFilter): Promise<MovementSum[]> {
+  const { startDate, endDate, searchText } = filter;
+  const canUseTotals = !searchText?.trim() && coversWholeMonths(filter);
+  const table = canUseTotals ? movementTotals : movements;
+  const condition = canUseTotals
+    ? and(
+        gt(movementTotals.movementCount, 0),
+        matchesClassification(movementTotals, filter),
+        startDate ? gte(movementTotals.month, getMonthKey(startDate)) : undefined,
+        endDate ? lte(movementTotals.month, getMonthKey(endDate)) : undefined,
+      )
+    : await buildFilterCondition(reader, filter);
+  return reader
+    .select({
+      type: table.type,
+      currency: table.currency,
+      amountMinor: sql<number>`sum(${table.amountMinor})`,
+      movementCount: canUseTotals ? sql<number>`sum(${movementTotals.movementCount})` : sql<number>`count(*)`,
+    })
+    .from(table)
+    .where(condition)
+    .groupBy(table.type, table.currency);
+}

@@ -1,0 +1,86 @@
+import { RECORD_COLORS, type Language } from '@libreta/domain';
+import type { IconName } from '../../ui';
+import { useSyncStatusLabel } from '../account';
+import { useCategoriesSummary } from '../categories';
+import { useMovementsSummary } from '../movements';
+
+/** An icon that Ionicons has both filled and as an outline. */
+type IconFamily<Name = IconName> = Name extends `${infer Family extends IconName}-outline` ? Family : never;
+
+export interface Destination {
+  path: string;
+  icon: IconFamily;
+  label: Record<Language, string>;
+}
+
+export interface Tab extends Destination {
+  /** The file name under `app/(tabs)`. */
+  routeName: string;
+  /** What "+" opens on this tab; without it "+" opens the menu. */
+  addAction?: Destination;
+}
+
+export interface ListedScreen extends Destination {
+  color: string;
+  /** A hook that returns the live subtitle of the screen's row in More. */
+  useSummary: () => string | undefined;
+}
+
+const NEW_MOVEMENT: Destination = {
+  path: '/movements/new',
+  icon: 'receipt',
+  label: { en: 'New movement', es: 'Nuevo movimiento' },
+};
+
+const HOME: Tab = {
+  routeName: 'index',
+  path: '/',
+  icon: 'home',
+  label: { en: 'Home', es: 'Inicio' },
+  addAction: NEW_MOVEMENT,
+};
+
+const MORE: Tab = {
+  routeName: 'more',
+  path: '/more',
+  icon: 'ellipsis-horizontal-circle',
+  label: { en: 'More', es: 'Más' },
+};
+
+const MOVEMENTS: ListedScreen = {
+  path: '/movements',
+  icon: 'receipt',
+  label: { en: 'Movements', es: 'Movimientos' },
+  color: RECORD_COLORS.green.light,
+  useSummary: useMovementsSummary,
+};
+
+const CATEGORIES: ListedScreen = {
+  path: '/categories',
+  icon: 'pricetags',
+  label: { en: 'Categories', es: 'Categorías' },
+  color: RECORD_COLORS.pink.light,
+  useSummary: useCategoriesSummary,
+};
+
+const SETTINGS: ListedScreen = {
+  path: '/settings',
+  icon: 'settings',
+  label: { en: 'Settings', es: 'Ajustes' },
+  color: RECORD_COLORS.gray.light,
+  useSummary: useSyncStatusLabel,
+};
+
+export const TABS: Tab[] = [HOME, MORE];
+
+export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, MORE];
+
+/** The rows of More, one array per group. */
+export const MORE_GROUPS: ListedScreen[][] = [[MOVEMENTS, CATEGORIES], [SETTINGS]];
+
+/** The menu of "+": every kind of record. */
+export const ADD_ACTIONS: Destination[] = [
+  { path: '/movements/new?type=expense', icon: 'arrow-up', label: { en: 'Expense', es: 'Gasto' } },
+  { path: '/movements/new?type=income', icon: 'arrow-down', label: { en: 'Income', es: 'Ingreso' } },
+  { path: '/movements/new?type=saving', icon: 'wallet', label: { en: 'Saving', es: 'Ahorro' } },
+];

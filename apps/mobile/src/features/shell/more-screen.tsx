@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useLanguage } from '../../i18n';
+import { IconTile, ListGroup, ListRow, Screen } from '../../ui';
+import { MORE_GROUPS, type ListedScreen } from './destinations';
+import { useTranslate } from './translations';
+
+function ScreenRow({ path, icon, color, label, useSummary }: ListedScreen): ReactNode {
+  return (
+    <ListRow
+      hasChevron
+      role="link"
+      title={label[useLanguage()]}
+      subtitle={useSummary()}
+      leading={<IconTile icon={`${icon}-outline`} color={color} />}
+      onPress={() => router.push(path)}
+    />
+  );
+}
+
+export function MoreScreen(): ReactNode {
+  return (
+    <Screen title={useTranslate()('more')} level="tab">
+      {MORE_GROUPS.map((screens, index) => (
+        <ListGroup key={index}>
+          {screens.map((screen) => (
+            <ScreenRow key={screen.path} {...screen} />
+          ))}
+        </ListGroup>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import {
+  formatAmount,
+  groupDigits,
+  type AmountFormatOptions,
+  type Currency,
+  type NumberSeparators,
+} from '@libreta/domain';
+import { getLocales } from 'expo-localization';
+
+const [deviceLocale] = getLocales();
+
+/** Separators follow the device's region, whatever the app's language. */
+export const NUMBER_SEPARATORS: NumberSeparators = {
+  decimal: deviceLocale.decimalSeparator || ',',
+  grouping: deviceLocale.digitGroupingSeparator || '.',
+};
+
+export function formatMoney(amountMinor: number, currency: Currency, options?: AmountFormatOptions): string {
+  return formatAmount(amountMinor, currency, NUMBER_SEPARATORS, options);
+}
+
+/** For quantities other than money, such as counts, distances and calories. */
+export function formatNumber(value: number, fractionDigitCount = 0): string {
+  const [integerDigits = '', fractionDigits] = value.toFixed(fractionDigitCount).split('.');
+  const integer = groupDigits(integerDigits, NUMBER_SEPARATORS.grouping).replace('-', '−');
+  return fractionDigits ? integer + NUMBER_SEPARATORS.decimal + fractionDigits : integer;
+}

@@ -1,0 +1,80 @@
+import type { Session } from '@libreta/domain';
+import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Provider } from 'react-redux';
+import { FirstSyncStatus, useDeviceTimeZone } from '../features/account';
+import { useHasCompletedPull, usePreferences } from '../state';
+import { AccountContext } from '../state/account';
+import { openAccount, type EndSession, type OpenAccount } from '../state/open-account';
+import type { AppServices } from '../state/services';
+import { DialogHost, ErrorNotice, LoadingIndicator, ToastHost } from '../ui';
+import { ApplyAppearanceContext } from './appearance-provider';
+import { StartupScreen } from './startup-screen';
+
+export interface AccountProviderProps extends PropsWithChildren {
+  services: AppServices;
+  session: Session;
+  endSession: EndSession;
+}
+
+/** What runs for as long as a user is signed in, whichever screen is open. */
+function AccountEffects(): null {
+  const { theme, language } = usePreferences();
+  const applyAppearance = use(ApplyAppearanceContext);
+  useEffect(() => applyAppearance({ theme, language }), [applyAppearance, theme, language]);
+  useDeviceTimeZone();
+  return null;
+}
+
+/** Screens wait for the device's first complete pull, because a part of the records would give wrong totals. */
+function FirstSyncGate({ children }: PropsWithChildren): ReactNode {
+  if (!useHasCompletedPull()) {
+    return (
+      <StartupScreen>
+        <FirstSyncStatus />
+      </StartupScreen>
+    );
+  }
+  return (
+    <>
+      {children}
+      <AccountEffects />
+    </>
+  );
+}
+
+export function AccountProvider({ services, session, endSession, children }: AccountProviderProps): ReactNode {
+  const [state, setState] = useState<{ openedAccount?: OpenAccount; error?: unknown }>({});
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    const stopPromise = openAccount(services, session, endSession).then(
+      (openedAccount) => {
+        setState({ openedAccount });
+        return openedAccount.start();
+      },
+      (error: unknown) => setState({ error }),
+    );
+    return () => void stopPromise.then((stopAccount) => stopAccount?.());
+  }, [services, session, endSession, attemptCount]);
+
+  if (!state.openedAccount) {
+    return (
+      <StartupScreen>
+        {state.error ? (
+          <ErrorNotice error={state.error} onRetry={() => setAttemptCount(attemptCount + 1)} />
+        ) : (
+          <LoadingIndicator />
+        )}
+      </StartupScreen>
+    );
+  }
+  return (
+    <AccountContext value={state.openedAccount.account}>
+      <Provider store={state.openedAccount.store}>
+        <FirstSyncGate>{children}</FirstSyncGate>
+        <ToastHost />
+        <DialogHost />
+      </Provider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,70 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { getDatabaseName } from '../database/sql-connection';
+import { SignInScreen, useSession } from '../features/auth';
+import type { AppServices } from '../state/services';
+import { ErrorNotice } from '../ui/feedback/notice';
+import { useAreFontsReady } from '../ui/theme/fonts';
+import { AppearanceProvider } from './appearance-provider';
+import type { SignedInApp } from './signed-in-app';
+import { StartupScreen } from './startup-screen';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** On the sign-in screen the download starts this much later, so that it does not delay that screen. */
+const PRELOAD_DELAY_MS = 200;
+
+interface LoadState {
+  Component?: typeof SignedInApp;
+  hasFailed?: boolean;
+}
+
+/** Loads the signed-in app as a separate bundle. Suspense is not used, because React holds its fallback for 300 ms. */
+function useSignedInApp(hasSession: boolean): LoadState & { retryLoad: () => void } {
+  const [state, setState] = useState<LoadState>({});
+  const [attemptCount, setAttemptCount] = useState(0);
+  useEffect(() => {
+    const loadBundle = (): void =>
+      void import('./signed-in-app').then(
+        (bundle) => setState({ Component: bundle.SignedInApp }),
+        () => setState({ hasFailed: hasSession }),
+      );
+    const timer = setTimeout(loadBundle, hasSession ? 0 : PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasSession, attemptCount]);
+  return { ...state, retryLoad: () => setAttemptCount(attemptCount + 1) };
+}
+
+interface AppProps {
+  services: AppServices;
+  /** Drawn under the sign-in button. */
+  signInFooter?: ReactNode;
+}
+
+function SessionGate({ services, signInFooter }: AppProps): ReactNode {
+  const { session, signIn, endSession } = useSession(services);
+  const { Component, hasFailed, retryLoad } = useSignedInApp(Boolean(session));
+  const areFontsReady = useAreFontsReady();
+  const userId = session?.user.id;
+
+  useEffect(() => {
+    // SQLite starts while the bundle loads. The signed-in app opens it again and reports any failure.
+    if (userId) services.sqliteStorage.openConnection(getDatabaseName(userId)).catch(() => undefined);
+  }, [services, userId]);
+  useEffect(() => {
+    if (areFontsReady && session !== undefined) SplashScreen.hide();
+  }, [areFontsReady, session]);
+
+  if (!areFontsReady || session === undefined) return null;
+  if (!session) return <SignInScreen onSignIn={signIn} footer={signInFooter} />;
+  if (Component) return <Component key={session.token} services={services} session={session} endSession={endSession} />;
+  return <StartupScreen>{hasFailed && <ErrorNotice error={{ code: 'offline' }} onRetry={retryLoad} />}</StartupScreen>;
+}
+
+export function App(props: AppProps): ReactNode {
+  return (
+    <AppearanceProvider>
+      <SessionGate {...props} />
+    </AppearanceProvider>
+  );
+}

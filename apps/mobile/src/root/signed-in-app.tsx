@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { browserPage } from '../platform/browser-page';
+import { AccountProvider, type AccountProviderProps } from './account-provider';
+
+const routeModules = require.context('../../app', true, /\.tsx?$/);
+
+/** The router mounts only after sign-in, so a link that was opened while signed out is still the address. */
+export function SignedInApp(props: AccountProviderProps): ReactNode {
+  return (
+    <AccountProvider {...props}>
+      <ExpoRoot context={routeModules} location={browserPage?.getUrl()} />
+    </AccountProvider>
+  );
+}

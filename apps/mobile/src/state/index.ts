@@ -1,0 +1,12 @@
+export { useAccount, useDataRemover, type Account } from './account';
+export {
+  createPage,
+  definePagedQuery,
+  defineQuery,
+  useInvalidateQueries,
+  type Page,
+  type PagedQueryResult,
+  type QueryResult,
+} from './queries';
+export * from './record-query';
+export { useConnectionState, useHasCompletedPull, usePreferences, useToday } from './store';

@@ -1,0 +1,96 @@
+import { completeRecord, EPOCH_TIMESTAMP, type Session } from '@libreta/domain';
+import type { Store } from '@reduxjs/toolkit';
+import { getTableName } from 'drizzle-orm';
+import { findLiveRecord, openLocalDatabase, preferences, syncState } from '../database';
+import { getDatabaseName } from '../database/sql-connection';
+import { subscribeToForeground, subscribeToNetworkChange } from '../platform/app-lifecycle';
+import { createApiClient, postDueOccurrences, readSyncState, SyncEngine, type Replica } from '../sync';
+import type { Account } from './account';
+import { queryApi } from './queries';
+import type { AppServices } from './services';
+import { createAccountStore, setConnectionState, setSnapshot, type AccountSnapshot } from './store';
+
+const DATE_CHECK_INTERVAL_MS = 15_000;
+const SNAPSHOT_TABLE_NAMES: string[] = [getTableName(preferences), getTableName(syncState)];
+
+export interface OpenAccount {
+  account: Account;
+  store: Store;
+  /** Starts syncing and refreshing queries. Returns the function that stops both for good. */
+  start(): () => void;
+}
+
+/** `unauthorized` keeps the local data and the current address for the user's next sign-in. */
+export type EndSession = (reason: 'unauthorized' | 'signed_out') => Promise<void>;
+
+async function readSnapshot({ database, getDeviceNowMs }: Replica, userId: string): Promise<AccountSnapshot> {
+  const { today, hasCompletedPull } = await readSyncState(database.reader, getDeviceNowMs());
+  const storedPreferences = await findLiveRecord(database.reader, 'preferences', userId);
+  const emptyRecord = { id: userId, updatedAt: EPOCH_TIMESTAMP, deleted: false };
+  return {
+    today,
+    hasCompletedPull,
+    preferences: storedPreferences ?? completeRecord('preferences', emptyRecord, undefined),
+  };
+}
+
+function startAccount(account: Account, store: Store): () => void {
+  const { database, syncEngine } = account;
+  const refreshSnapshot = async (): Promise<void> => {
+    store.dispatch(setSnapshot(await readSnapshot(account, account.user.id)));
+  };
+  // A failure leaves the previous values; the next interval tries again.
+  const checkDate = (): void => void Promise.allSettled([postDueOccurrences(account), refreshSnapshot()]);
+
+  const dateTimer = setInterval(checkDate, DATE_CHECK_INTERVAL_MS);
+  const unsubscribeFunctions = [
+    database.subscribeToChanges((tableNames) => {
+      store.dispatch(queryApi.util.invalidateTags(tableNames));
+      if (tableNames.some((name) => SNAPSHOT_TABLE_NAMES.includes(name))) refreshSnapshot().catch(() => undefined);
+    }),
+    subscribeToNetworkChange(() => void syncEngine.syncNow()),
+    subscribeToForeground(() => {
+      checkDate();
+      void syncEngine.syncNow();
+    }),
+  ];
+  syncEngine.start();
+  return () => {
+    syncEngine.stop();
+    clearInterval(dateTimer);
+    for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+    store.dispatch(queryApi.util.resetApiState());
+  };
+}
+
+/** Opens the database of the session's user and builds everything that depends on it. It needs no network. */
+export async function openAccount(
+  services: AppServices,
+  session: Session,
+  endSession: EndSession,
+): Promise<OpenAccount> {
+  const { token, user } = session;
+  const databaseName = getDatabaseName(user.id);
+  const client = {
+    database: await openLocalDatabase(await services.sqliteStorage.openConnection(databaseName), databaseName),
+    api: createApiClient({ ...services, token, onUnauthorized: () => void endSession('unauthorized') }),
+    getDeviceNowMs: () => Date.now(),
+  };
+  const account: Account = {
+    ...client,
+    user,
+    services,
+    syncEngine: new SyncEngine(client, user.id, (state) => store.dispatch(setConnectionState(state))),
+    dataRemovers: new Set(),
+    async removeFromDevice() {
+      account.syncEngine.stop();
+      await Promise.allSettled([...account.dataRemovers].map((removeData) => removeData()));
+      await services.sqliteStorage.deleteDatabase(databaseName);
+      await endSession('signed_out');
+    },
+  };
+  // With full storage the posting fails, and what is already stored must still open.
+  await postDueOccurrences(client).catch(() => undefined);
+  const store = createAccountStore(account, await readSnapshot(client, user.id));
+  return { account, store, start: () => startAccount(account, store) };
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useCommonTranslate } from '../../i18n';
+import { Button } from '../basics/buttons';
+import type { IconName } from '../basics/icon';
+import { IconTile } from '../basics/icon-tile';
+import { Column } from '../basics/stack';
+import { Text } from '../basics/text';
+import { Card } from '../lists/list-group';
+import { useColors } from '../theme/theme';
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** `children` are the buttons that say what to do next. */
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <Card>
+      <IconTile icon={icon} color={useColors().brandText} />
+      <Column gap="xs">
+        <Text variant="cardTitle" headingLevel={2}>
+          {title}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          {message}
+        </Text>
+      </Column>
+      {children}
+    </Card>
+  );
+}
+
+/** For an unknown link or a deleted record. */
+export function MissingState(): ReactNode {
+  const t = useCommonTranslate();
+  return (
+    <EmptyState icon="compass-outline" title={t('missingTitle')} message={t('missingMessage')}>
+      <Button label={t('goHome')} onPress={() => router.replace('/')} />
+    </EmptyState>
+  );
+}

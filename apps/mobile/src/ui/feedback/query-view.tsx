@@ -1,0 +1,43 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useCommonTranslate } from '../../i18n';
+import { useColors } from '../theme/theme';
+import { ErrorNotice } from './notice';
+
+/** A local query answers within this time, so its spinner never flashes. */
+const SPINNER_DELAY_MS = 250;
+
+export interface LoadState<Data> {
+  data?: Data;
+  error?: unknown;
+  refetch: () => unknown;
+}
+
+export function LoadingIndicator(): ReactNode {
+  const t = useCommonTranslate();
+  const colors = useColors();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View testID="loading-indicator" style={styles.indicator}>
+      {isVisible && <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />}
+    </View>
+  );
+}
+
+/** Renders `children` with the data of `query`, or its loading or error state. */
+export function QueryView<Data>({
+  query,
+  children,
+}: {
+  query: LoadState<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  if (query.error) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  return query.data === undefined ? <LoadingIndicator /> : children(query.data);
+}
+
+const styles = StyleSheet.create({ indicator: { minHeight: 96, alignItems: 'center', justifyContent: 'center' } });

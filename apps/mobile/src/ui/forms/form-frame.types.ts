@@ -1,0 +1,6 @@
+import type { PropsWithChildren } from 'react';
+
+export interface FormFrameProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}

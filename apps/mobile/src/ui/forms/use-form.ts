@@ -1,0 +1,99 @@
+import { listValidationIssues } from '@libreta/domain';
+import { useFormik, type FormikErrors, type FormikValues } from 'formik';
+import { createContext, useRef, useState, type RefObject } from 'react';
+import type { Schema } from 'yup';
+import { translateError } from '../../i18n';
+import { playHaptic } from '../../platform/haptics';
+import { goBack } from '../screens/screen';
+
+export interface FieldProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+}
+
+export interface FormStatus {
+  isDirty: boolean;
+  isSubmitting: boolean;
+  /** Why the last save or action failed. The draft is kept. */
+  error: unknown;
+  /** True once the form has saved, so that leaving it no longer asks. */
+  isCompleteRef: RefObject<boolean>;
+  submit: () => void;
+  /** Runs another action that ends the form, such as deleting. It resolves to false when the user backs out. */
+  completeWith: (action: () => Promise<unknown>) => void;
+}
+
+export interface Form<Values> extends FormStatus {
+  values: Values;
+  setValues: (changedValues: Partial<Values>) => void;
+  getFieldProps: <Name extends keyof Values & string>(name: Name) => FieldProps<Values[Name]>;
+}
+
+interface FormOptions<Values> {
+  initialValues: Values;
+  /** Built from the record's domain schema. A function selects the schema for the current values. */
+  schema: Schema | ((values: Values) => Schema);
+  /** Resolving to false keeps the form open, as when the user cancels a question. */
+  onSubmit: (values: Values) => Promise<unknown>;
+  /** Runs after a successful save; by default it returns to the previous screen. */
+  onComplete?: () => void;
+}
+
+/** Lets Enter in a field submit the form around it. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+
+export function useForm<Values extends FormikValues>({
+  initialValues,
+  schema,
+  onSubmit,
+  onComplete = goBack,
+}: FormOptions<Values>): Form<Values> {
+  const [error, setError] = useState<unknown>(null);
+  // Refs, because the second tap of a double tap arrives before a state update renders.
+  const isRunningRef = useRef(false);
+  const isCompleteRef = useRef(false);
+
+  async function completeWith(action: () => Promise<unknown>): Promise<void> {
+    if (isRunningRef.current || isCompleteRef.current) return;
+    isRunningRef.current = true;
+    setError(null);
+    try {
+      if ((await action()) === false) return;
+      isCompleteRef.current = true;
+      playHaptic('success');
+      onComplete();
+    } catch (actionError) {
+      setError(actionError);
+    } finally {
+      isRunningRef.current = false;
+    }
+  }
+
+  const formik = useFormik<Values>({
+    initialValues,
+    onSubmit: (values) => completeWith(() => onSubmit(values)),
+    validate(values) {
+      const issues = listValidationIssues(typeof schema === 'function' ? schema(values) : schema, values);
+      return Object.fromEntries(issues.map((issue) => [issue.path, translateError(issue)])) as FormikErrors<Values>;
+    },
+  });
+  const setValues = (changedValues: Partial<Values>): void =>
+    void formik.setValues((values) => ({ ...values, ...changedValues }));
+
+  return {
+    values: formik.values,
+    isDirty: formik.dirty,
+    isSubmitting: formik.isSubmitting,
+    error,
+    isCompleteRef,
+    setValues,
+    submit: () => void formik.submitForm(),
+    completeWith: (action) => void completeWith(action),
+    getFieldProps: (name) => ({
+      value: formik.values[name],
+      onChange: (value) => void formik.setFieldValue(name, value),
+      error: formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined,
+    }),
+  };
+}

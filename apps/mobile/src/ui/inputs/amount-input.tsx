@@ -1,0 +1,106 @@
+import { applyAmountEdit, CURRENCIES, CURRENCY_SYMBOLS, formatAmountDraft, type Currency } from '@libreta/domain';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import { NUMBER_SEPARATORS, useCommonTranslate } from '../../i18n';
+import { useFittedFontSize } from '../basics/amounts';
+import { Column, Row } from '../basics/stack';
+import { Text } from '../basics/text';
+import type { FieldProps } from '../forms/use-form';
+import { FONT_FAMILIES, RADII } from '../theme/tokens';
+import { FieldError } from './field-error';
+import { SegmentedControl } from './segmented-control';
+import { PlainInput } from './text-field';
+
+const MAX_DISPLAYED_LENGTH = 32;
+const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
+
+type AmountInputProps = FieldProps<string> & Pick<TextInputProps, 'inputMode' | 'maxLength' | 'onSelectionChange'>;
+
+/** Turns the props of an amount draft into those of a text input that groups the digits while they are typed. */
+export function useAmountInputProps({ value: draft, onChange, error }: FieldProps<string>): AmountInputProps {
+  const displayedText = formatAmountDraft(draft, NUMBER_SEPARATORS);
+  const isAllSelectedRef = useRef(false);
+  return {
+    value: displayedText,
+    error,
+    inputMode: 'decimal',
+    maxLength: MAX_DISPLAYED_LENGTH,
+    onSelectionChange({ nativeEvent: { selection } }) {
+      isAllSelectedRef.current = selection.end > 0 && selection.end - selection.start === displayedText.length;
+    },
+    onChange(editedText) {
+      onChange(applyAmountEdit(isAllSelectedRef.current ? '' : draft, editedText, NUMBER_SEPARATORS));
+      isAllSelectedRef.current = false;
+    },
+  };
+}
+
+export function CurrencyControl(props: FieldProps<Currency>): ReactNode {
+  return <SegmentedControl isCompact label={useCommonTranslate()('currency')} options={CURRENCY_OPTIONS} {...props} />;
+}
+
+interface LargeAmountInputProps extends FieldProps<string> {
+  currency: Currency;
+  /** Adds the ARS/USD control. */
+  onCurrencyChange?: (currency: Currency) => void;
+  label?: string;
+  autoFocus?: boolean;
+}
+
+/** The large amount at the top of a form. `value` is a draft, to be read with `parseAmount`. */
+export function AmountInput({
+  currency,
+  onCurrencyChange,
+  label,
+  autoFocus,
+  ...field
+}: LargeAmountInputProps): ReactNode {
+  const t = useCommonTranslate();
+  const inputProps = useAmountInputProps(field);
+  const { fontSize, onLayout } = useFittedFontSize(`${CURRENCY_SYMBOLS[currency]} ${inputProps.value}`);
+  return (
+    <Column gap="xs">
+      <Row gap="sm">
+        <Column isFlexible>
+          <Text aria-hidden variant="footnote" color="textSecondary">
+            {label ?? t('amount')}
+          </Text>
+          <Row gap="xs" onLayout={onLayout}>
+            <Text
+              aria-hidden
+              variant="amount"
+              color="textSecondary"
+              allowFontScaling={false}
+              style={{ fontSize: fontSize * 0.75 }}
+            >
+              {CURRENCY_SYMBOLS[currency]}
+            </Text>
+            <PlainInput
+              {...inputProps}
+              label={label ?? t('amount')}
+              placeholder="0"
+              autoFocus={autoFocus}
+              allowFontScaling={false}
+              style={[styles.input, { fontSize }]}
+            />
+          </Row>
+        </Column>
+        {onCurrencyChange && <CurrencyControl value={currency} onChange={onCurrencyChange} />}
+      </Row>
+      <FieldError error={field.error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The large caret shows the focus, so the input needs no outline.
+  input: {
+    flex: 1,
+    height: 56,
+    padding: 0,
+    borderRadius: RADII.segment,
+    fontFamily: FONT_FAMILIES.bold,
+    letterSpacing: -1,
+    outlineWidth: 0,
+  },
+});

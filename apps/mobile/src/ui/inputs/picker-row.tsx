@@ -1,0 +1,69 @@
+import { MAX_DATE, MIN_DATE, toLocalDate } from '@libreta/domain';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import { use, useState, type ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { useCommonTranslate, useLanguage } from '../../i18n';
+import { Button } from '../basics/buttons';
+import { ListRow } from '../lists/list-row';
+import { Sheet } from '../overlays/sheet';
+import { ColorSchemeContext, useColors } from '../theme/theme';
+import type { PickerRowProps } from './picker-row.types';
+
+const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const DATE_BOUNDS = { minimumDate: toLocalDate(MIN_DATE), maximumDate: toLocalDate(MAX_DATE) };
+
+export function PickerRow({
+  mode,
+  label,
+  leading,
+  value,
+  defaultValue,
+  valueText,
+  error,
+  onChange,
+}: PickerRowProps): ReactNode {
+  const t = useCommonTranslate();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const pickerProps = {
+    ...DATE_BOUNDS,
+    mode,
+    value: parse(value ?? defaultValue, VALUE_PATTERNS[mode], new Date()),
+    onValueChange: (_event: unknown, pickedDate: Date) => onChange(format(pickedDate, VALUE_PATTERNS[mode])),
+  };
+  const openPicker = (): void => {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true });
+    else setIsSheetOpen(true);
+  };
+  // The picker reports only changes, so accepting the value that it started on is handled here.
+  const acceptValue = (): void => {
+    onChange(value ?? defaultValue);
+    setIsSheetOpen(false);
+  };
+
+  return (
+    <>
+      <ListRow
+        hasChevron
+        title={label}
+        subtitle={error}
+        subtitleColor="danger"
+        leading={leading}
+        value={valueText}
+        onPress={openPicker}
+      />
+      <Sheet isVisible={isSheetOpen} title={label} onClose={() => setIsSheetOpen(false)}>
+        <DateTimePicker
+          {...pickerProps}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          locale={useLanguage()}
+          themeVariant={use(ColorSchemeContext)}
+          accentColor={useColors().brandText}
+        />
+        <Button label={t('done')} onPress={acceptValue} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { MAX_DATE, MIN_DATE } from '@libreta/domain';
+import { use, useState, type ChangeEvent, type CSSProperties, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../basics/text';
+import { SubmitContext } from '../forms/use-form';
+import { ListRow } from '../lists/list-row';
+import { useColors } from '../theme/theme';
+import { FONT_FAMILIES, RADII, SPACING } from '../theme/tokens';
+import type { PickerRowProps } from './picker-row.types';
+
+const HIDDEN_INPUT_STYLE: CSSProperties = { position: 'absolute', right: 0, width: 1, opacity: 0 };
+const VISIBLE_INPUT_STYLE: CSSProperties = {
+  padding: SPACING.sm,
+  border: 0,
+  borderRadius: RADII.segment,
+  background: 'none',
+  fontFamily: FONT_FAMILIES.semibold,
+  fontSize: 16,
+};
+
+/** Shows the formatted value, and the browser's own input while that has the focus. */
+export function PickerRow({ mode, label, leading, value, valueText, error, onChange }: PickerRowProps): ReactNode {
+  const colors = useColors();
+  const submitForm = use(SubmitContext);
+  // What is being typed; a partial or out-of-range value never reaches `onChange`.
+  const [draft, setDraft] = useState<string | null>(null);
+  const handleChange = ({ target }: ChangeEvent<HTMLInputElement>): void => {
+    setDraft(target.value);
+    if (target.value && target.validity.valid) onChange(target.value);
+  };
+
+  const input = (
+    <View>
+      {draft === null && (
+        <Text aria-hidden variant="secondary" weight="semibold">
+          {valueText}
+        </Text>
+      )}
+      <input
+        type={mode}
+        aria-label={label}
+        {...(mode === 'date' && { min: MIN_DATE, max: MAX_DATE })}
+        value={draft ?? value ?? ''}
+        style={draft === null ? HIDDEN_INPUT_STYLE : { ...VISIBLE_INPUT_STYLE, color: colors.textPrimary }}
+        onChange={handleChange}
+        onFocus={() => setDraft(value ?? '')}
+        onBlur={() => setDraft(null)}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onKeyDown={({ key }) => key === 'Enter' && submitForm?.()}
+      />
+    </View>
+  );
+  return (
+    <label style={{ cursor: 'pointer' }}>
+      <ListRow
+        hasChevron={draft === null}
+        title={label}
+        subtitle={error}
+        subtitleColor="danger"
+        leading={leading}
+        value={input}
+      />
+    </label>
+  );
+}

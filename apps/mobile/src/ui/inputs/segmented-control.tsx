@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { playHaptic } from '../../platform/haptics';
+import { Text } from '../basics/text';
+import { Touchable } from '../basics/touchable';
+import { TransitionView } from '../motion/transition-view';
+import type { ChoiceProps } from '../overlays/option-sheet';
+import { defineStyles } from '../theme/theme';
+import { DURATIONS_MS, MIN_TARGET_SIZE, RADII, SPACING } from '../theme/tokens';
+
+const COMPACT_SEGMENT_WIDTH = 54;
+
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  label: string;
+  /** Sized for labels of a few letters, in place of filling its parent. */
+  isCompact?: boolean;
+  /** Styled for the lime header. */
+  isOnHeader?: boolean;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isCompact,
+  isOnHeader,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const thumbPosition = {
+    width: `${100 / options.length}%`,
+    transform: [{ translateX: `${100 * selectedIndex}%` }],
+  } as const;
+  const selectValue = (selectedValue: Value): void => {
+    if (selectedValue === value) return;
+    playHaptic('selection');
+    onChange(selectedValue);
+  };
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[
+        styles.track,
+        isOnHeader && styles.headerTrack,
+        isCompact && { width: COMPACT_SEGMENT_WIDTH * options.length },
+      ]}
+    >
+      {selectedIndex >= 0 && (
+        <TransitionView durationMs={DURATIONS_MS.segment} style={[styles.thumbSlot, thumbPosition]}>
+          <View style={[styles.thumb, isOnHeader && styles.headerThumb]} />
+        </TransitionView>
+      )}
+      {options.map((option, index) => (
+        <Touchable
+          key={option.label}
+          role="radio"
+          aria-checked={index === selectedIndex}
+          feedback="tint"
+          containerStyle={styles.segmentSlot}
+          style={[styles.segment, isOnHeader && styles.pill]}
+          onPress={() => selectValue(option.value)}
+        >
+          <Text
+            variant="footnote"
+            weight="semibold"
+            color={isOnHeader ? 'textOnBrand' : index === selectedIndex ? 'brandText' : 'textSecondary'}
+            maxFontSizeMultiplier={1.3}
+            style={styles.label}
+          >
+            {option.label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: RADII.segment, backgroundColor: colors.surfaceMuted },
+  headerTrack: { borderRadius: RADII.pill, backgroundColor: colors.headerControl },
+  thumbSlot: { position: 'absolute', top: 0, bottom: 0, left: 0, padding: 3 },
+  thumb: { flex: 1, borderRadius: RADII.segment - 2, backgroundColor: colors.surfaceSelected },
+  headerThumb: { borderRadius: RADII.pill, backgroundColor: colors.headerThumb },
+  segmentSlot: { flex: 1 },
+  segment: {
+    flexGrow: 1,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.segment,
+  },
+  pill: { borderRadius: RADII.pill },
+  label: { textAlign: 'center' },
+}));

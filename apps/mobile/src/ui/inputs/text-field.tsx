@@ -1,0 +1,118 @@
+import { removeUnstorableCharacters } from '@libreta/domain';
+import { use, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useCommonTranslate } from '../../i18n';
+import { IconButton } from '../basics/buttons';
+import { Icon, type IconName } from '../basics/icon';
+import { Column, Row } from '../basics/stack';
+import { Text } from '../basics/text';
+import { SubmitContext, type FieldProps } from '../forms/use-form';
+import { ColorSchemeContext, defineStyles, useColors } from '../theme/theme';
+import { CONTROL_HEIGHT, FONT_FAMILIES, MIN_TARGET_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../theme/tokens';
+import { FieldError } from './field-error';
+
+interface InputProps extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+/** An input without a box or a visible label. */
+export function PlainInput({ label, onChange, error, style, ...props }: InputProps): ReactNode {
+  const colors = useColors();
+  const submitForm = use(SubmitContext);
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      autoComplete="off"
+      keyboardAppearance={use(ColorSchemeContext)}
+      placeholderTextColor={colors.textTertiary}
+      cursorColor={colors.brandText}
+      onChangeText={(text) => onChange(removeUnstorableCharacters(text))}
+      onSubmitEditing={props.multiline ? undefined : submitForm}
+      {...props}
+      style={[useStyles().input, style]}
+    />
+  );
+}
+
+export function TextField(props: InputProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="xs">
+      <Text aria-hidden variant="footnote" color="textSecondary">
+        {props.label}
+      </Text>
+      <PlainInput {...props} style={[styles.box, props.multiline && styles.multilineBox]} />
+      <FieldError error={props.error} />
+    </Column>
+  );
+}
+
+/** A text input as a row of a `ListGroup`; its label is its placeholder. */
+export function TextRow({ icon, ...props }: InputProps & { icon: IconName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="sm" style={styles.row}>
+      <Icon name={icon} />
+      <Column isFlexible>
+        <PlainInput placeholder={props.label} {...props} style={styles.rowInput} />
+        <FieldError error={props.error} />
+      </Column>
+    </Row>
+  );
+}
+
+export function SearchField(props: InputProps): ReactNode {
+  const t = useCommonTranslate();
+  const styles = useStyles();
+  return (
+    <Row style={styles.searchBox}>
+      <PlainInput
+        role="searchbox"
+        placeholder={props.label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onSubmitEditing={undefined}
+        {...props}
+        style={styles.searchInput}
+      />
+      <Row style={styles.searchIcon}>
+        <Icon name="search-outline" size={18} color="textSecondary" />
+      </Row>
+      {props.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="textTertiary"
+          label={t('clear')}
+          containerStyle={styles.clearButton}
+          onPress={() => props.onChange('')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  input: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: 0,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    color: colors.textPrimary,
+  },
+  box: {
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surface,
+  },
+  multilineBox: { minHeight: 96, paddingVertical: SPACING.md, verticalAlign: 'top' },
+  row: { minHeight: 64, paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
+  rowInput: { paddingHorizontal: SPACING.xs, borderRadius: RADII.segment },
+  searchBox: { borderRadius: RADII.pill, backgroundColor: colors.surface },
+  searchInput: { flex: 1, paddingLeft: 40, paddingRight: MIN_TARGET_SIZE, borderRadius: RADII.pill },
+  searchIcon: { position: 'absolute', left: SPACING.lg, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0 },
+}));

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Icon } from '../basics/icon';
+import { Text } from '../basics/text';
+import { Touchable, type TouchableProps } from '../basics/touchable';
+import { SPACING, type ColorToken } from '../theme/tokens';
+
+/** When the title would get less than this, times the font scale, `value` moves under it. */
+const MIN_TITLE_WIDTH = 104;
+
+export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' | 'containerStyle'> {
+  title: string;
+  titleColor?: ColorToken;
+  subtitle?: string;
+  subtitleColor?: ColorToken;
+  /** An icon or an icon tile. */
+  leading?: ReactNode;
+  /** An amount or a short text, at the right. */
+  value?: ReactNode;
+  hasChevron?: boolean;
+  /** Controls with their own action. They sit beside the pressable area, never inside it. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+}
+
+/** A row that assistive technology reads as one element. It is pressable when it has `onPress`. */
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  leading,
+  value,
+  hasChevron,
+  leadingControl,
+  trailingControl,
+  ...touchableProps
+}: ListRowProps): ReactNode {
+  const contentStyle = [
+    styles.content,
+    Boolean(leadingControl) && styles.afterControl,
+    Boolean(trailingControl) && styles.beforeControl,
+  ];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * PixelRatio.getFontScale() }]}>
+          <Text color={titleColor} numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="footnote" color={subtitleColor} numberOfLines={4}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {typeof value === 'string' ? (
+          <Text variant="secondary" weight="semibold" style={styles.valueText}>
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
+      </View>
+      {hasChevron && <Icon name="chevron-forward" size={16} color="textTertiary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {leadingControl && <View style={styles.leadingControl}>{leadingControl}</View>}
+      {touchableProps.onPress ? (
+        <Touchable {...touchableProps} feedback="tint" containerStyle={styles.main} style={contentStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible testID={touchableProps.testID} style={[styles.main, contentStyle]}>
+          {content}
+        </View>
+      )}
+      {trailingControl && <View style={styles.trailingControl}>{trailingControl}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1, minWidth: 0 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 64,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  afterControl: { paddingLeft: SPACING.xs },
+  beforeControl: { paddingRight: SPACING.xs },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  valueText: { flexShrink: 1 },
+  leadingControl: { paddingLeft: SPACING.sm },
+  trailingControl: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: SPACING.sm },
+});

@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../basics/text';
+import { ErrorNotice } from '../feedback/notice';
+import { LoadingIndicator, type LoadState } from '../feedback/query-view';
+import { useContentPadding } from '../screens/screen';
+import { defineStyles } from '../theme/theme';
+import { RADII, SPACING } from '../theme/tokens';
+import { Separator } from './list-group';
+
+interface ListEntry<Item> {
+  item: Item;
+  isHeader: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+interface PagedListProps<Item> {
+  query: LoadState<Item[]> & { fetchNextPage?: () => void };
+  renderRow: (item: Item) => ReactNode;
+  /** Consecutive items with the same key form one group. It must be a stable function. */
+  getSectionKey?: (item: Item) => string;
+  formatSectionTitle?: (sectionKey: string) => string;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  emptyState: ReactElement;
+}
+
+function listEntries<Item>(items: Item[], getSectionKey?: (item: Item) => string): ListEntry<Item>[] {
+  const sectionKeys = items.map((item) => getSectionKey?.(item) ?? '');
+  return items.flatMap((item, index) => {
+    const isFirst = sectionKeys[index] !== sectionKeys[index - 1];
+    const row = { item, isHeader: false, isFirst, isLast: sectionKeys[index] !== sectionKeys[index + 1] };
+    return isFirst && getSectionKey ? [{ ...row, isHeader: true }, row] : [row];
+  });
+}
+
+/** A virtualized list of grouped rows that loads the next page as it scrolls. Its `Screen` must not scroll. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderRow,
+  getSectionKey,
+  formatSectionTitle = String,
+  header,
+  emptyState,
+}: PagedListProps<Item>): ReactNode {
+  const styles = useStyles();
+  const entries = useMemo(() => listEntries(query.data ?? [], getSectionKey), [query.data, getSectionKey]);
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ item, isHeader }) => (isHeader ? `header:${item.id}` : item.id)}
+      getItemType={({ isHeader }) => (isHeader ? 'header' : 'row')}
+      renderItem={({ item: { item, isHeader, isFirst, isLast } }) =>
+        isHeader ? (
+          <Text
+            variant="secondary"
+            weight="semibold"
+            color="textSecondary"
+            headingLevel={2}
+            style={styles.sectionTitle}
+          >
+            {formatSectionTitle(getSectionKey?.(item) ?? '')}
+          </Text>
+        ) : (
+          <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+            {!isFirst && <Separator />}
+            {renderRow(item)}
+          </View>
+        )
+      }
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={query.data ? emptyState : query.error ? null : <LoadingIndicator />}
+      ListFooterComponent={<ErrorNotice error={query.error} onRetry={query.refetch} />}
+      onEndReached={query.fetchNextPage}
+      onEndReachedThreshold={3}
+      drawDistance={400}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentPadding()}
+    />
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  header: { gap: SPACING.md, paddingBottom: SPACING.lg },
+  sectionTitle: { paddingBottom: SPACING.sm },
+  row: { backgroundColor: colors.surface, overflow: 'hidden' },
+  firstRow: { borderTopLeftRadius: RADII.list, borderTopRightRadius: RADII.list },
+  lastRow: { borderBottomLeftRadius: RADII.list, borderBottomRightRadius: RADII.list, marginBottom: SPACING.lg },
+}));

@@ -1,0 +1,1 @@
+module.exports = require('@libreta/mobile/create-metro-config')(__dirname);

@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    // Runs against the output of `npm run build`.
+    { name: 'release', testDir: 'test/release' },
+  ],
+  globalSetup: './test/browser/support/global-setup.ts',
+  workers: 2,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: getChromiumOptions(),
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Argentina/Buenos_Aires',
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+  },
+});

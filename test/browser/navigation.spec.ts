@@ -1,0 +1,32 @@
+import { pressDialogButton } from './support/actions';
+import { DESKTOP_VIEWPORT, expect, signIn, test } from './support/fixtures';
+
+test.use({ viewport: DESKTOP_VIEWPORT });
+
+test('Back retraces a long sequence of sidebar links', async ({ page, user }) => {
+  await signIn(page, user);
+  const titles = ['More', 'Movements', 'Home', 'Movements', 'More', 'Movements', 'Home'];
+  for (const title of titles) {
+    await page.getByRole('navigation').getByRole('link', { name: title }).click();
+    await expect(page).toHaveTitle(`${title} · Libreta`);
+  }
+  for (const title of ['Home', ...titles].reverse().slice(1)) {
+    await page.goBack();
+    await expect(page).toHaveTitle(`${title} · Libreta`);
+  }
+});
+
+test('Back in a changed form asks first, and an unknown link has a screen', async ({ page, user }) => {
+  await signIn(page, user);
+  await page.getByTestId('add-button').click();
+  await page.getByLabel('Amount', { exact: true }).fill('12');
+  await page.goBack();
+  await pressDialogButton(page, 'Discard your changes?', 'Keep editing');
+  await expect(page.getByLabel('Amount', { exact: true })).toHaveValue('12');
+  await page.getByRole('button', { name: /^Save expense/ }).click();
+  await expect(page.getByTestId('balance')).toHaveText('−$ 12');
+  await expect(page).toHaveURL('/');
+
+  await page.goto('/no/such/page');
+  await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+});

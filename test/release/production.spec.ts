@@ -1,0 +1,52 @@
+import { spawnSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { GOOGLE_CLIENT_ID, startLoopbackGoogle } from '../support/loopback-google';
+import { REPOSITORY_DIRECTORY, startThrowawayServer } from '../support/server-process';
+import { addExpense } from '../browser/support/actions';
+import { expect, test } from '../browser/support/fixtures';
+
+const SERVER_ENTRY = 'server/dist/main.js';
+const TEST_LOGIN_PATTERN = /test-user|Test user|`dev:/;
+
+function readScripts(outputDirectory) {
+  const directory = path.join(REPOSITORY_DIRECTORY, outputDirectory);
+  const fileNames = readdirSync(directory, { recursive: true }).filter((name) => name.endsWith('.js'));
+  return fileNames.map((name) => readFileSync(path.join(directory, name), 'utf8')).join('\n');
+}
+
+test('only the dev bundle holds the test logins', () => {
+  const matches = ['dev/dist', 'apps/mobile/dist', 'server/dist'].map((directory) =>
+    TEST_LOGIN_PATTERN.test(readScripts(directory)),
+  );
+  expect(matches).toEqual([true, false, false]);
+});
+
+test('the production server refuses to start without its configuration and names the variables', () => {
+  const { status, stderr } = spawnSync(process.execPath, [SERVER_ENTRY], { cwd: REPOSITORY_DIRECTORY, env: {} });
+  expect(status).toBe(1);
+  expect(String(stderr)).toContain('DATABASE_URL is required');
+  expect(String(stderr)).toContain('GOOGLE_CLIENT_ID is required');
+});
+
+test('the production build signs in through the Google popup and refuses a test login', async ({ page }) => {
+  const google = await startLoopbackGoogle();
+  const server = await startThrowawayServer(SERVER_ENTRY, {
+    GOOGLE_CLIENT_ID,
+    GOOGLE_AUTHORIZATION_URL: google.authorizationUrl,
+    GOOGLE_CERTIFICATES_URL: google.certificatesUrl,
+  });
+  try {
+    const testLoginResponse = await page.request.post(`${server.url}/auth/google`, { data: { idToken: 'dev:Ana' } });
+    expect(testLoginResponse.status()).toBe(401);
+
+    const response = await page.goto(server.url);
+    expect(response.headers()['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");
+    await page.getByRole('button', { name: 'Sign in with Google' }).click();
+    await addExpense(page, '1500');
+    await expect(page.getByTestId('balance')).toHaveText('−$ 1,500');
+  } finally {
+    await server.stopServer();
+    google.stopServer();
+  }
+});
