@@ -61,6 +61,8 @@ export const preferences = pgTable(
     language: text().$type<Preferences['language']>().notNull(),
     timeZone: text().notNull(),
     calendarLinked: boolean().notNull(),
+    ownUsdArs: text(),
+    ownRateSetAt: isoTimestamp(),
   },
   (table) => createSyncIndexes(table),
 );
@@ -90,8 +92,12 @@ export const movements = pgTable(
     recurringRuleId: uuid(),
     debtId: uuid(),
     createdAt: isoTimestamp().notNull(),
+    counterAmountMinor: int64(),
+    installmentLabel: text(),
+    importId: uuid(),
+    groupId: uuid(),
   },
-  (table) => createSyncIndexes(table, table.recurringRuleId, table.debtId),
+  (table) => createSyncIndexes(table, table.recurringRuleId, table.debtId, table.groupId),
 );
 
 export const recurringRules = pgTable(
@@ -104,6 +110,7 @@ export const recurringRules = pgTable(
     startDate: date().notNull(),
     endDate: date(),
     lastPostedDate: date(),
+    installmentCount: integer(),
     /** The first occurrence that the server has not posted; null once the rule has ended. Never on the wire. */
     nextDueDate: date(),
   },
@@ -125,6 +132,12 @@ export const debts = pgTable(
     date: date(),
     note: text().notNull(),
   },
+  (table) => createSyncIndexes(table),
+);
+
+export const budgets = pgTable(
+  'budgets',
+  { ...syncColumns, categoryId: uuid(), amountMinor: int64().notNull(), currency: text().$type<Currency>().notNull() },
   (table) => createSyncIndexes(table),
 );
 

@@ -1,7 +1,14 @@
 import { object, type InferType } from 'yup';
 import { DEFAULT_TIME_ZONE, isTimeZone } from '../dates/time-zone';
 import { syncRecordFields, type EntityDefinition } from '../sync/entity-definition';
-import { booleanField, createEnumField, createStringField, currencyField } from '../validation/fields';
+import {
+  booleanField,
+  createEnumField,
+  createStringField,
+  currencyField,
+  timestampField,
+  usdArsField,
+} from '../validation/fields';
 
 export const LANGUAGES = ['es', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -17,6 +24,9 @@ export const preferencesSchema = object({
   language: createEnumField(LANGUAGE_PREFERENCES),
   timeZone: createStringField('time_zone_invalid', isTimeZone),
   calendarLinked: booleanField,
+  /** The user's own USD to ARS rate, and when they set it. */
+  ownUsdArs: usdArsField.nullable(),
+  ownRateSetAt: timestampField.nullable(),
 });
 export type Preferences = InferType<typeof preferencesSchema>;
 
@@ -28,6 +38,8 @@ export const preferencesDefinition = {
     language: 'system',
     timeZone: DEFAULT_TIME_ZONE,
     calendarLinked: false,
+    ownUsdArs: null,
+    ownRateSetAt: null,
   },
   serverOwnedFields: ['calendarLinked'],
 } satisfies EntityDefinition<Preferences>;

@@ -1,4 +1,5 @@
 export * from './amount-draft';
+export * from './budget';
 export * from './category';
 export * from './currency';
 export * from './debt';

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import { preferencesDefinition } from '../account/preferences';
 import { mealEntryDefinition } from '../meals/meal-entry';
+import { budgetDefinition } from '../money/budget';
 import { categoryDefinition } from '../money/category';
 import { debtDefinition } from '../money/debt';
 import { movementDefinition } from '../money/movement';
@@ -17,6 +18,7 @@ export const ENTITY_DEFINITIONS = {
   movements: movementDefinition,
   recurringRules: recurringRuleDefinition,
   debts: debtDefinition,
+  budgets: budgetDefinition,
   tasks: taskDefinition,
   noteFolders: noteFolderDefinition,
   notes: noteDefinition,

@@ -70,3 +70,9 @@ export const amountDraftField = string()
     const parsedAmount = parseAmount(text);
     return parsedAmount.ok || context.createError({ message: parsedAmount.code });
   });
+
+/** Pesos per dollar as an exact decimal with a point, such as `1450.50`. */
+export const usdArsField = createStringField(
+  'rate_invalid',
+  (text) => /^\d{1,9}(\.\d{1,4})?$/.test(text) && /[1-9]/.test(text),
+);

@@ -25,6 +25,10 @@ export const movements = sqliteTable(
     debtId: text(),
     createdAt: text().notNull(),
     searchText: text().notNull(),
+    counterAmountMinor: integer(),
+    installmentLabel: text(),
+    importId: text(),
+    groupId: text(),
   },
   (table) => [
     index('movements_date').on(table.date, table.createdAt),
@@ -49,6 +53,7 @@ export const movementTotals = sqliteTable(
     categoryId: text().notNull(),
     amountMinor: integer().notNull(),
     movementCount: integer().notNull(),
+    counterAmountMinor: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.month, table.type, table.currency, table.categoryId] })],
 );
@@ -61,6 +66,7 @@ export const recurringRules = sqliteTable('recurring_rules', {
   startDate: text().notNull(),
   endDate: text(),
   lastPostedDate: text(),
+  installmentCount: integer(),
 });
 
 export const debts = sqliteTable('debts', {
@@ -76,4 +82,11 @@ export const debts = sqliteTable('debts', {
   date: text(),
   note: text().notNull(),
   searchText: text().notNull(),
+});
+
+export const budgets = sqliteTable('budgets', {
+  ...syncColumns,
+  categoryId: text(),
+  amountMinor: integer().notNull(),
+  currency: text().$type<Currency>().notNull(),
 });

@@ -9,6 +9,8 @@ export const preferences = sqliteTable('preferences', {
   language: text().$type<Preferences['language']>().notNull(),
   timeZone: text().notNull(),
   calendarLinked: flag(),
+  ownUsdArs: text(),
+  ownRateSetAt: text(),
 });
 
 /** One entry for each record whose local version the server has not acknowledged. */

@@ -69,6 +69,7 @@ function MovementForm({
 
   const { type, amount, currency } = form.values;
   const amountMinor = parseAmountOrZero(amount);
+  const categoryKind = CATEGORY_KINDS.find((kind) => kind === type);
   const saveLabel = t('save', { type: t(type).toLowerCase() });
   return (
     <FormScreen
@@ -89,7 +90,7 @@ function MovementForm({
         onCurrencyChange={form.getFieldProps('currency').onChange}
         {...form.getFieldProps('amount')}
       />
-      {type !== 'debt' && <CategoryPicker kind={type} {...form.getFieldProps('categoryId')} />}
+      {categoryKind && <CategoryPicker kind={categoryKind} {...form.getFieldProps('categoryId')} />}
       <ListGroup>
         <TextRow icon="create-outline" label={t('note')} {...form.getFieldProps('note')} />
         <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />

@@ -8,11 +8,23 @@ import { CategoryTile } from '../categories';
 import type { ListedMovement } from './read-movements';
 import { useTranslate } from './translations';
 
+const ADJUSTMENT_STYLE = { icon: 'options-outline', amountColor: 'textSecondary' } as const;
+const EXCHANGE_STYLE = { icon: 'swap-horizontal-outline', amountColor: 'savings' } as const;
+
 const TYPE_STYLES: Record<MovementType, { icon: IconName; amountColor: ColorToken }> = {
   expense: { icon: 'arrow-up-outline', amountColor: 'textPrimary' },
   income: { icon: 'arrow-down-outline', amountColor: 'success' },
   saving: { icon: 'wallet-outline', amountColor: 'savings' },
   debt: { icon: 'swap-vertical-outline', amountColor: 'textSecondary' },
+  withdrawal: { icon: 'wallet-outline', amountColor: 'savings' },
+  balance_increase: ADJUSTMENT_STYLE,
+  balance_decrease: ADJUSTMENT_STYLE,
+  savings_increase: ADJUSTMENT_STYLE,
+  savings_decrease: ADJUSTMENT_STYLE,
+  usd_purchase: EXCHANGE_STYLE,
+  usd_sale: EXCHANGE_STYLE,
+  usd_purchase_to_savings: EXCHANGE_STYLE,
+  usd_sale_from_savings: EXCHANGE_STYLE,
 };
 
 interface MovementRowProps {

@@ -107,6 +107,7 @@ export async function sumMovements(reader: Reader, filter: MovementFilter): Prom
       type: table.type,
       currency: table.currency,
       amountMinor: sql<number>`sum(${table.amountMinor})`,
+      counterAmountMinor: sql<number | null>`sum(${table.counterAmountMinor})`,
       movementCount: canUseTotals ? sql<number>`sum(${movementTotals.movementCount})` : sql<number>`count(*)`,
     })
     .from(table)
