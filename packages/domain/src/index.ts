@@ -3,6 +3,7 @@ export * from './collections';
 export * from './colors';
 export * from './dates';
 export * from './errors';
+export * from './groups';
 export * from './limits';
 export * from './meals';
 export * from './money';
