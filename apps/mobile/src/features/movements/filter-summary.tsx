@@ -1,15 +1,19 @@
 import { computeMoneyTotals, CURRENCIES } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { AmountText, Row, Text } from '../../ui';
-import type { MovementFilter } from './movement-filter';
+import { TYPE_GROUPS, type MovementFilter } from './movement-filter';
 import { useMovementSums } from './queries';
 import { useMovementsSummary } from './use-movements-summary';
 
-/** The count of what matches and its total: the plain sum for one type, and the effect on the balance for several. */
+/**
+ * The count of what matches and its total: the plain sum for one type, the effect on balance and savings together
+ * for a group of types, and the effect on the balance without a type filter.
+ */
 export function FilterSummary({ filter }: { filter: MovementFilter }): ReactNode {
   const countText = useMovementsSummary(filter);
   const sums = useMovementSums(filter).data ?? [];
   const totals = computeMoneyTotals(sums);
+  const isSigned = !filter.type || TYPE_GROUPS[filter.type].length > 1;
   if (sums.length === 0) return null;
 
   return (
@@ -20,9 +24,10 @@ export function FilterSummary({ filter }: { filter: MovementFilter }): ReactNode
       <Row isWrapping gap="md" style={{ flexShrink: 1 }}>
         {CURRENCIES.map((currency) => {
           const currencySum = sums.find((sum) => sum.currency === currency);
-          if (!currencySum) return null;
-          const amountMinor = filter.type ? currencySum.amountMinor : totals[currency].balanceMinor;
-          return <AmountText key={currency} amountMinor={amountMinor} currency={currency} hasPlusSign={!filter.type} />;
+          const effectMinor = totals[currency].balanceMinor + (filter.type ? totals[currency].savingsMinor : 0);
+          if (!currencySum && effectMinor === 0) return null;
+          const amountMinor = currencySum && !isSigned ? currencySum.amountMinor : effectMinor;
+          return <AmountText key={currency} amountMinor={amountMinor} currency={currency} hasPlusSign={isSigned} />;
         })}
       </Row>
     </Row>
