@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from '../package.json';
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', 'set-rate': 'src/rates/set-rate-command.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -7,6 +7,7 @@ import { registerSignInRoutes, registerSignOutRoute, type SignInDependencies } f
 import { registerErrorHandlers } from './http/error-handlers';
 import { registerHealthRoute } from './http/health-route';
 import { registerRateLimit } from './http/rate-limit';
+import { registerRateRoutes } from './rates/routes';
 import { registerSyncRoutes } from './sync/routes';
 import { rewriteNavigationUrl } from './web/navigation';
 
@@ -46,6 +47,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     await api.register(async (userApi) => {
       requireSession(userApi, dependencies);
       registerSignOutRoute(userApi, dependencies);
+      registerRateRoutes(userApi, dependencies);
       await registerSyncRoutes(userApi, dependencies);
     });
   });

@@ -1,10 +1,10 @@
-import { getEarlierDate, getLaterDate, getPeriodRange, MOVEMENT_TYPES } from '@libreta/domain';
+import { getEarlierDate, getLaterDate, getPeriodRange } from '@libreta/domain';
 import { useState, type ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
 import { useToday } from '../../state';
 import { Chip, DateRow, ListGroup, OptionSheet, Row, type ChoiceProps } from '../../ui';
 import { toCategoryOption, useCategories } from '../categories';
-import { NO_CATEGORY_ID, type MovementFilter } from './movement-filter';
+import { NO_CATEGORY_ID, TYPE_GROUP_NAMES, type MovementFilter } from './movement-filter';
 import { useTranslate } from './translations';
 
 const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'customRange'] as const;
@@ -61,7 +61,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
           label={t('type')}
           options={[
             { value: undefined, label: t('allTypes') },
-            ...MOVEMENT_TYPES.map((value) => ({ value, label: t(value) })),
+            ...TYPE_GROUP_NAMES.map((value) => ({ value, label: t(value) })),
           ]}
           value={type}
           onChange={(value) => onChange({ type: value })}

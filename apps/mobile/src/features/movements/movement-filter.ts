@@ -1,7 +1,7 @@
 import {
   CURRENCIES,
   isCalendarDate,
-  MOVEMENT_TYPES,
+  TRANSFER_TYPES,
   type Currency,
   type DateRange,
   type MovementType,
@@ -10,9 +10,21 @@ import {
 /** The `categoryId` that matches movements whose category is absent or deleted. */
 export const NO_CATEGORY_ID = 'none';
 
+/** The options of the type filter, and the movement types that each matches. */
+export const TYPE_GROUPS = {
+  expense: ['expense'],
+  income: ['income'],
+  saving: ['saving'],
+  debt: ['debt'],
+  ...TRANSFER_TYPES,
+} satisfies Record<string, readonly MovementType[]>;
+type TypeGroup = keyof typeof TYPE_GROUPS;
+
+export const TYPE_GROUP_NAMES = Object.keys(TYPE_GROUPS) as TypeGroup[];
+
 /** The field names are also the query parameters of `/movements`. */
 export interface MovementFilter extends Partial<DateRange> {
-  type?: MovementType;
+  type?: TypeGroup;
   currency?: Currency;
   categoryId?: string;
   searchText?: string;
@@ -33,7 +45,7 @@ export function parseMovementFilter(parameters: Record<string, unknown>): Moveme
   const readDate = (value: unknown): string | undefined =>
     isCalendarDate(readText(value) ?? '') ? readText(value) : undefined;
   return {
-    type: MOVEMENT_TYPES.find((type) => type === parameters.type),
+    type: TYPE_GROUP_NAMES.find((type) => type === parameters.type),
     currency: CURRENCIES.find((currency) => currency === parameters.currency),
     categoryId: readText(parameters.categoryId),
     startDate: readDate(parameters.startDate),

@@ -8,6 +8,11 @@ export function NoMovementsState(): ReactNode {
   return (
     <EmptyState icon="receipt-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
       <Button label={t('addMovement')} icon="add" onPress={() => router.push('/movements/new')} />
+      <Button
+        label={t('setOpeningBalance')}
+        variant="secondary"
+        onPress={() => router.push('/transfers/new?kind=adjustment')}
+      />
     </EmptyState>
   );
 }

@@ -8,9 +8,9 @@ import {
   type Movement,
   type MovementAmount,
 } from '@libreta/domain';
-import { and, desc, eq, getTableColumns, gt, gte, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, gte, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
 import { categories, isAnyOf, isLive, matchesSearch, movements, movementTotals, type Reader } from '../../database';
-import { NO_CATEGORY_ID, type MovementFilter } from './movement-filter';
+import { NO_CATEGORY_ID, TYPE_GROUPS, type MovementFilter } from './movement-filter';
 
 export type ListedMovement = Movement & { category: Pick<Category, 'name' | 'icon' | 'color'> | null };
 export type MovementCursor = Pick<Movement, 'date' | 'createdAt' | 'id'>;
@@ -26,13 +26,13 @@ function matchesClassification(
 ): SQL | undefined {
   const hasNoCategory = sql`coalesce(${table.categoryId}, '') not in (select id from ${categories} where not deleted)`;
   return and(
-    type && eq(table.type, type),
+    type && inArray(table.type, [...TYPE_GROUPS[type]]),
     currency && eq(table.currency, currency),
     categoryId === NO_CATEGORY_ID ? hasNoCategory : categoryId ? eq(table.categoryId, categoryId) : undefined,
   );
 }
 
-/** Each word of `searchText` must be in the note, be in the category's name, or be the amount. */
+/** Each word of `searchText` must be in the note, be in the category's name, or be an amount. */
 async function buildSearchCondition(reader: Reader, searchText = ''): Promise<SQL | undefined> {
   const terms = listSearchTerms(searchText);
   if (terms.length === 0) return undefined;
@@ -44,6 +44,7 @@ async function buildSearchCondition(reader: Reader, searchText = ''): Promise<SQ
     return or(
       matchesSearch(movements, term),
       eq(movements.amountMinor, parseAmountOrZero(term)),
+      eq(movements.counterAmountMinor, parseAmountOrZero(term)),
       categoryIds.length > 0 ? isAnyOf(movements.categoryId, categoryIds) : undefined,
     );
   });
