@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
-import { createGoogleIdentityProvider } from './src/features/auth';
+import { createGoogleProviders } from './src/features/auth';
 import { App, createDeviceServices } from './src/root';
 
 const deviceServices = createDeviceServices(process.env.EXPO_PUBLIC_SERVER_URL);
-const services = { ...deviceServices, identityProvider: createGoogleIdentityProvider(deviceServices) };
+const services = { ...deviceServices, ...createGoogleProviders(deviceServices) };
 
 registerRootComponent(() => <App services={services} />);

@@ -5,6 +5,7 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { Alert } from 'react-native';
+import { fakeCalendarGrantProvider } from '../../dev/client/fake-calendar-grant-provider';
 import { signInApiUser } from '../support/api-user';
 import { createNodeSqliteStorage } from '../support/node-sqlite-storage';
 import { fetchOverHttp } from './fetch-over-http';
@@ -18,7 +19,13 @@ export function createApiUser() {
 }
 
 export function createServices(overrides) {
-  return { serverUrl, fetch: fetchOverHttp, sqliteStorage: createNodeSqliteStorage(), ...overrides };
+  return {
+    serverUrl,
+    fetch: fetchOverHttp,
+    sqliteStorage: createNodeSqliteStorage(),
+    calendarGrantProvider: fakeCalendarGrantProvider,
+    ...overrides,
+  };
 }
 
 /** Renders the signed-in app at `location` as `user`, with real routes, real SQLite and the real API. */

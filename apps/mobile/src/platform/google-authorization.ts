@@ -10,7 +10,7 @@ export interface GoogleAuthorization {
   request: AuthRequest;
 }
 
-/** Opens Google's consent page. Resolves to null when the user closes it; expo-auth-session checks `state`. */
+/** Opens Google's consent page. Resolves to null when the user closes it or declines; AuthRequest checks `state`. */
 export async function requestGoogleAuthorization(
   serverUrl: string,
   { clientId, authorizationEndpoint }: GoogleClientSettings,
@@ -18,6 +18,8 @@ export async function requestGoogleAuthorization(
 ): Promise<GoogleAuthorization | null> {
   const request = new AuthRequest({ ...config, clientId, redirectUri: serverUrl + REDIRECT_PATH });
   const result = await request.promptAsync({ authorizationEndpoint }, { preferUniversalLinks: true });
-  if (result.type === 'error') throw new Error(`Google authorization failed with code=${result.error?.code}`);
+  if (result.type === 'error' && result.params.error !== 'access_denied') {
+    throw new Error(`Google authorization failed with code=${result.error?.code}`);
+  }
   return result.type === 'success' ? { parameters: result.params, request } : null;
 }

@@ -2,5 +2,6 @@ export * from './api-client';
 export { countOutboxEntries, readBaseVersions } from './outbox';
 export * from './record-writer';
 export { postDueOccurrences } from './server-records';
+export { readServerStatus } from './server-status';
 export * from './sync-engine';
 export * from './sync-state';

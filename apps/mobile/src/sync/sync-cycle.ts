@@ -1,16 +1,11 @@
-import { getErrorCode, MAX_SYNC_RECORD_COUNT, type PullResponse, type PushResponse } from '@libreta/domain';
+import { getErrorCode, MAX_SYNC_RECORD_COUNT, type PushResponse } from '@libreta/domain';
 import { and, isNull } from 'drizzle-orm';
 import { outbox, syncState, type Transaction } from '../database';
 import { holdsVersions, type OutboxVersion } from './outbox';
+import { pullChanges, SYNC_TIMEOUT_MS } from './pull-changes';
 import { readPushBatch } from './push-batch';
-import { applyServerRecords, postDueOccurrences, reconcileMarkedSources } from './server-records';
-import { readSyncState, type SyncClient, type SyncState } from './sync-state';
-
-/** Long enough for a full page on a slow mobile connection. */
-const SYNC_TIMEOUT_MS = 90_000;
-
-/** Smaller differences are network latency and are not stored. */
-const CLOCK_TOLERANCE_MS = 1_000;
+import { applyServerRecords, postDueOccurrences } from './server-records';
+import { readSyncState, type SyncClient } from './sync-state';
 
 type PushOutcome = Omit<PushResponse, 'serverTime'>;
 
@@ -51,48 +46,13 @@ async function pushChanges({ api, database }: SyncClient, deviceId: string, sign
   }
 }
 
-type PullPage = PullResponse & { clockOffsetMs: number };
-
-async function fetchPullPage(client: SyncClient, since: string | undefined, signal?: AbortSignal): Promise<PullPage> {
-  const options = { query: { since }, signal, timeoutMs: SYNC_TIMEOUT_MS };
-  const response = await client.api.request<PullResponse>('GET', '/sync/pull', options);
-  return { ...response, clockOffsetMs: Date.parse(response.serverTime) - client.getDeviceNowMs() };
-}
-
-/** Commits the page's records together with its cursor. */
-function applyPullPage(client: SyncClient, page: PullPage, initialState: SyncState): Promise<void> {
-  return client.database.runTransaction(async (transaction) => {
-    await applyServerRecords(transaction, page.changes);
-    const hasClockDrifted = Math.abs(page.clockOffsetMs - initialState.clockOffsetMs) > CLOCK_TOLERANCE_MS;
-    if (hasClockDrifted || page.nextCursor !== initialState.cursor || !initialState.hasCompletedPull) {
-      await transaction.update(syncState).set({
-        cursor: page.nextCursor,
-        ...(hasClockDrifted && { clockOffsetMs: page.clockOffsetMs }),
-        ...(!page.hasMore && { hasCompletedPull: true }),
-      });
-    }
-    if (!page.hasMore) await reconcileMarkedSources(transaction, client.getDeviceNowMs());
-  });
-}
-
-async function pullChanges(client: SyncClient, initialState: SyncState, signal?: AbortSignal): Promise<void> {
-  let page: PullPage | null = await fetchPullPage(client, initialState.cursor ?? undefined, signal);
-  while (page) {
-    // The next page downloads while this one is written.
-    const nextPagePromise: Promise<PullPage> | null = page.hasMore
-      ? fetchPullPage(client, page.nextCursor, signal)
-      : null;
-    nextPagePromise?.catch(() => undefined);
-    await applyPullPage(client, page, initialState);
-    page = await nextPagePromise;
-  }
-}
-
 /** Pushes until nothing is left to send, then pulls until `hasMore` is false. One cycle may run at a time. */
 export async function runSyncCycle(client: SyncClient, signal?: AbortSignal): Promise<void> {
-  const state = await readSyncState(client.database.reader, client.getDeviceNowMs());
-  await pushChanges(client, state.deviceId, signal);
-  await pullChanges(client, state, signal);
+  for (let isComplete = false; !isComplete;) {
+    const { deviceId, cursor } = await readSyncState(client.database.reader, client.getDeviceNowMs());
+    await pushChanges(client, deviceId, signal);
+    isComplete = await pullChanges(client, cursor, signal);
+  }
   // The pull may have changed today, through the clock offset or the time zone.
   await postDueOccurrences(client);
 }

@@ -27,6 +27,8 @@ export interface PullResponse {
   hasMore: boolean;
   serverTime: string;
   calendarError?: 'calendar_revoked';
+  /** When the database was last restored from a backup. A device that sees a new value uploads its records again. */
+  restoredAt?: string;
 }
 
 export interface SyncEventsResponse {
