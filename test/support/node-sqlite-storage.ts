@@ -10,6 +10,7 @@ export function createNodeSqliteStorage(getFilePath = (_databaseName) => ':memor
       return {
         close: async () => void database.close(),
         async execute(sql, parameters) {
+          if (!parameters) return database.exec(sql) && [];
           // better-sqlite3 binds every number as a float; expo-sqlite binds whole numbers as integers.
           const values = parameters.map((value) => (Number.isInteger(value) ? BigInt(value) : value));
           const statement = database.prepare(sql);

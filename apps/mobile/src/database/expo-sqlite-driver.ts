@@ -11,6 +11,7 @@ export const expoSqliteDriver: SqliteDriver = {
     return {
       close: () => database.closeAsync(),
       async execute(sql, parameters) {
+        if (!parameters) return database.execAsync(sql).then(() => []);
         const statement = await database.prepareAsync(sql);
         try {
           const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);

@@ -32,13 +32,13 @@ function createQueryBuilder(execute: SqlExecutor): Transaction {
 
 async function runSqlTransaction<Result>(execute: SqlExecutor, work: () => Promise<Result>): Promise<Result> {
   try {
-    await execute('begin', []);
+    await execute('begin');
     const result = await work();
-    await execute('commit', []);
+    await execute('commit');
     return result;
   } catch (error) {
     // After a full disk or an I/O error SQLite has already rolled back, and this statement fails.
-    await execute('rollback', []).catch(() => undefined);
+    await execute('rollback').catch(() => undefined);
     if (error instanceof CodedError) throw error;
     throw new CodedError('storage_failed', 'The SQLite transaction was rolled back', { cause: error });
   }

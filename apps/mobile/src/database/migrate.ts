@@ -9,6 +9,5 @@ export async function applyMigrations(execute: SqlExecutor): Promise<void> {
     throw new CodedError('app_outdated', `user_version=${appliedCount} is above this build's ${migrations.length}`);
   }
   if (appliedCount === migrations.length) return;
-  for (const statement of migrations.slice(appliedCount).flat()) await execute(statement, []);
-  await execute(`pragma user_version = ${migrations.length}`, []);
+  await execute([...migrations.slice(appliedCount).flat(), `pragma user_version = ${migrations.length}`].join(';\n'));
 }

@@ -49,7 +49,10 @@ export function createRecordRepository(transaction: Transaction): RecordReposito
       return values.length === 0 ? [] : selectRecords(transaction, entity, isAnyOf(column, values));
     },
 
-    /** Binds all rows as one JSON parameter, which on web is several times faster than a statement per row. */
+    /**
+     * Binds all rows as one JSON parameter, which on web is several times faster than a statement per row.
+     * Materializing parses each row once, where `json_each` alone would parse it once per column.
+     */
     async upsertRecords(entity, records) {
       if (records.length === 0) return;
       const columns = listColumns(entity);
@@ -64,8 +67,9 @@ export function createRecordRepository(transaction: Transaction): RecordReposito
       const assignments = names.filter((name) => name !== '"id"').map((name) => `${name} = excluded.${name}`);
       await transaction.run(sql`
         insert into ${ENTITY_TABLES[entity]} (${sql.raw(names.join(', '))})
+        with records as materialized (select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
         select ${sql.raw(names.map((_, index) => `value ->> ${index}`).join(', '))}
-        from json_each(${JSON.stringify(rows)}) where true
+        from records where true
         on conflict (id) do update set ${sql.raw(assignments.join(', '))}
       `);
     },

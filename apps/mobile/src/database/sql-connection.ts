@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 
 export type SqlValue = string | number | null;
 
-/** Runs one statement and returns its rows as arrays. */
-export type SqlExecutor = (sql: string, parameters: SqlValue[]) => Promise<SqlValue[][]>;
+/** Runs one statement and returns its rows as arrays. Without `parameters`, `sql` is a script that returns none. */
+export type SqlExecutor = (sql: string, parameters?: SqlValue[]) => Promise<SqlValue[][]>;
 
 /**
  * Gives `work` exclusive use of the database. All access is serialized, because expo-sqlite shares one
@@ -21,6 +21,9 @@ export interface SqliteDriver {
   openDatabase(databaseName: string): Promise<{ execute: SqlExecutor; close(): Promise<void> }>;
   deleteDatabase(databaseName: string): Promise<void>;
 }
+
+/** Opening this database starts the engine without creating a file. */
+export const IN_MEMORY_DATABASE_NAME = ':memory:';
 
 export function getDatabaseName(userId: string): string {
   return `libreta-${userId}.db`;

@@ -5,7 +5,7 @@ export const HOST_CHANGED = 'The tab that hosts SQLite changed during the lease'
 
 export type HostCommand =
   | { kind: 'open' | 'delete'; databaseName: string }
-  | { kind: 'execute'; databaseName: string; sql: string; parameters: SqlValue[] };
+  | { kind: 'execute'; databaseName: string; sql: string; parameters?: SqlValue[] };
 
 /** A lease is one period of exclusive access: a single query or a whole transaction. */
 export type HostRequest = HostCommand & { leaseId: string; isLeaseStart: boolean };

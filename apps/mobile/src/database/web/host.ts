@@ -13,7 +13,7 @@ export function createHost(storage: SqliteStorage): Host {
 
   /** A transaction that is still open belongs to a tab that closed before committing. */
   async function startLease(leaseId: string): Promise<void> {
-    await transactionConnection?.((execute) => execute('rollback', [])).catch(() => undefined);
+    await transactionConnection?.((execute) => execute('rollback')).catch(() => undefined);
     transactionConnection = undefined;
     currentLeaseId = leaseId;
   }
