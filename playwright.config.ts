@@ -22,6 +22,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/Argentina/Buenos_Aires',
     contextOptions: { reducedMotion: 'reduce' },
+    // A service worker hides requests from `page.route`; the tests of offline loading allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

@@ -12,6 +12,9 @@ const ICONS = [
   { path: 'assets/adaptive-icon.png', size: 1024, logoPercent: 50 },
   { path: 'assets/favicon.png', size: 96, logoPercent: 84, background: BRAND_FILL, radiusPercent: 22 },
   { path: 'assets/logo.png', size: 216, logoPercent: 100 },
+  { path: 'public/icons/icon-192.png', size: 192, logoPercent: 70, background: BRAND_FILL, radiusPercent: 22 },
+  { path: 'public/icons/icon-512.png', size: 512, logoPercent: 70, background: BRAND_FILL, radiusPercent: 22 },
+  { path: 'public/icons/maskable-512.png', size: 512, logoPercent: 62, background: BRAND_FILL },
 ];
 
 const logoSvg = readFileSync(`${APP_DIRECTORY}/assets/logo.svg`, 'utf8');

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { build } from 'esbuild';
+import { generateSW } from 'workbox-build';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expo-command.mjs';
 
 // Builds the Expo project in the working directory, `apps/mobile` or `dev`, into its `dist` directory.
@@ -31,6 +32,23 @@ await build({
   resolveExtensions: ['.web.ts', '.web.js', '.ts', '.tsx', '.js'],
   define: { __DEV__: 'false', 'process.env.EXPO_OS': '"web"', global: 'globalThis' },
 });
+
+const { warnings } = await generateSW({
+  globDirectory: OUTPUT_DIRECTORY,
+  globPatterns: ['**/*.{html,js,css,wasm,ttf,png,ico,webmanifest}'],
+  // Replaces the default, which would skip the fonts and SQLite under `assets/…node_modules`.
+  globIgnores: ['auth/**'],
+  dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+  maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/(auth|\.well-known)\//],
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  mode: 'production',
+  swDest: path.join(OUTPUT_DIRECTORY, 'service-worker.js'),
+});
+if (warnings.length > 0) throw new Error(`The service worker is incomplete: ${warnings.join('; ')}`);
 
 const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
 await Promise.all(

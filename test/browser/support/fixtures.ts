@@ -6,8 +6,9 @@ export { expect };
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
-/** Chromium's own line for a failed or refused request, which offline and error tests cause on purpose. */
-const NETWORK_LOG_PATTERN = /^Failed to load resource: (net::ERR_|the server responded with a status of)/;
+/** Chromium's line for a request that a test fails on purpose, and Playwright's for the blocked service worker. */
+const EXPECTED_LOG_PATTERN =
+  /^Failed to load resource: (net::ERR_|the server responded with a status of)|blocked by Playwright$/;
 
 export function getToday() {
   return getDateInTimeZone(Date.now(), DEFAULT_TIME_ZONE);
@@ -40,7 +41,7 @@ export const test = baseTest.extend({
     await provide((context) => {
       context.on('weberror', (webError) => messages.push(webError.error().stack ?? webError.error().message));
       context.on('console', (message) => {
-        const isProblem = ['error', 'warning'].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text());
+        const isProblem = ['error', 'warning'].includes(message.type()) && !EXPECTED_LOG_PATTERN.test(message.text());
         if (isProblem) messages.push(message.text());
       });
     });

@@ -2,6 +2,7 @@ import type { Session } from '@libreta/domain';
 import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { FirstSyncStatus, useDeviceTimeZone } from '../features/account';
+import { useOfflineInstallation } from '../features/app-update';
 import { useHasCompletedPull, usePreferences } from '../state';
 import { AccountContext } from '../state/account';
 import { openAccount, type EndSession, type OpenAccount } from '../state/open-account';
@@ -22,6 +23,7 @@ function AccountEffects(): null {
   const applyAppearance = use(ApplyAppearanceContext);
   useEffect(() => applyAppearance({ theme, language }), [applyAppearance, theme, language]);
   useDeviceTimeZone();
+  useOfflineInstallation();
   return null;
 }
 

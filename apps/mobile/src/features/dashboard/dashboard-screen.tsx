@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip, Column, defineStyles, Row, Screen, SPACING, useIsWideLayout } from '../../ui';
 import { useSyncStatus } from '../account';
+import { UpdateNotice } from '../app-update';
 import { DashboardHeader } from './dashboard-header';
 import { RecentMovements } from './recent-movements';
 import { useTranslate } from './translations';
@@ -28,6 +29,7 @@ function PhoneContent(): ReactNode {
         <Chip {...linkProps} icon="receipt-outline" label={t('movements')} onPress={() => router.push('/movements')} />
       </Row>
       <SyncStatusChip />
+      <UpdateNotice />
       <RecentMovements />
     </>
   );
@@ -39,6 +41,7 @@ function WideContent(): ReactNode {
     <Row gap="xxl" style={styles.columns}>
       <Column gap="xl" style={styles.mainColumn}>
         <DashboardHeader />
+        <UpdateNotice />
         <RecentMovements />
       </Column>
     </Row>

@@ -1,0 +1,2 @@
+export { UpdateNotice } from './update-notice';
+export { useOfflineInstallation } from './use-offline-installation';

@@ -1,0 +1,40 @@
+import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { REPOSITORY_DIRECTORY } from '../support/server-process';
+import { addExpense } from './support/actions';
+import { expect, signIn, test } from './support/fixtures';
+
+const SERVICE_WORKER_PATH = path.join(REPOSITORY_DIRECTORY, 'dev/dist/service-worker.js');
+
+test.use({ serviceWorkers: 'allow' });
+// One test rewrites the service worker that the other installs.
+test.describe.configure({ mode: 'default' });
+
+test.beforeEach(async ({ page, user }) => {
+  await signIn(page, user);
+  await expect.poll(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller))).toBe(true);
+});
+
+test('the app reloads offline and keeps what was saved offline', async ({ page, context }) => {
+  await context.setOffline(true);
+  await addExpense(page, '250', 'Offline');
+  await page.goto('/movements');
+  await expect(page.getByTestId('filter-summary')).toContainText('250');
+});
+
+test('an update waits for the user and leaves the draft of another tab alone', async ({ page, context }) => {
+  const draftTab = await context.newPage();
+  await draftTab.goto('/movements/new');
+  await draftTab.getByLabel('Amount', { exact: true }).fill('77');
+
+  const originalScript = readFileSync(SERVICE_WORKER_PATH);
+  appendFileSync(SERVICE_WORKER_PATH, '\n// A later release.\n');
+  try {
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name: 'Update' }).click()]);
+    await draftTab.getByRole('button', { name: /^Save expense/ }).click();
+    await expect(page.getByTestId('balance')).toHaveText('−$ 77');
+  } finally {
+    writeFileSync(SERVICE_WORKER_PATH, originalScript);
+  }
+});
