@@ -16,7 +16,7 @@ export function createTaskSeries(task: Omit<TaskSeries, 'anchorDate'> & Pick<Tas
  * this occurrence and not before the day on which it was closed.
  */
 export function produceNextTasks(task: Task): Task[] {
-  const closedAt = task.status === 'done' ? (task.completedAt ?? task.updatedAt) : task.skippedAt;
+  const closedAt = task.status === 'done' ? (task.completedAt ?? task.updatedAt) : task.deleted && task.skippedAt;
   if (task.repeat === 'none' || !closedAt) return [];
 
   const series = task.series ?? createTaskSeries(task);

@@ -1,0 +1,2 @@
+export { ReminderPermissionNotice } from './permission-notice';
+export { useReminders } from './use-reminders';

@@ -1,0 +1,66 @@
+import { addDaysToDate, type CalendarDate } from '@libreta/domain';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useDateFormatter } from '../../i18n';
+import { useToday } from '../../state';
+import { Chip, EmptyState, PagedList, PeriodStepper, Row } from '../../ui';
+import { useDayTaskPages } from './queries';
+import { QuickAddField } from './quick-add-field';
+import type { ListedTask } from './read-tasks';
+import { TaskRow } from './task-row';
+import { useTranslate } from './translations';
+
+/** From this many on, overdue tasks push today's off the screen, so they can be hidden. */
+const COLLAPSIBLE_OVERDUE_COUNT = 6;
+
+type SectionKey = 'overdueSection' | 'openSection' | 'doneSection';
+
+interface DayViewProps {
+  date: CalendarDate;
+  onChangeDate: (date: CalendarDate) => void;
+}
+
+export function DayView({ date, onChangeDate }: DayViewProps): ReactNode {
+  const t = useTranslate();
+  const { formatDate, formatDay } = useDateFormatter();
+  const today = useToday();
+  const isToday = date === today;
+  const [isOverdueHidden, setIsOverdueHidden] = useState(false);
+  const query = useDayTaskPages({ date, includesOverdue: isToday && !isOverdueHidden });
+  const getSectionKey = useCallback(
+    (task: ListedTask): SectionKey =>
+      task.status === 'open' && task.date < today ? 'overdueSection' : `${task.status}Section`,
+    [today],
+  );
+  const overdueCount = query.data?.filter((task) => task.date < today).length ?? 0;
+
+  const header = (
+    <>
+      <PeriodStepper
+        title={isToday ? t('todayTitle', { day: formatDate(date, 'weekdayDay') }) : formatDay(date, today, 'long')}
+        previousLabel={t('previousDay')}
+        nextLabel={t('nextDay')}
+        onStep={(offset) => onChangeDate(addDaysToDate(date, offset))}
+      />
+      <QuickAddField date={date} />
+      {isToday && (isOverdueHidden || overdueCount >= COLLAPSIBLE_OVERDUE_COUNT) && (
+        <Row>
+          <Chip
+            icon={isOverdueHidden ? 'eye-outline' : 'eye-off-outline'}
+            label={t(isOverdueHidden ? 'showOverdue' : 'hideOverdue')}
+            onPress={() => setIsOverdueHidden(!isOverdueHidden)}
+          />
+        </Row>
+      )}
+    </>
+  );
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      renderRow={(task) => <TaskRow hasActions task={task} />}
+      getSectionKey={getSectionKey}
+      formatSectionTitle={(sectionKey) => t(sectionKey as SectionKey)}
+      emptyState={<EmptyState icon="checkbox-outline" title={t('emptyDayTitle')} message={t('emptyDayMessage')} />}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  booleanField,
+  createTaskDraft,
+  TASK_PRIORITIES,
+  TASK_REPEATS,
+  taskDraftSchema,
+  toTaskDraft,
+  type Task,
+  type TaskDraft,
+} from '@libreta/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCommonTranslate } from '../../i18n';
+import { useAccount, useRecordId, useToday } from '../../state';
+import { writeRecords } from '../../sync';
+import {
+  ColorPicker,
+  Column,
+  DateRow,
+  FormLoader,
+  FormScreen,
+  ListGroup,
+  SegmentedControl,
+  SelectRow,
+  SwitchRow,
+  Text,
+  TextField,
+  TimeRow,
+  useForm,
+} from '../../ui';
+import { CalendarSyncRow } from '../calendar';
+import { ReminderPermissionNotice } from '../reminders';
+import { saveTask } from './mutations';
+import { useStoredTask } from './queries';
+import { parseTaskRouteParams, useUnderlyingDayDate } from './route-params';
+import { requestTaskDeletion } from './task-actions';
+import { useTranslate } from './translations';
+
+const taskFormSchema = taskDraftSchema.shape({ appliesToSeries: booleanField });
+
+function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft }): ReactNode {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const account = useAccount();
+  const today = useToday();
+  const id = useRecordId(task?.id);
+  const form = useForm({
+    schema: taskFormSchema,
+    initialValues: { ...initialDraft, appliesToSeries: false },
+    onSubmit: ({ appliesToSeries, ...draft }) =>
+      writeRecords(account, (writer) => saveTask(writer, id, draft, appliesToSeries ? 'series' : 'occurrence')),
+  });
+  const { repeat, time, appliesToSeries } = form.values;
+  const continuesSeries = task?.status === 'open' && repeat !== 'none' && repeat === task.repeat;
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(task ? 'editTask' : 'newTask')}
+      onDelete={task && (() => requestTaskDeletion(account, task))}
+    >
+      <TextField label={t('titleField')} autoFocus={!task} {...form.getFieldProps('title')} />
+      <ListGroup>
+        <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />
+        <TimeRow
+          label={t('time')}
+          emptyText={t('noTime')}
+          {...form.getFieldProps('time')}
+          onClear={() => form.setValues({ time: null })}
+        />
+        <SelectRow
+          label={t('repeat')}
+          icon="repeat-outline"
+          options={TASK_REPEATS.map((value) => ({ value, label: t(value) }))}
+          {...form.getFieldProps('repeat')}
+        />
+        {continuesSeries && (
+          <SwitchRow
+            label={t('applyToSeries')}
+            subtitle={appliesToSeries ? undefined : t('occurrenceOnly')}
+            icon="layers-outline"
+            {...form.getFieldProps('appliesToSeries')}
+          />
+        )}
+        <CalendarSyncRow {...form.getFieldProps('syncCalendar')} />
+      </ListGroup>
+      {time !== null && <ReminderPermissionNotice />}
+      <Column gap="xs">
+        <Text aria-hidden variant="footnote" color="textSecondary">
+          {t('priority')}
+        </Text>
+        <SegmentedControl
+          label={t('priority')}
+          options={TASK_PRIORITIES.map((value) => ({ value, label: t(`priority${value}`) }))}
+          {...form.getFieldProps('priority')}
+        />
+      </Column>
+      <ColorPicker {...form.getFieldProps('color')} />
+      <TextField multiline label={t('notes')} {...form.getFieldProps('notes')} />
+    </FormScreen>
+  );
+}
+
+export function NewTaskScreen(): ReactNode {
+  const today = useToday();
+  const dayDate = useUnderlyingDayDate();
+  const { date } = parseTaskRouteParams(useLocalSearchParams());
+  return <TaskForm initialDraft={createTaskDraft(date ?? dayDate ?? today)} />;
+}
+
+export function EditTaskScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <FormLoader title={useTranslate()('editTask')} query={useStoredTask(id)}>
+      {(task) => <TaskForm task={task} initialDraft={toTaskDraft(task)} />}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Notifications from 'expo-notifications';
+import type { LocalNotification, NotificationScheduler } from './notifications.types';
+
+const CHANNEL_ID = 'reminders';
+
+/** Android reports `denied` with `canAskAgain` both before the first prompt and after the first refusal. */
+const PERMISSION_REQUESTED_KEY = 'libreta.notificationPermissionRequested';
+
+// Without a handler, a notification that is due while the app is in the foreground is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** A scheduled request reports its trigger differently on each platform, so the identifier carries the time. */
+function getIdentifier({ id, triggerEpochMs }: LocalNotification): string {
+  return `${id}.${triggerEpochMs}`;
+}
+
+export const notificationScheduler: NotificationScheduler | null = {
+  async getPermission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain && !(await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) ? 'undetermined' : 'denied';
+  },
+
+  async requestPermission() {
+    await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+  },
+
+  async configureChannel(name) {
+    if (process.env.EXPO_OS !== 'android') return;
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
+  },
+
+  async replaceScheduled(notifications) {
+    const unscheduled = new Map(notifications.map((notification) => [getIdentifier(notification), notification]));
+    for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+      const expected = unscheduled.get(identifier);
+      if (expected?.title === content.title && expected.body === content.body) unscheduled.delete(identifier);
+      else await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+    for (const [identifier, { title, body, path, triggerEpochMs }] of unscheduled) {
+      if (triggerEpochMs <= Date.now()) continue;
+      await Notifications.scheduleNotificationAsync({
+        identifier,
+        content: { title, body, sound: true, data: { path } },
+        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: triggerEpochMs, channelId: CHANNEL_ID },
+      });
+    }
+  },
+
+  async removeAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+    Notifications.clearLastNotificationResponse();
+  },
+
+  subscribeToTaps(listener) {
+    const handleResponse = (response: Notifications.NotificationResponse | null): void => {
+      const path = response?.notification.request.content.data?.path;
+      if (typeof path !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(path);
+    };
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};
