@@ -1,2 +1,2 @@
 export { ReminderPermissionNotice } from './permission-notice';
-export { useReminders } from './use-reminders';
+export { useReminderNavigation, useReminders } from './use-reminders';

@@ -9,8 +9,7 @@ const MAX_REMINDER_COUNT = 64;
 const MAX_DELIVERY_DELAY_MS = 3_600_000;
 
 export type Reminder = { triggerEpochMs: number } & (
-  | { task: Pick<Task, 'id' | 'title' | 'date' | 'time'> }
-  | { debt: Debt }
+  { task: Pick<Task, 'id' | 'title' | 'date' | 'time'> } | { debt: Debt }
 );
 
 /** Returns the earliest reminders of open timed tasks and open debts, in order of time. */

@@ -37,19 +37,31 @@ function buildNotification(reminder: Reminder, t: typeof translate): LocalNotifi
   const { triggerEpochMs } = reminder;
   if ('task' in reminder) {
     const { id, title, date, time } = reminder.task;
-    return { id, title, body: t('taskBody', { time: time ?? '' }), triggerEpochMs, path: `/tasks?view=day&date=${date}` };
+    return {
+      id,
+      title,
+      body: t('taskBody', { time: time ?? '' }),
+      triggerEpochMs,
+      path: `/tasks?view=day&date=${date}`,
+    };
   }
   const { id, direction, counterpart, amountMinor, currency } = reminder.debt;
   const body = t(direction, { counterpart, amount: formatMoney(amountMinor, currency) });
   return { id, title: t('debtTitle'), body, triggerEpochMs, path: '/debts' };
 }
 
-/** Keeps the phone's scheduled notifications equal to the user's timed tasks and due debts, and opens a tapped one. */
+/** Keeps the phone's scheduled notifications equal to the user's timed tasks and due debts. */
 export function useReminders(): void {
   const t = useTranslate();
   const today = useToday();
   const { timeZone } = usePreferences();
   const { data: reminders } = useUpcomingReminders(notificationScheduler ? { timeZone, today } : skipToken);
-  useScheduledNotifications(useMemo(() => reminders?.map((reminder) => buildNotification(reminder, t)), [reminders, t]));
+  useScheduledNotifications(
+    useMemo(() => reminders?.map((reminder) => buildNotification(reminder, t)), [reminders, t]),
+  );
+}
+
+/** Opens the screen of a tapped reminder. Call it inside the router, which drops navigation until it has mounted. */
+export function useReminderNavigation(): void {
   useEffect(() => notificationScheduler?.subscribeToTaps((path) => router.navigate(path)), []);
 }

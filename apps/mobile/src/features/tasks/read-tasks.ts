@@ -76,7 +76,11 @@ export function listDueTasks(reader: Reader, date: CalendarDate, limit: number):
 }
 
 /** Returns the first `limit` tasks of a day: overdue, open, then completed. */
-export function listDayTasks(reader: Reader, { date, includesOverdue }: DayFilter, limit: number): Promise<ListedTask[]> {
+export function listDayTasks(
+  reader: Reader,
+  { date, includesOverdue }: DayFilter,
+  limit: number,
+): Promise<ListedTask[]> {
   const sections: [Task['status'], SQL][] = [
     ['open', lt(tasks.date, date)],
     ['open', eq(tasks.date, date)],

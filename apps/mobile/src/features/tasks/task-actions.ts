@@ -20,7 +20,9 @@ export async function toggleTaskStatus(replica: Replica, task: ListedTask, today
     return showToast(translate('reopened', { day: formatDay(task.date, today) }));
   }
   const nextDate = await writeRecords(replica, (writer) => completeTask(writer, task.id));
-  const message = nextDate ? translate('completedWithNext', { day: formatDay(nextDate, today) }) : translate('completed');
+  const message = nextDate
+    ? translate('completedWithNext', { day: formatDay(nextDate, today) })
+    : translate('completed');
   showUndoToast(replica, message, (writer) => reopenTask(writer, task.id));
 }
 

@@ -80,7 +80,9 @@ export function TaskRow({ task, hasActions }: TaskRowProps): ReactNode {
     onPress: () => runAction(() => requestTaskDeletion(account, task)),
   };
   const canPostpone = isOpen && task.date !== addDaysToDate(today, 1);
-  return <SwipeRow key={task.id} {...rowProps} actions={canPostpone ? [postponeAction, deleteAction] : [deleteAction]} />;
+  return (
+    <SwipeRow key={task.id} {...rowProps} actions={canPostpone ? [postponeAction, deleteAction] : [deleteAction]} />
+  );
 }
 
 const styles = StyleSheet.create({

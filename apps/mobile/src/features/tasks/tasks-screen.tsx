@@ -22,7 +22,9 @@ export function TasksScreen(): ReactNode {
     router.setParams({ view: nextView, date: nextDate === today ? undefined : nextDate });
   };
   const showDay = (nextDate: CalendarDate): void => showView('day', nextDate);
-  const includesToday = { day: date === today, calendar: getMonthKey(date) === getMonthKey(today), history: true }[view];
+  const includesToday = { day: date === today, calendar: getMonthKey(date) === getMonthKey(today), history: true }[
+    view
+  ];
 
   return (
     <Screen

@@ -1,0 +1,1 @@
+export { useTasksWidget } from './use-tasks-widget';
