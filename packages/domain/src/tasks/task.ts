@@ -21,7 +21,7 @@ const taskTemplateFields = {
   title: createRequiredTextField(120),
   notes: createTextField(4_000),
   time: timeOfDayField.nullable(),
-  priority: number().defined().oneOf(TASK_PRIORITIES),
+  priority: number<(typeof TASK_PRIORITIES)[number]>().defined().oneOf(TASK_PRIORITIES),
   color: colorField,
   syncCalendar: booleanField,
 };
