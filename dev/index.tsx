@@ -1,4 +1,5 @@
 import { App, createDeviceServices } from '@libreta/mobile/src/root';
+import '@libreta/mobile/src/root/register-background-tasks';
 import { registerRootComponent } from 'expo';
 import { fakeCalendarGrantProvider } from './client/fake-calendar-grant-provider';
 import { fakeIdentityProvider, TestUserPicker } from './client/test-user-picker';

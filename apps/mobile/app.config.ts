@@ -5,6 +5,18 @@ const BRAND_FILL = '#C6F12E';
 /** Paths of the server's origin that open in the phone app. */
 const APP_LINK_PATHS = ['/auth/app', '/join/'];
 
+const TASKS_WIDGET = {
+  name: 'Tasks',
+  label: 'Libreta',
+  minWidth: '180dp',
+  minHeight: '180dp',
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  // The shortest period that Android accepts.
+  updatePeriodMillis: 30 * 60_000,
+};
+
 /** `appDirectory` is the path of this directory from the Expo project that uses the configuration. */
 export function createAppConfig(appDirectory: string, applicationId: string): ExpoConfig {
   const serverUrl = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost');
@@ -30,6 +42,7 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
       package: applicationId,
       // A restored database would share its device id with the phone that it came from.
       allowBackup: false,
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       adaptiveIcon: {
         foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetsDirectory}/adaptive-icon.png`,
@@ -50,6 +63,14 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
       [
         'expo-splash-screen',
         { image: `${assetsDirectory}/adaptive-icon.png`, imageWidth: 200, backgroundColor: BRAND_FILL },
+      ],
+      ['expo-notifications', { icon: `${assetsDirectory}/adaptive-icon.png` }],
+      [
+        'react-native-android-widget',
+        {
+          fonts: ['inter-regular', 'inter-semibold'].map((name) => `${assetsDirectory}/fonts/${name}.ttf`),
+          widgets: [TASKS_WIDGET],
+        },
       ],
       'expo-sqlite',
       'expo-web-browser',

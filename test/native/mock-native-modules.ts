@@ -33,6 +33,11 @@ jest.mock('expo-localization', () => {
   const getLocales = () => [{ languageCode: 'en', decimalSeparator: ',', digitGroupingSeparator: '.' }];
   return { getCalendars, useCalendars: getCalendars, getLocales };
 });
+jest.mock('expo-notifications', () => require('./fake-notifications').fakeNotifications);
+require('react-native').NativeModules.AndroidWidget = {
+  getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1 }],
+  drawWidgetById: jest.fn(),
+};
 
 // FlashList draws no row until it has measured one.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

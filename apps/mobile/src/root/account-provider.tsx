@@ -3,6 +3,8 @@ import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from
 import { Provider } from 'react-redux';
 import { FirstSyncStatus, useDeviceTimeZone } from '../features/account';
 import { useOfflineInstallation } from '../features/app-update';
+import { useReminders } from '../features/reminders';
+import { useTasksWidget } from '../features/widget';
 import { useHasCompletedPull, usePreferences } from '../state';
 import { AccountContext } from '../state/account';
 import { openAccount, type EndSession, type OpenAccount } from '../state/open-account';
@@ -23,6 +25,8 @@ function AccountEffects(): null {
   const applyAppearance = use(ApplyAppearanceContext);
   useEffect(() => applyAppearance({ theme, language }), [applyAppearance, theme, language]);
   useDeviceTimeZone();
+  useReminders();
+  useTasksWidget();
   useOfflineInstallation();
   return null;
 }

@@ -1,4 +1,5 @@
 export { useAccount, useDataRemover, type Account } from './account';
+export { defineExternalCopy } from './external-copy';
 export {
   createPage,
   definePagedQuery,

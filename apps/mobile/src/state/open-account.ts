@@ -6,6 +6,7 @@ import { getDatabaseName } from '../database/sql-connection';
 import { subscribeToForeground, subscribeToNetworkChange } from '../platform/app-lifecycle';
 import { createApiClient, postDueOccurrences, readSyncState, SyncEngine, type Replica } from '../sync';
 import type { Account } from './account';
+import { removeExternalCopies } from './external-copy';
 import { queryApi } from './queries';
 import type { AppServices } from './services';
 import { createAccountStore, setConnectionState, setSnapshot, type AccountSnapshot } from './store';
@@ -73,7 +74,11 @@ export async function openAccount(
   const databaseName = getDatabaseName(user.id);
   const client = {
     database: await openLocalDatabase(await services.sqliteStorage.openConnection(databaseName), databaseName),
-    api: createApiClient({ ...services, token, onUnauthorized: () => void endSession('unauthorized') }),
+    api: createApiClient({
+      ...services,
+      token,
+      onUnauthorized: () => void removeExternalCopies(user).then(() => endSession('unauthorized')),
+    }),
     getDeviceNowMs: () => Date.now(),
   };
   const account: Account = {

@@ -27,6 +27,7 @@ export const tasks = sqliteTable(
   },
   (table) => [
     index('tasks_status_date').on(table.deleted, table.status, table.date),
+    index('tasks_status_priority').on(table.deleted, table.status, sql`priority desc`, table.date),
     index('tasks_status_completion').on(table.deleted, table.status, table.completedAt),
     index('tasks_previous')
       .on(table.previousTaskId)

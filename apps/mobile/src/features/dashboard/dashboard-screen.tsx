@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip, Column, defineStyles, Row, Screen, SPACING, useIsWideLayout } from '../../ui';
 import { useSyncStatus } from '../account';
 import { UpdateNotice } from '../app-update';
+import { TodayTasks } from '../tasks';
 import { DashboardHeader } from './dashboard-header';
 import { RecentMovements } from './recent-movements';
 import { useTranslate } from './translations';
@@ -29,6 +30,7 @@ function PhoneContent(): ReactNode {
         <Chip {...linkProps} icon="receipt-outline" label={t('movements')} onPress={() => router.push('/movements')} />
       </Row>
       <SyncStatusChip />
+      <TodayTasks />
       <UpdateNotice />
       <RecentMovements />
     </>
@@ -43,6 +45,9 @@ function WideContent(): ReactNode {
         <DashboardHeader />
         <UpdateNotice />
         <RecentMovements />
+      </Column>
+      <Column gap="xl" style={styles.sideColumn}>
+        <TodayTasks />
       </Column>
     </Row>
   );
@@ -68,4 +73,5 @@ const useStyles = defineStyles((colors) => ({
   link: { flexGrow: 1 },
   columns: { alignItems: 'flex-start', paddingTop: SPACING.xl },
   mainColumn: { flex: 3 },
+  sideColumn: { flex: 2 },
 }));

@@ -40,6 +40,16 @@ const HOME: Tab = {
   addAction: NEW_MOVEMENT,
 };
 
+const NEW_TASK: Destination = { path: '/tasks/new', icon: 'checkbox', label: { en: 'New task', es: 'Nueva tarea' } };
+
+const TASKS: Tab = {
+  routeName: 'tasks',
+  path: '/tasks',
+  icon: 'checkbox',
+  label: { en: 'Tasks', es: 'Tareas' },
+  addAction: NEW_TASK,
+};
+
 const MORE: Tab = {
   routeName: 'more',
   path: '/more',
@@ -71,9 +81,9 @@ const SETTINGS: ListedScreen = {
   useSummary: useSyncStatusLabel,
 };
 
-export const TABS: Tab[] = [HOME, MORE];
+export const TABS: Tab[] = [HOME, TASKS, MORE];
 
-export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, MORE];
+export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, TASKS, MORE];
 
 /** The rows of More, one array per group. */
 export const MORE_GROUPS: ListedScreen[][] = [[MOVEMENTS, CATEGORIES], [SETTINGS]];
@@ -83,4 +93,5 @@ export const ADD_ACTIONS: Destination[] = [
   { path: '/movements/new?type=expense', icon: 'arrow-up', label: { en: 'Expense', es: 'Gasto' } },
   { path: '/movements/new?type=income', icon: 'arrow-down', label: { en: 'Income', es: 'Ingreso' } },
   { path: '/movements/new?type=saving', icon: 'wallet', label: { en: 'Saving', es: 'Ahorro' } },
+  { ...NEW_TASK, label: { en: 'Task', es: 'Tarea' } },
 ];

@@ -2,7 +2,8 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { use, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { COLORS, ColorSchemeContext, defineStyles, useIsWideLayout } from '../../ui';
+import { COLORS, ColorSchemeContext, defineStyles, GestureRoot, useIsWideLayout } from '../../ui';
+import { useReminderNavigation } from '../reminders';
 import { ScreenErrorBoundary } from './failure-screens';
 import { Sidebar } from './sidebar';
 
@@ -29,10 +30,11 @@ export function RootLayout(): ReactNode {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: COLORS[colorScheme].background } };
   }, [colorScheme]);
+  useReminderNavigation();
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <View style={styles.layout}>
+      <GestureRoot style={styles.layout}>
         {useIsWideLayout() && <Sidebar />}
         <View role="main" style={styles.main}>
           <Stack
@@ -50,7 +52,7 @@ export function RootLayout(): ReactNode {
             }
           />
         </View>
-      </View>
+      </GestureRoot>
     </ThemeProvider>
   );
 }

@@ -1,0 +1,1 @@
+CREATE INDEX `tasks_status_priority` ON `tasks` (`deleted`,`status`,priority desc,`date`);
