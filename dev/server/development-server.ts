@@ -1,5 +1,6 @@
 import { createLogger } from '@libreta/server/logger';
 import { exitWithMessage, startServer, type StartOptions } from '@libreta/server/start-server';
+import { FAKE_CALENDAR_PATH, registerFakeCalendarPage } from './fake-calendar-page';
 import { createDatabaseIfMissing, getDatabaseUrl } from './local-postgres';
 import { createStandIns } from './stand-ins';
 
@@ -8,15 +9,23 @@ export async function startDevelopmentServer(createWebApp?: () => Promise<StartO
   try {
     const databaseUrl = getDatabaseUrl();
     await createDatabaseIfMissing(databaseUrl);
+    const standIns = createStandIns();
+    const webApp = await createWebApp?.();
     const { url } = await startServer({
-      ...createStandIns(),
+      ...standIns,
       databaseUrl,
       host: process.env.HOST || '127.0.0.1',
       port: Number(process.env.PORT || 3000),
       logger: createLogger(process.env.LOG_LEVEL || 'warn'),
-      webApp: await createWebApp?.(),
+      webApp:
+        webApp &&
+        (async (server) => {
+          registerFakeCalendarPage(server, standIns.calendarClient);
+          await server.register(webApp);
+        }),
     });
     console.log(`Libreta is running at ${url}`);
+    if (webApp) console.log(`The fake Google Calendar is at ${url}${FAKE_CALENDAR_PATH}`);
   } catch (error) {
     exitWithMessage(error);
   }

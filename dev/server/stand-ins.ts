@@ -1,5 +1,10 @@
 import type { IdentityVerifier } from '@libreta/server/auth/google-verifier';
 import type { ServerDependencies } from '@libreta/server/create-server';
+import { FakeCalendarClient } from '../../test/support/fake-calendar-client';
+
+interface StandIns extends Pick<ServerDependencies, 'verifyIdentity' | 'tokenEncryptionKey'> {
+  calendarClient: FakeCalendarClient;
+}
 
 /** Maps `dev:<name>` to a user of that name, and any other token to one fixed user. */
 const verifyFakeIdentity: IdentityVerifier = ({ idToken }) => {
@@ -8,6 +13,10 @@ const verifyFakeIdentity: IdentityVerifier = ({ idToken }) => {
 };
 
 /** The stand-ins for Google that the dev servers and the tests hand to `createServer`. */
-export function createStandIns(): Pick<ServerDependencies, 'verifyIdentity'> {
-  return { verifyIdentity: verifyFakeIdentity };
+export function createStandIns(): StandIns {
+  return {
+    verifyIdentity: verifyFakeIdentity,
+    calendarClient: new FakeCalendarClient(),
+    tokenEncryptionKey: Buffer.alloc(32, 'development'),
+  };
 }

@@ -23,8 +23,15 @@ export const serverVariables = databaseVariables.shape({
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXIES: string(),
   GOOGLE_CLIENT_ID: string().required(REQUIRED_MESSAGE),
+  GOOGLE_CLIENT_SECRET: string().required(REQUIRED_MESSAGE),
+  TOKEN_ENCRYPTION_KEY: string()
+    .required(REQUIRED_MESSAGE)
+    .matches(/^[A-Za-z0-9+/]{43}=$/, '${path} must be 32 bytes in base64, as from: openssl rand -base64 32'),
   GOOGLE_AUTHORIZATION_URL: googleUrlVariable.default('https://accounts.google.com/o/oauth2/v2/auth'),
   GOOGLE_CERTIFICATES_URL: googleUrlVariable.default('https://www.googleapis.com/oauth2/v1/certs'),
+  GOOGLE_TOKEN_URL: googleUrlVariable.default('https://oauth2.googleapis.com/token'),
+  GOOGLE_REVOCATION_URL: googleUrlVariable.default('https://oauth2.googleapis.com/revoke'),
+  GOOGLE_CALENDAR_URL: googleUrlVariable.default('https://www.googleapis.com'),
   ANDROID_PACKAGE: string(),
   ANDROID_CERTIFICATE_SHA256: string().when('ANDROID_PACKAGE', ([packageName], schema) =>
     packageName ? schema.required('${path} is required when ANDROID_PACKAGE is set') : schema,

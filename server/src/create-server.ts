@@ -4,6 +4,8 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyPlug
 import { registerAppLinkRoutes, type AppLinks } from './auth/app-link-routes';
 import { requireSession } from './auth/require-session';
 import { registerSignInRoutes, registerSignOutRoute, type SignInDependencies } from './auth/routes';
+import type { CalendarDependencies } from './calendar/calendar-client';
+import { registerCalendarRoutes } from './calendar/routes';
 import { registerErrorHandlers } from './http/error-handlers';
 import { registerHealthRoute } from './http/health-route';
 import { registerRateLimit } from './http/rate-limit';
@@ -11,7 +13,7 @@ import { registerRateRoutes } from './rates/routes';
 import { registerSyncRoutes } from './sync/routes';
 import { rewriteNavigationUrl } from './web/navigation';
 
-export interface ServerDependencies extends SignInDependencies {
+export interface ServerDependencies extends SignInDependencies, CalendarDependencies {
   appLinks?: AppLinks;
   /** Serves the web app; without it the server is the API alone. */
   webApp?: FastifyPluginAsync;
@@ -48,6 +50,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
       requireSession(userApi, dependencies);
       registerSignOutRoute(userApi, dependencies);
       registerRateRoutes(userApi, dependencies);
+      registerCalendarRoutes(userApi, dependencies);
       await registerSyncRoutes(userApi, dependencies);
     });
   });

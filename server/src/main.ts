@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { createGoogleVerifier } from './auth/google-verifier';
+import { createGoogleCalendarClient } from './calendar/google-calendar-client';
 import { readConfiguration, serverVariables } from './configuration';
 import { createLogger } from './logger';
 import { SERVER_DIRECTORY } from './server-directory';
@@ -19,6 +20,15 @@ try {
       clientId: configuration.GOOGLE_CLIENT_ID,
       authorizationEndpoint: configuration.GOOGLE_AUTHORIZATION_URL,
     },
+    calendarClient: createGoogleCalendarClient({
+      clientId: configuration.GOOGLE_CLIENT_ID,
+      clientSecret: configuration.GOOGLE_CLIENT_SECRET,
+      certificatesUrl: configuration.GOOGLE_CERTIFICATES_URL,
+      tokenUrl: configuration.GOOGLE_TOKEN_URL,
+      revocationUrl: configuration.GOOGLE_REVOCATION_URL,
+      apiUrl: configuration.GOOGLE_CALENDAR_URL,
+    }),
+    tokenEncryptionKey: Buffer.from(configuration.TOKEN_ENCRYPTION_KEY, 'base64'),
     appLinks: {
       androidPackage: configuration.ANDROID_PACKAGE,
       androidFingerprints: configuration.ANDROID_CERTIFICATE_SHA256?.split(','),

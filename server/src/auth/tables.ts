@@ -21,3 +21,6 @@ export const sessions = pgTable(
   { tokenHash: text().primaryKey(), userId: ownerId(), expiresAt: isoTimestamp().notNull() },
   (table) => [index().on(table.userId)],
 );
+
+/** The ids of deleted accounts, which no later account may take. */
+export const deletedUsers = pgTable('deleted_users', { id: uuid().primaryKey() });

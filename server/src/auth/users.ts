@@ -13,6 +13,7 @@ import { getOnlyRow } from '../database/rows';
 import { RecordWriter } from '../sync/record-writer';
 import type { Identity } from './google-verifier';
 import { users } from './tables';
+import { chooseUserId } from './user-ids';
 
 type DeviceSettings = Pick<SignInRequest, 'language' | 'timeZone'>;
 
@@ -36,11 +37,12 @@ async function writeDefaultRecords(writer: RecordWriter, { language = 'es', time
 export function upsertUser(context: ServerContext, identity: Identity, device: DeviceSettings): Promise<User> {
   return runTransaction(context.database, async (transaction) => {
     const nowMs = context.getNowMs();
-    const { displayName } = identity;
+    const { subject: googleSub, displayName } = identity;
+    const newUserId = await chooseUserId(transaction, googleSub);
     const { id, createdAt, lastSyncedAt } = getOnlyRow(
       await transaction
         .insert(users)
-        .values({ googleSub: identity.subject, displayName, createdAt: new Date(nowMs).toISOString() })
+        .values({ id: newUserId, googleSub, displayName, createdAt: new Date(nowMs).toISOString() })
         .onConflictDoUpdate({ target: users.googleSub, set: { displayName } })
         .returning(),
     );

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -24,7 +25,7 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
 }
 
 /** Runs `work` on one connection of the pool. */
-export async function runOnConnection<Result>(
+async function runOnConnection<Result>(
   database: Database,
   work: (connection: NodePgDatabase) => Promise<Result>,
 ): Promise<Result> {
@@ -37,6 +38,22 @@ export async function runOnConnection<Result>(
   } finally {
     client.release();
   }
+}
+
+/** Runs `work` on one connection that holds the advisory lock `lockName`, waiting for any other holder. */
+export function runWithAdvisoryLock<Result>(
+  database: Database,
+  lockName: string,
+  work: (connection: NodePgDatabase) => Promise<Result>,
+): Promise<Result> {
+  return runOnConnection(database, async (connection) => {
+    await connection.execute(sql`select pg_advisory_lock(hashtextextended(${lockName}, 0))`);
+    try {
+      return await work(connection);
+    } finally {
+      await connection.execute(sql`select pg_advisory_unlock(hashtextextended(${lockName}, 0))`);
+    }
+  });
 }
 
 /** Checks the connection out itself, so that it returns to the pool even when BEGIN fails. */

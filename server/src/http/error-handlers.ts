@@ -11,6 +11,7 @@ export function registerErrorHandlers(server: FastifyInstance): void {
     const statusCode = error.statusCode;
     if ((error as Error) instanceof CodedError) {
       reply.code(statusCode ?? 400);
+      if (reply.statusCode >= 500) request.log.error({ err: error }, 'A dependency failed');
       return { code: error.code, message: error.message };
     }
     if (statusCode && statusCode < 500) {

@@ -7,12 +7,37 @@ import {
   type PullResponse,
   type RecordChanges,
 } from '@libreta/domain';
-import { between, sql } from 'drizzle-orm';
+import { between, eq, max, sql } from 'drizzle-orm';
+import { createUnauthorizedError } from '../auth/require-session';
+import { users } from '../auth/tables';
+import { calendarLinks } from '../calendar/tables';
 import type { ServerContext } from '../context';
 import { readSnapshot, type QueryRunner } from '../database/connection';
-import { readChangeState } from './change-notifications';
+import { restores } from '../restore/tables';
 import { formatCursor } from './cursor';
 import { ENTITY_TABLES, selectRecords } from './entity-tables';
+
+interface PullStatus extends Pick<PullResponse, 'calendarError' | 'restoredAt'> {
+  lastSyncedAt: number;
+}
+
+async function readPullStatus(snapshot: QueryRunner, userId: string): Promise<PullStatus> {
+  const [row] = await snapshot
+    .select({
+      lastSyncedAt: users.lastSyncedAt,
+      isCalendarRevoked: calendarLinks.isRevoked,
+      restoredAt: sql`(select ${max(restores.restoredAt)} from ${restores})`.mapWith(restores.restoredAt),
+    })
+    .from(users)
+    .leftJoin(calendarLinks, eq(calendarLinks.userId, users.id))
+    .where(eq(users.id, userId));
+  if (!row) throw createUnauthorizedError();
+  return {
+    lastSyncedAt: row.lastSyncedAt,
+    calendarError: row.isCalendarRevoked ? 'calendar_revoked' : undefined,
+    restoredAt: row.restoredAt ?? undefined,
+  };
+}
 
 /** Returns each entity that has records in the page after `since`, with its greatest `syncedAt` in that page. */
 async function measurePage(
@@ -41,7 +66,7 @@ async function measurePage(
 /** Reads the next page of records whose `syncedAt` is greater than `since`. */
 export function readPullPage(context: ServerContext, userId: string, since: number): Promise<PullResponse> {
   return readSnapshot(context.database, async (snapshot) => {
-    const { lastSyncedAt } = await readChangeState(snapshot, userId);
+    const { lastSyncedAt, ...status } = await readPullStatus(snapshot, userId);
     const changes: RecordChanges = {};
     let pageEnd = since;
     if (lastSyncedAt > since) {
@@ -53,6 +78,7 @@ export function readPullPage(context: ServerContext, userId: string, since: numb
       }
     }
     return {
+      ...status,
       changes,
       nextCursor: formatCursor(pageEnd),
       hasMore: pageEnd < lastSyncedAt,

@@ -1,6 +1,7 @@
 import type { EntityName } from '@libreta/domain';
-import { notePushRule } from '../notes/note-push-rule';
+import { requestCalendarExport } from '../calendar/export-requests';
 import { rulePushRule } from '../recurring/rule-push-rule';
+import { restoredNotePushRule } from '../restore/restored-note-rule';
 import { resolveByLastWrite, type PushRule } from './push-rule';
 
 const preferencesPushRule: PushRule<'preferences'> = {
@@ -9,11 +10,13 @@ const preferencesPushRule: PushRule<'preferences'> = {
       const { id, deleted } = version.pushedRecord;
       return id === userId && !deleted ? resolveByLastWrite(version) : { id, rejectionCode: 'preferences_invalid' };
     }),
+  afterPush: requestCalendarExport,
 };
 
 /** An entity that is absent here resolves by last write wins alone. */
 export const PUSH_RULES: { [Name in EntityName]?: PushRule<Name> } = {
   preferences: preferencesPushRule,
   recurringRules: rulePushRule,
-  notes: notePushRule,
+  tasks: { afterPush: requestCalendarExport },
+  notes: restoredNotePushRule,
 };

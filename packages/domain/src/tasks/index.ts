@@ -1,3 +1,4 @@
+export * from './calendar-event';
 export * from './month-grid';
 export * from './reminder-time';
 export * from './task-draft';
