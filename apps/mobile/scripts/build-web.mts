@@ -33,6 +33,13 @@ await build({
   define: { __DEV__: 'false', 'process.env.EXPO_OS': '"web"', global: 'globalThis' },
 });
 
+const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+await Promise.all(
+  fileNames
+    .filter((name) => /\.(js|css|wasm|ttf)$/.test(name))
+    .map((name) => precompressFile(path.join(OUTPUT_DIRECTORY, name))),
+);
+
 const { warnings } = await generateSW({
   globDirectory: OUTPUT_DIRECTORY,
   globPatterns: ['**/*.{html,js,css,wasm,ttf,png,ico,webmanifest}'],
@@ -49,10 +56,3 @@ const { warnings } = await generateSW({
   swDest: path.join(OUTPUT_DIRECTORY, 'service-worker.js'),
 });
 if (warnings.length > 0) throw new Error(`The service worker is incomplete: ${warnings.join('; ')}`);
-
-const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
-await Promise.all(
-  fileNames
-    .filter((name) => /\.(js|css|wasm|ttf)$/.test(name))
-    .map((name) => precompressFile(path.join(OUTPUT_DIRECTORY, name))),
-);
