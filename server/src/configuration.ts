@@ -38,6 +38,7 @@ export const serverVariables = databaseVariables.shape({
   ),
   IOS_APP_ID: string(),
 });
+export type ServerConfiguration = InferType<typeof serverVariables>;
 
 /** Reads `variables` from `environment`; an empty variable counts as unset. The error names every invalid one. */
 export function readConfiguration<Variables extends typeof databaseVariables | typeof serverVariables>(

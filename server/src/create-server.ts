@@ -6,6 +6,7 @@ import { requireSession } from './auth/require-session';
 import { registerSignInRoutes, registerSignOutRoute, type SignInDependencies } from './auth/routes';
 import type { CalendarDependencies } from './calendar/calendar-client';
 import { registerCalendarRoutes } from './calendar/routes';
+import { registerConnectionDraining } from './http/connection-draining';
 import { registerErrorHandlers } from './http/error-handlers';
 import { registerHealthRoute } from './http/health-route';
 import { registerRateLimit } from './http/rate-limit';
@@ -30,6 +31,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     ...(dependencies.webApp && { rewriteUrl: rewriteNavigationUrl }),
   });
   registerErrorHandlers(server);
+  registerConnectionDraining(server);
   if (dependencies.webApp) await server.register(dependencies.webApp);
 
   await server.register(async (api) => {

@@ -20,14 +20,7 @@ try {
       clientId: configuration.GOOGLE_CLIENT_ID,
       authorizationEndpoint: configuration.GOOGLE_AUTHORIZATION_URL,
     },
-    calendarClient: createGoogleCalendarClient({
-      clientId: configuration.GOOGLE_CLIENT_ID,
-      clientSecret: configuration.GOOGLE_CLIENT_SECRET,
-      certificatesUrl: configuration.GOOGLE_CERTIFICATES_URL,
-      tokenUrl: configuration.GOOGLE_TOKEN_URL,
-      revocationUrl: configuration.GOOGLE_REVOCATION_URL,
-      apiUrl: configuration.GOOGLE_CALENDAR_URL,
-    }),
+    calendarClient: createGoogleCalendarClient(configuration),
     tokenEncryptionKey: Buffer.from(configuration.TOKEN_ENCRYPTION_KEY, 'base64'),
     appLinks: {
       androidPackage: configuration.ANDROID_PACKAGE,

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { GOOGLE_CLIENT_ID, startLoopbackGoogle } from '../support/loopback-google';
 import { REPOSITORY_DIRECTORY, startThrowawayServer } from '../support/server-process';
-import { addExpense } from '../browser/support/actions';
+import { addExpense, pressDialogButton } from '../browser/support/actions';
 import { expect, test } from '../browser/support/fixtures';
 
 const SERVER_ENTRY = 'server/dist/main.js';
@@ -25,17 +25,16 @@ test('only the dev bundle holds the test logins', () => {
 test('the production server refuses to start without its configuration and names the variables', () => {
   const { status, stderr } = spawnSync(process.execPath, [SERVER_ENTRY], { cwd: REPOSITORY_DIRECTORY, env: {} });
   expect(status).toBe(1);
-  expect(String(stderr)).toContain('DATABASE_URL is required');
-  expect(String(stderr)).toContain('GOOGLE_CLIENT_ID is required');
+  for (const name of ['DATABASE_URL', 'GOOGLE_CLIENT_ID', 'GOOGLE_CLIENT_SECRET', 'TOKEN_ENCRYPTION_KEY']) {
+    expect(String(stderr)).toContain(`${name} is required`);
+  }
 });
 
-test('the production build signs in through the Google popup and refuses a test login', async ({ page }) => {
+test("the production build signs in and links the calendar through Google's popups, and refuses a test login", async ({
+  page,
+}) => {
   const google = await startLoopbackGoogle();
-  const server = await startThrowawayServer(SERVER_ENTRY, {
-    GOOGLE_CLIENT_ID,
-    GOOGLE_AUTHORIZATION_URL: google.authorizationUrl,
-    GOOGLE_CERTIFICATES_URL: google.certificatesUrl,
-  });
+  const server = await startThrowawayServer(SERVER_ENTRY, google.environment);
   try {
     const testLoginResponse = await page.request.post(`${server.url}/auth/google`, { data: { idToken: 'dev:Ana' } });
     expect(testLoginResponse.status()).toBe(401);
@@ -45,8 +44,15 @@ test('the production build signs in through the Google popup and refuses a test 
     await page.getByRole('button', { name: 'Sign in with Google' }).click();
     await addExpense(page, '1500');
     await expect(page.getByTestId('balance')).toHaveText('−$ 1,500');
+
+    await page.goto(`${server.url}/tasks/new`);
+    await page.getByLabel('Title').fill('Dentist');
+    await page.getByRole('switch', { name: 'Sync to Google Calendar' }).click();
+    await pressDialogButton(page, 'Connect Google Calendar?', 'Connect');
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect.poll(google.listEvents).toMatchObject([{ summary: 'Dentist' }]);
   } finally {
     await server.stopServer();
-    google.stopServer();
+    await google.stopServer();
   }
 });

@@ -1,5 +1,6 @@
 import { auth, calendar } from '@googleapis/calendar';
 import { CALENDAR_SCOPE, getErrorCode } from '@libreta/domain';
+import type { ServerConfiguration } from '../configuration';
 import { CalendarError, type CalendarClient, type CalendarSession } from './calendar-client';
 import { callGoogle } from './google-errors';
 
@@ -7,24 +8,16 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 type OAuthClient = InstanceType<typeof auth.OAuth2>;
 
-interface GoogleCalendarSettings {
-  clientId: string;
-  clientSecret: string;
-  certificatesUrl: string;
-  tokenUrl: string;
-  revocationUrl: string;
-  /** The origin of the Calendar API. */
-  apiUrl: string;
-}
+type GoogleSettings = Pick<ServerConfiguration, keyof ServerConfiguration & `GOOGLE_${string}`>;
 
-function createOAuthClient(settings: GoogleCalendarSettings): OAuthClient {
+function createOAuthClient(settings: GoogleSettings): OAuthClient {
   return new auth.OAuth2({
-    clientId: settings.clientId,
-    clientSecret: settings.clientSecret,
+    clientId: settings.GOOGLE_CLIENT_ID,
+    clientSecret: settings.GOOGLE_CLIENT_SECRET,
     endpoints: {
-      oauth2FederatedSignonPemCertsUrl: settings.certificatesUrl,
-      oauth2TokenUrl: settings.tokenUrl,
-      oauth2RevokeUrl: settings.revocationUrl,
+      oauth2FederatedSignonPemCertsUrl: settings.GOOGLE_CERTIFICATES_URL,
+      oauth2TokenUrl: settings.GOOGLE_TOKEN_URL,
+      oauth2RevokeUrl: settings.GOOGLE_REVOCATION_URL,
     },
     forceRefreshOnFailure: true,
     // The job queue retries with backoff; the library's immediate retries would only multiply the calls.
@@ -32,10 +25,10 @@ function createOAuthClient(settings: GoogleCalendarSettings): OAuthClient {
   });
 }
 
-function openSession(settings: GoogleCalendarSettings, refreshToken: string): CalendarSession {
+function openSession(settings: GoogleSettings, refreshToken: string): CalendarSession {
   const oauthClient = createOAuthClient(settings);
   oauthClient.setCredentials({ refresh_token: refreshToken });
-  const { calendars, events } = calendar({ version: 'v3', auth: oauthClient, rootUrl: settings.apiUrl });
+  const { calendars, events } = calendar({ version: 'v3', auth: oauthClient, rootUrl: settings.GOOGLE_CALENDAR_URL });
 
   return {
     async createCalendar(summary, timeZone) {
@@ -57,7 +50,7 @@ function openSession(settings: GoogleCalendarSettings, refreshToken: string): Ca
   };
 }
 
-export function createGoogleCalendarClient(settings: GoogleCalendarSettings): CalendarClient {
+export function createGoogleCalendarClient(settings: GoogleSettings): CalendarClient {
   const oauthClient = createOAuthClient(settings);
   return {
     async exchangeCode({ code, codeVerifier, redirectUri }, googleSub) {
@@ -68,7 +61,7 @@ export function createGoogleCalendarClient(settings: GoogleCalendarSettings): Ca
       });
       if (!tokens.id_token || !tokens.refresh_token) throw new CalendarError('calendar_code_refused');
       const ticket = await callGoogle(
-        oauthClient.verifyIdToken({ idToken: tokens.id_token, audience: settings.clientId }),
+        oauthClient.verifyIdToken({ idToken: tokens.id_token, audience: settings.GOOGLE_CLIENT_ID }),
       );
       if (ticket.getPayload()?.sub !== googleSub) throw new CalendarError('calendar_account_mismatch');
       if (!tokens.scope?.split(' ').includes(CALENDAR_SCOPE)) throw new CalendarError('calendar_scope_missing');

@@ -6,6 +6,10 @@ import type { Logger } from 'pino';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
+
+/** Frees the row locks of a process that froze or lost its network inside a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** Runs queries, on the pool or inside a transaction. Transactions start through `runTransaction`. */
 export type QueryRunner = Omit<PgDatabase<NodePgQueryResultHKT>, 'transaction'>;
@@ -16,6 +20,9 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // Without both listeners a dropped connection, idle or in use, is an uncaught exception.
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'Database connection failed');

@@ -16,7 +16,7 @@ export class ChangeListener {
 
   async connect(): Promise<void> {
     const logError = (error: unknown): void => this.context.logger.warn({ err: error }, 'LISTEN connection failed');
-    const client = new pg.Client({ ...this.context.database.$client.options, keepAlive: true });
+    const client = new pg.Client(this.context.database.$client.options);
     this.client = client;
     client.on('notification', ({ payload = '' }) => this.subscriptions.emit(payload));
     client.on('error', logError);

@@ -36,8 +36,6 @@ export async function registerEventsRoute(server: FastifyInstance, context: Serv
       const hasGroupChanges = Number(query.groupsVersion ?? events.groupsVersion) !== events.groupsVersion;
       if (events.hasRecordChanges || hasGroupChanges) return events;
       await waitPromise;
-      // A kept-alive connection would delay the shutdown until it times out.
-      if (listener.isStopped) reply.header('connection', 'close');
       return reply.raw.destroyed ? events : await readEvents();
     } finally {
       unsubscribe();

@@ -1,4 +1,4 @@
-import { getErrorCode, MAX_SYNC_RECORD_COUNT, type PushResponse } from '@libreta/domain';
+import { getErrorCode, groupByKey, MAX_SYNC_RECORD_COUNT, type PushResponse } from '@libreta/domain';
 import { and, isNull } from 'drizzle-orm';
 import { outbox, syncState, type Transaction } from '../database';
 import { holdsVersions, type OutboxVersion } from './outbox';
@@ -7,6 +7,9 @@ import { readPushBatch } from './push-batch';
 import { applyServerRecords, postDueOccurrences } from './server-records';
 import { readSyncState, type SyncClient } from './sync-state';
 
+/** The slowest upload that a push waits for: 64 kbit/s. */
+const MIN_UPLOAD_BYTES_PER_MS = 8;
+
 type PushOutcome = Omit<PushResponse, 'serverTime'>;
 
 async function applyPushOutcome(
@@ -14,8 +17,9 @@ async function applyPushOutcome(
   sentVersions: OutboxVersion[],
   outcome: PushOutcome,
 ): Promise<void> {
-  for (const { entity, id, code } of outcome.rejectedRecords) {
-    const rejectedVersions = sentVersions.filter((version) => version.recordId === id && version.entity === entity);
+  for (const [code, rejectedRecords] of groupByKey(outcome.rejectedRecords, (record) => record.code)) {
+    const rejectedKeys = new Set(rejectedRecords.map(({ entity, id }) => `${entity} ${id}`));
+    const rejectedVersions = sentVersions.filter(({ entity, recordId }) => rejectedKeys.has(`${entity} ${recordId}`));
     await transaction.update(outbox).set({ rejectionCode: code }).where(holdsVersions(rejectedVersions));
   }
   await transaction.delete(outbox).where(and(holdsVersions(sentVersions), isNull(outbox.rejectionCode)));
@@ -25,14 +29,15 @@ async function applyPushOutcome(
 async function pushChanges({ api, database }: SyncClient, deviceId: string, signal?: AbortSignal): Promise<void> {
   let maxRecordCount = MAX_SYNC_RECORD_COUNT;
   for (;;) {
-    const { changes, versions } = await database.runTransaction((transaction) =>
+    const { changes, versions, byteCount } = await database.runTransaction((transaction) =>
       readPushBatch(transaction, maxRecordCount),
     );
     if (versions.length === 0) return;
     let outcome: PushOutcome;
     try {
       const body = { deviceId, changes };
-      outcome = await api.request<PushResponse>('POST', '/sync/push', { body, signal, timeoutMs: SYNC_TIMEOUT_MS });
+      const timeoutMs = SYNC_TIMEOUT_MS + Math.ceil(byteCount / MIN_UPLOAD_BYTES_PER_MS);
+      outcome = await api.request<PushResponse>('POST', '/sync/push', { body, signal, timeoutMs });
     } catch (error) {
       // A proxy may accept less than the API does: the batch is halved until it fits or one record is at fault.
       const code = getErrorCode(error);

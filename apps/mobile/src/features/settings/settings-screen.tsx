@@ -5,6 +5,7 @@ import { useAccount, usePreferences } from '../../state';
 import { writeRecords } from '../../sync';
 import { Icon, ListGroup, ListRow, runAction, Screen, Section, SelectRow } from '../../ui';
 import { SignOutButton, useSyncStatus } from '../account';
+import { CalendarSettingsRow } from '../calendar';
 import { useTranslate } from './translations';
 
 export function SettingsScreen(): ReactNode {
@@ -64,6 +65,7 @@ export function SettingsScreen(): ReactNode {
             leading={<Icon name={syncStatus.icon} />}
             onPress={() => router.push('/settings/sync')}
           />
+          <CalendarSettingsRow />
         </ListGroup>
       </Section>
       <SignOutButton />
