@@ -1,9 +1,10 @@
-import { computeNoteTextHash, getNextTimestamp, type BaseVersion, type Note } from '@libreta/domain';
+import { computeNoteTextHash, getNextTimestamp, hasSameText, type BaseVersion, type Note } from '@libreta/domain';
 
-export interface NoteVersion {
+interface NoteVersion {
   note: Note;
   /** The device that wrote the note's title and body. */
   textDeviceId: string | null;
+  /** The text that the title and body started from. */
   baseTextHash: string | null;
 }
 
@@ -13,27 +14,29 @@ export interface NoteMerge {
   losingNote?: Note;
 }
 
+/** Of two versions with different texts, returns the one whose text continues the other's, or null for a conflict. */
+function findDescendant(pushed: NoteVersion & BaseVersion, stored: NoteVersion): NoteVersion | null {
+  // A device's text always descends from the last text that the same device pushed.
+  const isStoredTextABase =
+    pushed.textDeviceId === stored.textDeviceId ||
+    pushed.baseUpdatedAt === stored.note.updatedAt ||
+    pushed.baseTextHash === computeNoteTextHash(stored.note);
+  if (isStoredTextABase) return pushed;
+  return [pushed.baseTextHash, stored.baseTextHash].includes(computeNoteTextHash(pushed.note)) ? stored : null;
+}
+
 /** Resolves a `pushed` version that is not a retry against the `stored` one: last write wins and no text is lost. */
 export function mergeNoteVersions(pushed: NoteVersion & BaseVersion, stored: NoteVersion): NoteMerge {
-  const isPushedLater = pushed.note.updatedAt > stored.note.updatedAt;
-  const [winner, loser] = isPushedLater ? [pushed, stored] : [stored, pushed];
-  const winnerHash = computeNoteTextHash(winner.note);
-  const loserHash = computeNoteTextHash(loser.note);
-  if (winnerHash === loserHash) return { result: { ...winner, textDeviceId: stored.textDeviceId } };
+  const [winner, loser] = pushed.note.updatedAt > stored.note.updatedAt ? [pushed, stored] : [stored, pushed];
+  if (hasSameText(pushed.note, stored.note)) return { result: { ...stored, note: winner.note } };
 
-  // A device's text always descends from the last text that the same device pushed.
-  const isSameAuthor = pushed.textDeviceId === stored.textDeviceId;
-  const isSequential = isPushedLater && (isSameAuthor || pushed.baseUpdatedAt === stored.note.updatedAt);
-  const isLoserABase = loserHash === pushed.baseTextHash || loserHash === winner.baseTextHash;
-  if (isSequential || isLoserABase || loser.note.deleted) return { result: winner };
-
-  // The winner changed only fields such as the color, and the loser's text continues the winner's: both edits apply.
-  const isWinnerTextOutdated =
-    isSameAuthor || (winnerHash === winner.baseTextHash && winnerHash === loser.baseTextHash);
-  if (isWinnerTextOutdated && !winner.note.deleted) {
+  const descendant = findDescendant(pushed, stored);
+  if (descendant === winner) return { result: winner };
+  if (descendant === loser && !winner.note.deleted) {
+    // The winner changed only fields such as the color: both edits apply.
     const { title, bodyHtml } = loser.note;
     const updatedAt = getNextTimestamp(winner.note.updatedAt, 0);
     return { result: { ...loser, note: { ...winner.note, title, bodyHtml, updatedAt } } };
   }
-  return { result: winner, losingNote: loser.note };
+  return { result: winner, losingNote: loser.note.deleted ? undefined : loser.note };
 }

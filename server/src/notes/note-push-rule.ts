@@ -1,6 +1,7 @@
 import {
   baseVersionSchema,
-  computeNoteTextHash,
+  CodedError,
+  createConflictCopy,
   getBaseVersion,
   indexById,
   listValidationIssues,
@@ -11,6 +12,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { PushedVersion, PushRule, Resolution } from '../sync/push-rule';
 import type { RecordWriter } from '../sync/record-writer';
 import { mergeNoteVersions, type NoteMerge } from './merge-note-versions';
+import { sanitizeNoteHtml } from './sanitize-note-html';
 import { noteOrigins } from './tables';
 
 type NoteOrigin = typeof noteOrigins.$inferSelect;
@@ -27,7 +29,16 @@ function resolveNote(version: PushedVersion<Note>, origin: NoteOrigin, deviceId:
   const isRetry = updatedAt <= (receivedVersions.get(deviceId) ?? '');
   if (isRetry) return { id, supersedingRecord: storedRecord };
 
-  const pushed = { note: pushedRecord, textDeviceId: deviceId, baseUpdatedAt, baseTextHash };
+  let bodyHtml: string;
+  try {
+    bodyHtml = sanitizeNoteHtml(pushedRecord.bodyHtml);
+  } catch (error) {
+    if (error instanceof CodedError) return { id, rejectionCode: error.code };
+    throw error;
+  }
+  // Texts are compared after sanitizing, and a device whose HTML changed receives the stored form.
+  const note = bodyHtml === pushedRecord.bodyHtml ? pushedRecord : { ...pushedRecord, bodyHtml };
+  const pushed = { note, textDeviceId: deviceId, baseUpdatedAt, baseTextHash };
   const { result, losingNote }: NoteMerge = storedRecord
     ? mergeNoteVersions(pushed, { ...origin, note: storedRecord })
     : { result: pushed };
@@ -48,9 +59,7 @@ function resolveNote(version: PushedVersion<Note>, origin: NoteOrigin, deviceId:
 /** A copy's id derives from its text, so one that exists, or that the user deleted, is not created again. */
 async function saveConflictCopies(writer: RecordWriter, losingNotes: Note[]): Promise<void> {
   const updatedAt = new Date(writer.nowMs).toISOString();
-  const copies = indexById(
-    losingNotes.map((note) => ({ ...note, id: computeNoteTextHash(note), conflictOfNoteId: note.id, updatedAt })),
-  );
+  const copies = indexById(losingNotes.map((note) => ({ ...createConflictCopy(note), updatedAt })));
   for (const { id } of await writer.findRecords('notes', 'id', [...copies.keys()])) copies.delete(id);
   await writer.upsertRecords('notes', [...copies.values()]);
 }

@@ -1,2 +1,3 @@
 export * from './note';
+export * from './note-links';
 export * from './note-text';

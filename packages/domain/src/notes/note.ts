@@ -17,10 +17,12 @@ export type NoteFolder = InferType<typeof noteFolderSchema>;
 
 export const noteFolderDefinition = { schema: noteFolderSchema, defaults: {} } satisfies EntityDefinition<NoteFolder>;
 
+export const MAX_NOTE_TITLE_LENGTH = 200;
+
 export const noteSchema = object({
   ...syncRecordFields,
   folderId: idField.nullable(),
-  title: createTextField(200),
+  title: createTextField(MAX_NOTE_TITLE_LENGTH),
   bodyHtml: createTextField(Infinity).test({
     name: 'note_too_large',
     message: 'note_too_large',
@@ -33,6 +35,7 @@ export const noteSchema = object({
   conflictOfNoteId: idField.nullable(),
 });
 export type Note = InferType<typeof noteSchema>;
+export type NoteText = Pick<Note, 'title' | 'bodyHtml'>;
 
 export const noteDefinition = {
   schema: noteSchema,
@@ -47,11 +50,20 @@ export const baseVersionSchema = object({
 export type BaseVersion = InferType<typeof baseVersionSchema>;
 
 /** Identifies the text of a note. It is also the id of the conflict copy that holds that text. */
-export function computeNoteTextHash(note: Pick<Note, 'id' | 'title' | 'bodyHtml'>): string {
+export function computeNoteTextHash(note: NoteText & { id: string }): string {
   return createUuidV5(new TextEncoder().encode(JSON.stringify([note.title, note.bodyHtml])), note.id);
 }
 
 /** Returns the base of an edit that starts from `note`, or from nothing when the note is new. */
 export function getBaseVersion(note: Note | undefined): BaseVersion {
   return { baseUpdatedAt: note?.updatedAt ?? null, baseTextHash: note ? computeNoteTextHash(note) : null };
+}
+
+export function hasSameText(first: NoteText, second: NoteText): boolean {
+  return first.title === second.title && first.bodyHtml === second.bodyHtml;
+}
+
+/** Returns the note that keeps the text of `losingNote`. Every replica derives the same id for it. */
+export function createConflictCopy(losingNote: Note): Note {
+  return { ...losingNote, id: computeNoteTextHash(losingNote), conflictOfNoteId: losingNote.id };
 }

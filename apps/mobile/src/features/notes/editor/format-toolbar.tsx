@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, View, type TextStyle } from 'react-native';
+import {
+  defineStyles,
+  Icon,
+  MIN_TARGET_SIZE,
+  RADII,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useIsWideLayout,
+  type IconName,
+} from '../../../ui';
+import type { EditorCommand, FormatState } from '../rich-text/rich-text-editor.types';
+import { useTranslate } from '../translations';
+import { useBottomInset } from './use-bottom-inset';
+
+type ToolName = EditorCommand | 'link';
+type ToolFlags = Partial<Record<ToolName, boolean>>;
+
+const TOOLS: { name: ToolName; icon?: IconName; glyph?: string; glyphStyle?: TextStyle }[] = [
+  { name: 'bold', glyph: 'B' },
+  { name: 'italic', glyph: 'I', glyphStyle: { transform: [{ rotate: '14deg' }] } },
+  { name: 'heading1', glyph: 'H1' },
+  { name: 'heading2', glyph: 'H2' },
+  { name: 'bulletList', icon: 'list-outline' },
+  { name: 'orderedList', glyph: '1.' },
+  { name: 'taskList', icon: 'checkbox-outline' },
+  { name: 'link', icon: 'link-outline' },
+  { name: 'underline', glyph: 'U', glyphStyle: { textDecorationLine: 'underline' } },
+  { name: 'strike', glyph: 'S', glyphStyle: { textDecorationLine: 'line-through' } },
+  { name: 'blockquote', glyph: '“ ”' },
+  { name: 'undo', icon: 'arrow-undo-outline' },
+  { name: 'redo', icon: 'arrow-redo-outline' },
+];
+
+/** A browser would move the focus to the pressed button, which closes a phone's keyboard. */
+const FOCUS_RETAINING_PROPS = Platform.select({ web: { onMouseDown: (event: Event) => event.preventDefault() } });
+const ACTIVE_ATTRIBUTE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
+interface FormatToolbarProps {
+  /** Null until the editor reports its first selection. */
+  formatState: FormatState | null;
+  onPress: (name: ToolName) => void;
+}
+
+export function FormatToolbar({ formatState, onPress }: FormatToolbarProps): ReactNode {
+  const t = useTranslate();
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const marginBottom = useBottomInset() + SPACING.md;
+  const activeTools: ToolFlags = { ...formatState?.activeFormats, link: Boolean(formatState?.linkHref) };
+  const disabledTools: ToolFlags = {
+    link: !formatState?.canLink,
+    undo: !formatState?.canUndo,
+    redo: !formatState?.canRedo,
+  };
+
+  const buttons = TOOLS.map(({ name, icon, glyph, glyphStyle }) => {
+    const color = activeTools[name] ? 'background' : 'textPrimary';
+    return (
+      <Touchable
+        key={name}
+        aria-label={t(name)}
+        {...{ [ACTIVE_ATTRIBUTE]: activeTools[name] }}
+        disabled={disabledTools[name]}
+        style={[styles.button, activeTools[name] && styles.activeButton]}
+        onPress={() => onPress(name)}
+      >
+        {icon ? (
+          <Icon name={icon} size={22} color={color} />
+        ) : (
+          <Text aria-hidden variant="heading" color={color} style={glyphStyle}>
+            {glyph}
+          </Text>
+        )}
+      </Touchable>
+    );
+  });
+
+  return (
+    <View role="toolbar" aria-label={t('formatting')} {...FOCUS_RETAINING_PROPS} style={[styles.bar, { marginBottom }]}>
+      {isWide ? (
+        <Row isWrapping style={styles.wrappedButtons}>
+          {buttons}
+        </Row>
+      ) : (
+        <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.scrollingButtons}>
+          {buttons}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  bar: { marginHorizontal: SPACING.lg, borderRadius: RADII.list, backgroundColor: colors.surface, overflow: 'hidden' },
+  wrappedButtons: { justifyContent: 'center', padding: SPACING.xs },
+  scrollingButtons: { gap: 3, padding: SPACING.xs },
+  button: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.tile,
+  },
+  activeButton: { backgroundColor: colors.textPrimary },
+}));

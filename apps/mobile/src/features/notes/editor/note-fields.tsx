@@ -1,0 +1,82 @@
+import { MAX_NOTE_TITLE_LENGTH } from '@libreta/domain';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, PlainInput, QueryView, SPACING, TEXT_VARIANTS } from '../../../ui';
+import type { FormatState, RichTextEditorHandle } from '../rich-text/rich-text-editor.types';
+import { useEditorModule } from '../rich-text/use-editor-module';
+import type { NoteSession, NoteSessionState } from '../session/note-session';
+import { useTranslate } from '../translations';
+import { FormatToolbar } from './format-toolbar';
+import { LinkSheet } from './link-sheet';
+
+interface NoteFieldsProps {
+  session: NoteSession;
+  state: NoteSessionState;
+  isNew: boolean;
+}
+
+/** The title, the body and the toolbar of a loaded note. */
+export function NoteFields({ session, state, isNew }: NoteFieldsProps): ReactNode {
+  const t = useTranslate();
+  const editorModule = useEditorModule();
+  const editorRef = useRef<RichTextEditorHandle>(null);
+  const [formatState, setFormatState] = useState<FormatState | null>(null);
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const openLinkSheet = useCallback(() => setIsLinkSheetOpen(true), []);
+
+  return (
+    <>
+      <PlainInput
+        label={t('noteTitle')}
+        placeholder={t('noteTitle')}
+        autoFocus={isNew}
+        maxLength={MAX_NOTE_TITLE_LENGTH}
+        enterKeyHint="next"
+        style={styles.title}
+        value={state.title}
+        onChange={session.changeTitle}
+        onSubmitEditing={() => editorRef.current?.focus()}
+      />
+      {editorModule.data ? (
+        <>
+          <editorModule.data.RichTextEditor
+            ref={editorRef}
+            label={t('noteBody')}
+            placeholder={t('bodyPlaceholder')}
+            getHtml={session.getBodyHtml}
+            revision={state.bodyRevision}
+            onChange={session.changeBody}
+            onFormatStateChange={setFormatState}
+            onLinkShortcut={openLinkSheet}
+          />
+          <FormatToolbar
+            formatState={formatState}
+            onPress={(name) => (name === 'link' ? openLinkSheet() : editorRef.current?.runCommand(name))}
+          />
+        </>
+      ) : (
+        <Column style={styles.loadState}>
+          <QueryView query={editorModule}>{() => null}</QueryView>
+        </Column>
+      )}
+      {isLinkSheetOpen && (
+        <LinkSheet
+          href={formatState?.linkHref ?? null}
+          onChange={(href) => editorRef.current?.setLink(href)}
+          onClose={() => setIsLinkSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The caret shows the focus, as it does in the body.
+  title: {
+    ...TEXT_VARIANTS.largeTitle,
+    marginBottom: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+    outlineWidth: 0,
+  },
+  loadState: { paddingHorizontal: SPACING.xl },
+});

@@ -1,0 +1,72 @@
+import type { NoteFolder } from '@libreta/domain';
+import { useState, type ReactNode } from 'react';
+import {
+  Button,
+  Icon,
+  IconButton,
+  IconTile,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Sheet,
+  type FieldProps,
+  type SheetProps,
+} from '../../../ui';
+import { useNoteCounter, useNoteFolders } from '../queries';
+import { useTranslate } from '../translations';
+import { FolderForm } from './folder-form';
+
+type FoldersSheetProps = FieldProps<string | null> & Pick<SheetProps, 'isVisible' | 'onClose'>;
+
+/** Lists the note folders, to open one, and shows in its place the form that creates or edits one. */
+export function FoldersSheet({ value, onChange, isVisible, onClose }: FoldersSheetProps): ReactNode {
+  const t = useTranslate();
+  const foldersQuery = useNoteFolders();
+  const countNotes = useNoteCounter();
+  const [form, setForm] = useState<{ folder?: NoteFolder } | null>(null);
+  const closeForm = (): void => setForm(null);
+
+  if (form) {
+    return (
+      <Sheet isVisible={isVisible} title={t(form.folder ? 'editFolder' : 'newFolder')} onClose={closeForm}>
+        <FolderForm folder={form.folder} onComplete={closeForm} />
+      </Sheet>
+    );
+  }
+
+  const renderRow = (folder?: NoteFolder): ReactNode => {
+    const folderId = folder?.id ?? null;
+    const selectFolder = (): void => {
+      onChange(folderId);
+      onClose();
+    };
+    return (
+      <ListRow
+        key={folderId}
+        title={folder?.name ?? t('allNotes')}
+        subtitle={t('noteCount', { count: countNotes(folderId) })}
+        leading={<IconTile icon={folder ? 'folder-outline' : 'albums-outline'} color={folder?.color} />}
+        value={folderId === value && <Icon name="checkmark" color="brandText" />}
+        trailingControl={
+          folder && (
+            <IconButton
+              icon="pencil-outline"
+              color="textSecondary"
+              label={t('editNamedFolder', { name: folder.name })}
+              onPress={() => setForm({ folder })}
+            />
+          )
+        }
+        onPress={selectFolder}
+      />
+    );
+  };
+  return (
+    <Sheet isVisible={isVisible} title={t('folders')} onClose={onClose}>
+      <QueryView query={foldersQuery}>
+        {(folders) => <ListGroup>{[undefined, ...folders].map(renderRow)}</ListGroup>}
+      </QueryView>
+      <Button label={t('newFolder')} icon="add" variant="secondary" onPress={() => setForm({})} />
+    </Sheet>
+  );
+}

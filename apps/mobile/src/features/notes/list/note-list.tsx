@@ -1,0 +1,126 @@
+import { useState, type ReactNode } from 'react';
+import { defineRecordQuery, useAccount } from '../../../state';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  runAction,
+  Screen,
+  SearchField,
+  useDebouncedValue,
+  useIsWideLayout,
+} from '../../../ui';
+import { deleteNoteWithUndo } from '../delete-note-with-undo';
+import { FolderChips } from '../folders/folder-chips';
+import { FoldersSheet } from '../folders/folders-sheet';
+import { updateNote } from '../mutations';
+import { NoteOptionsSheet } from '../note-options-sheet';
+import { useNoteFolders, useNotePages } from '../queries';
+import { useTranslate } from '../translations';
+import { NoteRow } from './note-row';
+import { useNoteFilter } from './use-note-filter';
+
+const SEARCH_DELAY_MS = 60;
+
+const useStoredNote = defineRecordQuery('notes');
+
+interface NoteListProps {
+  selectedNoteId?: string;
+  onOpenNote: (noteId: string) => void;
+  onCreateNote: () => void;
+}
+
+function ListedNoteOptions({ noteId, onClose }: { noteId: string; onClose: () => void }): ReactNode {
+  const account = useAccount();
+  const note = useStoredNote(noteId).currentData;
+  if (!note) return null;
+  return (
+    <NoteOptionsSheet
+      isVisible
+      note={note}
+      onChange={(changedProperties) => updateNote(account, noteId, changedProperties)}
+      onDelete={() => runAction(() => deleteNoteWithUndo(account, noteId))}
+      onClose={onClose}
+    />
+  );
+}
+
+export function NoteList({ selectedNoteId, onOpenNote, onCreateNote }: NoteListProps): ReactNode {
+  const t = useTranslate();
+  const isWide = useIsWideLayout();
+  const { filter, changeFilter, scrollOffsetRef } = useNoteFilter();
+  const searchText = useDebouncedValue(filter.searchText.trim(), SEARCH_DELAY_MS);
+  const query = useNotePages({ ...filter, searchText });
+  const folders = useNoteFolders().data ?? [];
+  const [areFoldersOpen, setAreFoldersOpen] = useState(false);
+  const [optionsNoteId, setOptionsNoteId] = useState<string | null>(null);
+  const folderChoice = { value: filter.folderId, onChange: (folderId: string | null) => changeFilter({ folderId }) };
+
+  const emptyState = searchText ? (
+    <EmptyState icon="search-outline" title={t('noMatchesTitle')} message={t('noMatchesMessage')}>
+      <Button
+        label={t(filter.folderId ? 'searchAllNotes' : 'clearSearch')}
+        variant="secondary"
+        onPress={() => changeFilter(filter.folderId ? { folderId: null } : { searchText: '' })}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="document-text-outline"
+      title={t(filter.folderId ? 'emptyFolderTitle' : 'emptyTitle')}
+      message={t('emptyMessage')}
+    >
+      <Button label={t('writeNote')} onPress={onCreateNote} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      level="tab"
+      isScrollable={false}
+      actions={
+        <>
+          <IconButton icon="folder-outline" label={t('folders')} onPress={() => setAreFoldersOpen(true)} />
+          {isWide && <IconButton icon="create-outline" label={t('newNote')} onPress={onCreateNote} />}
+        </>
+      }
+    >
+      <PagedList
+        query={query}
+        scrollOffsetRef={scrollOffsetRef}
+        renderRow={(note) => (
+          <NoteRow
+            note={note}
+            folderName={filter.folderId ? undefined : folders.find(({ id }) => id === note.folderId)?.name}
+            isSelected={note.id === selectedNoteId}
+            onOpen={onOpenNote}
+            onOpenOptions={setOptionsNoteId}
+          />
+        )}
+        getSectionKey={query.data?.[0]?.pinned ? getSectionKey : undefined}
+        formatSectionTitle={(sectionKey) => t(sectionKey as SectionKey)}
+        header={
+          <>
+            <SearchField
+              label={t('search')}
+              value={filter.searchText}
+              onChange={(text) => changeFilter({ searchText: text })}
+            />
+            {folders.length > 0 && <FolderChips folders={folders} {...folderChoice} />}
+          </>
+        }
+        emptyState={emptyState}
+      />
+      <FoldersSheet isVisible={areFoldersOpen} onClose={() => setAreFoldersOpen(false)} {...folderChoice} />
+      {optionsNoteId !== null && <ListedNoteOptions noteId={optionsNoteId} onClose={() => setOptionsNoteId(null)} />}
+    </Screen>
+  );
+}
+
+type SectionKey = 'pinnedNotes' | 'otherNotes';
+
+function getSectionKey({ pinned }: { pinned: boolean }): SectionKey {
+  return pinned ? 'pinnedNotes' : 'otherNotes';
+}

@@ -1,0 +1,74 @@
+import { getDateInTimeZone } from '@libreta/domain';
+import { memo, type ReactNode } from 'react';
+import { useDateFormatter } from '../../../i18n';
+import { usePreferences, useToday } from '../../../state';
+import { Column, defineStyles, IconButton, IconTile, Row, SPACING, Text, Touchable } from '../../../ui';
+import type { ListedNote } from '../read-notes';
+import { useTranslate } from '../translations';
+
+interface NoteRowProps {
+  note: ListedNote;
+  folderName?: string;
+  isSelected: boolean;
+  onOpen: (noteId: string) => void;
+  onOpenOptions: (noteId: string) => void;
+}
+
+/** Memoized, because every autosave reruns the list beside the editor. */
+export const NoteRow = memo(function NoteRow(props: NoteRowProps): ReactNode {
+  const { note, folderName, isSelected, onOpen, onOpenOptions } = props;
+  const t = useTranslate();
+  const styles = useStyles();
+  const date = getDateInTimeZone(Date.parse(note.updatedAt), usePreferences().timeZone);
+  const dayLabel = useDateFormatter().formatDay(date, useToday());
+  const [title = t('untitled'), excerpt] = [note.title.trim(), note.excerpt].filter(Boolean);
+
+  return (
+    <Row style={[styles.row, isSelected && styles.selectedRow]}>
+      <Touchable
+        testID="note-row"
+        aria-current={isSelected ? 'page' : undefined}
+        feedback="tint"
+        containerStyle={styles.main}
+        style={styles.content}
+        onPress={() => onOpen(note.id)}
+        onLongPress={() => onOpenOptions(note.id)}
+      >
+        <IconTile icon={note.conflictOfNoteId ? 'copy-outline' : 'document-text-outline'} color={note.color} />
+        <Column isFlexible>
+          <Text numberOfLines={1}>{title}</Text>
+          {excerpt !== undefined && (
+            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+              {excerpt}
+            </Text>
+          )}
+          <Text variant="footnote" color={note.conflictOfNoteId ? 'warning' : 'textTertiary'} numberOfLines={1}>
+            {[note.conflictOfNoteId && t('conflictCopy'), dayLabel, folderName].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="textTertiary"
+        label={t('optionsOf', { title })}
+        containerStyle={styles.optionsButton}
+        onPress={() => onOpenOptions(note.id)}
+      />
+    </Row>
+  );
+});
+
+const useStyles = defineStyles((colors) => ({
+  row: { minHeight: 64 },
+  selectedRow: { backgroundColor: colors.brandTint },
+  main: { flex: 1, minWidth: 0 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: 52,
+  },
+  optionsButton: { position: 'absolute', right: SPACING.xs },
+}));

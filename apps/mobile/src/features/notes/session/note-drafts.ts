@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
+import { writeRecords, type Replica } from '../../../sync';
+import { saveNoteEdit, type NoteEdit } from './note-edits';
+
+// A draft is an edit that may not reach SQLite. On web AsyncStorage writes to localStorage before it returns its
+// promise, so a draft written during `pagehide` outlives the tab.
+
+export type UserReplica = Replica & { user: { id: string } };
+
+const recoveryMutex = new Mutex();
+
+function getDraftKey(userId: string, draftId: string): string {
+  return `libreta.noteDraft.${userId}.${draftId}`;
+}
+
+async function listDraftKeys(userId: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(getDraftKey(userId, '')));
+}
+
+export function writeDraft(userId: string, draftId: string, edit: NoteEdit): Promise<void> {
+  return AsyncStorage.setItem(getDraftKey(userId, draftId), JSON.stringify(edit));
+}
+
+export function removeDraft(userId: string, draftId: string): Promise<void> {
+  return AsyncStorage.removeItem(getDraftKey(userId, draftId));
+}
+
+export async function removeAllDrafts(userId: string): Promise<void> {
+  for (const key of await listDraftKeys(userId)) await AsyncStorage.removeItem(key);
+}
+
+/** Saves the user's drafts as notes. It never rejects: a draft that cannot be saved stays for the next call. */
+export async function recoverDrafts(replica: UserReplica): Promise<void> {
+  const recoverDraft = async (key: string): Promise<void> => {
+    const draftJson = await AsyncStorage.getItem(key);
+    if (draftJson) await writeRecords(replica, (writer) => saveNoteEdit(writer, JSON.parse(draftJson) as NoteEdit));
+    await AsyncStorage.removeItem(key);
+  };
+  await recoveryMutex
+    .runExclusive(async () => Promise.allSettled((await listDraftKeys(replica.user.id)).map(recoverDraft)))
+    .catch(() => undefined);
+}

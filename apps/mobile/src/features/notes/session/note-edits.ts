@@ -1,0 +1,99 @@
+import {
+  computeNoteTextHash,
+  countUtf8Bytes,
+  createConflictCopy,
+  extractNoteText,
+  hasSameText,
+  MAX_NOTE_BYTES,
+  type Note,
+  type NoteText,
+} from '@libreta/domain';
+import { defineLocalValue, type LocalValue } from '../../../database';
+import { readBaseVersions, type RecordWriter } from '../../../sync';
+
+export type NoteProperties = Pick<Note, 'folderId' | 'color' | 'pinned'>;
+
+/** What an editor last loaded or saved. */
+export interface EditorBase {
+  baseUpdatedAt: string | null;
+  /** Null until a new note is stored. */
+  baseText: NoteText | null;
+}
+
+export interface NoteEdit extends EditorBase {
+  id: string;
+  text: NoteText;
+  /** The text of an earlier save that may or may not have committed. */
+  unconfirmedText?: NoteText;
+  /** Used only when the edit creates the note. */
+  properties: NoteProperties;
+}
+
+export const EMPTY_TEXT: NoteText = { title: '', bodyHtml: '' };
+
+/** An edit past `MAX_NOTE_BYTES` cannot sync, so it stays on this device until the user shortens it. */
+function getOversizedEditValue(noteId: string): LocalValue<NoteEdit> {
+  return defineLocalValue(`notes.oversizedEdit.${noteId}`);
+}
+
+/** Ignores markup, which the server's sanitizer may have rewritten. */
+function hasSameWords(first: NoteText, second: NoteText | null | undefined): boolean {
+  if (first.title.trim() !== second?.title.trim()) return false;
+  return first.bodyHtml === second.bodyHtml || extractNoteText(first.bodyHtml) === extractNoteText(second.bodyHtml);
+}
+
+export interface LoadedNote extends EditorBase {
+  note: Note;
+  text: NoteText;
+  isOversized: boolean;
+}
+
+/** Returns what an editor of the note `id` starts from, or null when the note is absent or deleted. */
+export async function loadNote(writer: RecordWriter, id: string): Promise<LoadedNote | null> {
+  const note = await writer.findRecord('notes', id);
+  if (!note || note.deleted) return null;
+  const oversizedEdit = await getOversizedEditValue(id).read(writer.transaction);
+  if (oversizedEdit) return { ...oversizedEdit, note, isOversized: true };
+  const text = { title: note.title, bodyHtml: note.bodyHtml };
+  const baseUpdatedAt = (await readBaseVersions(writer.transaction, [note])).get(id)?.baseUpdatedAt ?? null;
+  return { note, text, baseText: text, baseUpdatedAt, isOversized: false };
+}
+
+/** Two tabs are one device to the server, which would take one tab's text for a continuation of the other's. */
+async function copyUnseenText(writer: RecordWriter, storedNote: Note, edit: NoteEdit): Promise<void> {
+  const seenTexts = [edit.baseText, edit.unconfirmedText, edit.text];
+  if (storedNote.deleted || seenTexts.some((seenText) => hasSameWords(storedNote, seenText))) return;
+  const copy = createConflictCopy(storedNote);
+  if (!(await writer.findRecord('notes', copy.id))) await writer.saveRecords('notes', [copy]);
+}
+
+/** Stores the text of `edit`, restoring the note if it was deleted meanwhile, and returns the editor's next base. */
+export async function saveNoteEdit(
+  writer: RecordWriter,
+  edit: NoteEdit,
+): Promise<EditorBase & { isOversized: boolean }> {
+  const { id, text, baseText, baseUpdatedAt } = edit;
+  const { transaction } = writer;
+  const storedNote = await writer.findRecord('notes', id);
+  if (!storedNote && hasSameWords(text, EMPTY_TEXT)) return { baseUpdatedAt, baseText, isOversized: false };
+  const liveNote = { id, ...EMPTY_TEXT, title: text.title, ...edit.properties, ...storedNote, deleted: false };
+  const isLive = storedNote?.deleted === false;
+
+  const oversizedEditValue = getOversizedEditValue(id);
+  if (countUtf8Bytes(text.bodyHtml) > MAX_NOTE_BYTES) {
+    if (!isLive) await writer.saveRecords('notes', [liveNote]);
+    const base = { baseUpdatedAt, baseText: baseText ?? { ...EMPTY_TEXT, title: text.title } };
+    await oversizedEditValue.write(transaction, { ...edit, ...base });
+    return { ...base, isOversized: true };
+  }
+  if (await oversizedEditValue.read(transaction)) await oversizedEditValue.write(transaction, null);
+  if (isLive && hasSameText(storedNote, text)) return { baseUpdatedAt, baseText: text, isOversized: false };
+
+  const isBaseCurrent = storedNote && baseText && hasSameText(storedNote, baseText);
+  if (storedNote && !isBaseCurrent) await copyUnseenText(writer, storedNote, edit);
+  const baseVersion = isBaseCurrent
+    ? (await readBaseVersions(transaction, [storedNote])).get(id)
+    : { baseUpdatedAt, baseTextHash: baseText && computeNoteTextHash({ id, ...baseText }) };
+  await writer.saveRecords('notes', [{ ...liveNote, ...text }], { baseVersion });
+  return { baseUpdatedAt: baseVersion?.baseUpdatedAt ?? null, baseText: text, isOversized: false };
+}

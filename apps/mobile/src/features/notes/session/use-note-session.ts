@@ -1,0 +1,44 @@
+import { RECORD_COLORS } from '@libreta/domain';
+import { randomUUID } from 'expo-crypto';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { subscribeToSuspension } from '../../../platform/suspension';
+import { useAccount, useDataRemover } from '../../../state';
+import { writeRecords } from '../../../sync';
+import { startAutosave } from './autosave';
+import { recoverDrafts, removeAllDrafts, removeDraft, writeDraft } from './note-drafts';
+import { NoteSession } from './note-session';
+
+/** Saves what a closed tab left unsaved, and removes the user's drafts on sign-out. */
+export function useNoteDraftRecovery(): void {
+  const account = useAccount();
+  useEffect(() => void recoverDrafts(account), [account]);
+  useDataRemover(useCallback(() => removeAllDrafts(account.user.id), [account]));
+}
+
+/** Opens the note `noteId` and autosaves it while its screen is focused. The arguments are read once. */
+export function useNoteSession(noteId: string, isNew: boolean, folderId: string | null): NoteSession {
+  const account = useAccount();
+  const [draftId] = useState(() => randomUUID());
+  const [session] = useState(() => {
+    const properties = { folderId, color: RECORD_COLORS.yellow.light, pinned: false };
+    return new NoteSession((work) => writeRecords(account, work), noteId, { isNew, properties });
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      const autosave = startAutosave(session, account.database, {
+        writeDraft: (edit) => writeDraft(account.user.id, draftId, edit),
+        removeDraft: () => removeDraft(account.user.id, draftId),
+      });
+      const unsubscribe = subscribeToSuspension(() => void autosave.flushEdits());
+      void recoverDrafts(account).then(() => session.reloadNote());
+      return () => {
+        unsubscribe();
+        void autosave.flushEdits();
+        autosave.stop();
+      };
+    }, [account, session, draftId]),
+  );
+  return session;
+}
