@@ -1,6 +1,7 @@
 import {
   baseVersionSchema,
   CodedError,
+  computeNoteTextHash,
   createConflictCopy,
   getBaseVersion,
   indexById,
@@ -18,6 +19,25 @@ import { noteOrigins } from './tables';
 type NoteOrigin = typeof noteOrigins.$inferSelect;
 type NoteResolution = Resolution<Note> & { origin?: NoteOrigin; losingNote?: Note };
 
+/** Sanitizes the pushed body so that a text that its device did not change still reads as unchanged. */
+function sanitizeVersion(
+  { pushedRecord, storedRecord }: PushedVersion<Note>,
+  baseTextHash: string | null,
+): { note: Note; baseTextHash: string | null } | { rejectionCode: string } {
+  try {
+    // A second pass over malformed HTML can restructure it again.
+    const isStoredBody = pushedRecord.bodyHtml === storedRecord?.bodyHtml;
+    const bodyHtml = isStoredBody ? pushedRecord.bodyHtml : sanitizeNoteHtml(pushedRecord.bodyHtml);
+    if (bodyHtml === pushedRecord.bodyHtml) return { note: pushedRecord, baseTextHash };
+    const note = { ...pushedRecord, bodyHtml };
+    const isTextUnchanged = baseTextHash === computeNoteTextHash(pushedRecord);
+    return { note, baseTextHash: isTextUnchanged ? computeNoteTextHash(note) : baseTextHash };
+  } catch (error) {
+    if (error instanceof CodedError) return { rejectionCode: error.code };
+    throw error;
+  }
+}
+
 function resolveNote(version: PushedVersion<Note>, origin: NoteOrigin, deviceId: string): NoteResolution {
   const { pushedRecord, storedRecord, input } = version;
   const { id, updatedAt } = pushedRecord;
@@ -29,16 +49,10 @@ function resolveNote(version: PushedVersion<Note>, origin: NoteOrigin, deviceId:
   const isRetry = updatedAt <= (receivedVersions.get(deviceId) ?? '');
   if (isRetry) return { id, supersedingRecord: storedRecord };
 
-  let bodyHtml: string;
-  try {
-    bodyHtml = sanitizeNoteHtml(pushedRecord.bodyHtml);
-  } catch (error) {
-    if (error instanceof CodedError) return { id, rejectionCode: error.code };
-    throw error;
-  }
-  // Texts are compared after sanitizing, and a device whose HTML changed receives the stored form.
-  const note = bodyHtml === pushedRecord.bodyHtml ? pushedRecord : { ...pushedRecord, bodyHtml };
-  const pushed = { note, textDeviceId: deviceId, baseUpdatedAt, baseTextHash };
+  const sanitizedVersion = sanitizeVersion(version, baseTextHash);
+  if ('rejectionCode' in sanitizedVersion) return { id, ...sanitizedVersion };
+
+  const pushed = { ...sanitizedVersion, textDeviceId: deviceId, baseUpdatedAt };
   const { result, losingNote }: NoteMerge = storedRecord
     ? mergeNoteVersions(pushed, { ...origin, note: storedRecord })
     : { result: pushed };
