@@ -3,6 +3,7 @@ import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from
 import { Provider } from 'react-redux';
 import { FirstSyncStatus, useDeviceTimeZone } from '../features/account';
 import { useOfflineInstallation } from '../features/app-update';
+import { useNoteDraftRecovery } from '../features/notes';
 import { useReminders } from '../features/reminders';
 import { useTasksWidget } from '../features/widget';
 import { useHasCompletedPull, usePreferences } from '../state';
@@ -25,6 +26,7 @@ function AccountEffects(): null {
   const applyAppearance = use(ApplyAppearanceContext);
   useEffect(() => applyAppearance({ theme, language }), [applyAppearance, theme, language]);
   useDeviceTimeZone();
+  useNoteDraftRecovery();
   useReminders();
   useTasksWidget();
   useOfflineInstallation();

@@ -21,5 +21,8 @@ export const notes = sqliteTable(
     searchText: text().notNull(),
     bodyHtml: text().notNull(),
   },
-  (table) => [index('notes_order').on(table.deleted, table.pinned, table.updatedAt, table.folderId)],
+  (table) => [
+    index('notes_order').on(table.deleted, table.pinned, table.updatedAt, table.folderId),
+    index('notes_conflicts').on(table.conflictOfNoteId),
+  ],
 );

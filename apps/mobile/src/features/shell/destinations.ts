@@ -50,6 +50,20 @@ const TASKS: Tab = {
   addAction: NEW_TASK,
 };
 
+const NEW_NOTE: Destination = {
+  path: '/notes/new',
+  icon: 'document-text',
+  label: { en: 'New note', es: 'Nueva nota' },
+};
+
+const NOTES: Tab = {
+  routeName: 'notes',
+  path: '/notes',
+  icon: 'document-text',
+  label: { en: 'Notes', es: 'Notas' },
+  addAction: NEW_NOTE,
+};
+
 const MORE: Tab = {
   routeName: 'more',
   path: '/more',
@@ -81,9 +95,9 @@ const SETTINGS: ListedScreen = {
   useSummary: useSyncStatusLabel,
 };
 
-export const TABS: Tab[] = [HOME, TASKS, MORE];
+export const TABS: Tab[] = [HOME, TASKS, NOTES, MORE];
 
-export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, TASKS, MORE];
+export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, TASKS, NOTES, MORE];
 
 /** The rows of More, one array per group. */
 export const MORE_GROUPS: ListedScreen[][] = [[MOVEMENTS, CATEGORIES], [SETTINGS]];
@@ -94,4 +108,5 @@ export const ADD_ACTIONS: Destination[] = [
   { path: '/movements/new?type=income', icon: 'arrow-down', label: { en: 'Income', es: 'Ingreso' } },
   { path: '/movements/new?type=saving', icon: 'wallet', label: { en: 'Saving', es: 'Ahorro' } },
   { ...NEW_TASK, label: { en: 'Task', es: 'Tarea' } },
+  { ...NEW_NOTE, label: { en: 'Note', es: 'Nota' } },
 ];

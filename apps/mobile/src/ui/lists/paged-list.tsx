@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { Text } from '../basics/text';
 import { ErrorNotice } from '../feedback/notice';
@@ -25,6 +25,8 @@ interface PagedListProps<Item> {
   /** Scrolls with the rows. */
   header?: ReactNode;
   emptyState: ReactElement;
+  /** Receives the scroll position, at which a list that mounts later with the same ref starts. */
+  scrollOffsetRef?: RefObject<number>;
 }
 
 function listEntries<Item>(items: Item[], getSectionKey?: (item: Item) => string): ListEntry<Item>[] {
@@ -44,11 +46,14 @@ export function PagedList<Item extends { id: string }>({
   formatSectionTitle = String,
   header,
   emptyState,
+  scrollOffsetRef,
 }: PagedListProps<Item>): ReactNode {
   const styles = useStyles();
+  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
   const entries = useMemo(() => listEntries(query.data ?? [], getSectionKey), [query.data, getSectionKey]);
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       keyExtractor={({ item, isHeader }) => (isHeader ? `header:${item.id}` : item.id)}
       getItemType={({ isHeader }) => (isHeader ? 'header' : 'row')}
@@ -73,6 +78,13 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={query.data ? emptyState : query.error ? null : <LoadingIndicator />}
       ListFooterComponent={<ErrorNotice error={query.error} onRetry={query.refetch} />}
+      onLoad={() => {
+        if (scrollOffsetRef?.current)
+          listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current, animated: false });
+      }}
+      onScroll={({ nativeEvent }) => {
+        if (scrollOffsetRef) scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
       onEndReached={query.fetchNextPage}
       onEndReachedThreshold={3}
       drawDistance={400}

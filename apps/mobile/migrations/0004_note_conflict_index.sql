@@ -1,0 +1,1 @@
+CREATE INDEX `notes_conflicts` ON `notes` (`conflict_of_note_id`);
