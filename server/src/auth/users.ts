@@ -7,6 +7,7 @@ import {
   type SignInRequest,
   type User,
 } from '@libreta/domain';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { runTransaction, type QueryRunner } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
