@@ -2,6 +2,7 @@ import type { Session } from '@libreta/domain';
 import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { FirstSyncStatus, useDeviceTimeZone } from '../features/account';
+import { useRateRefresh } from '../features/rates';
 import { useOfflineInstallation } from '../features/app-update';
 import { useNoteDraftRecovery } from '../features/notes';
 import { useReminders } from '../features/reminders';
@@ -26,6 +27,7 @@ function AccountEffects(): null {
   const applyAppearance = use(ApplyAppearanceContext);
   useEffect(() => applyAppearance({ theme, language }), [applyAppearance, theme, language]);
   useDeviceTimeZone();
+  useRateRefresh();
   useNoteDraftRecovery();
   useReminders();
   useTasksWidget();

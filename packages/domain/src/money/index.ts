@@ -5,6 +5,7 @@ export * from './category';
 export * from './currency';
 export * from './debt';
 export * from './default-categories';
+export * from './exchange-draft';
 export * from './exchange-rate';
 export * from './format-amount';
 export * from './metrics';

@@ -29,7 +29,7 @@ export interface FundChange {
 
 type TypesByFundChange = Record<Fund, Record<FundChange['direction'], MovementType>>;
 
-export const ADJUSTMENT_TYPES_BY_FUND: TypesByFundChange = {
+const ADJUSTMENT_TYPES_BY_FUND: TypesByFundChange = {
   balance: { increase: 'balance_increase', decrease: 'balance_decrease' },
   savings: { increase: 'savings_increase', decrease: 'savings_decrease' },
 };

@@ -1,64 +1,14 @@
-import { CURRENCIES, getOtherCurrency, type Currency, type MoneyTotals } from '@libreta/domain';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState, type ReactNode } from 'react';
-import { capitalize, formatMoney, useCommonTranslate, useDateFormatter } from '../../i18n';
+import { capitalize, useCommonTranslate, useDateFormatter } from '../../i18n';
 import { usePreferences, useToday } from '../../state';
-import {
-  AmountText,
-  Column,
-  defineStyles,
-  LargeAmount,
-  QueryView,
-  Row,
-  SegmentedControl,
-  SPACING,
-  Text,
-  useIsWideLayout,
-} from '../../ui';
+import { Column, defineStyles, QueryView, Row, SegmentedControl, SPACING, Text, useIsWideLayout } from '../../ui';
+import { RateCaption, useCurrencyOptions, useCurrencyViews, type CurrencySelection } from '../rates';
+import { TransferMenuButton } from '../transfers';
+import { Balance, OtherBalance, ResultAndSavings } from './header-totals';
 import { useDashboardTotals } from './queries';
-import { useTranslate } from './translations';
 
 const HEADER_RADIUS = 28;
-
-function HeaderTotals({ totals, currency }: { totals: Record<Currency, MoneyTotals>; currency: Currency }): ReactNode {
-  const t = useTranslate();
-  const styles = useStyles();
-  const { balanceMinor, resultMinor, savingsMinor } = totals[currency];
-  const otherCurrency = getOtherCurrency(currency);
-  const labelProps = { variant: 'footnote', color: 'headerTextSecondary' } as const;
-  return (
-    <>
-      <Column accessible>
-        <Text {...labelProps}>{t('balance')}</Text>
-        <LargeAmount
-          testID="balance"
-          amountMinor={balanceMinor}
-          currency={currency}
-          color="textOnBrand"
-          detailColor="headerTextSecondary"
-        />
-        <Text {...labelProps} testID="other-balance">
-          {t(`balanceIn${otherCurrency}`, { amount: formatMoney(totals[otherCurrency].balanceMinor, otherCurrency) })}
-        </Text>
-      </Column>
-      <Row isWrapping gap="md">
-        <Column accessible style={styles.figure}>
-          <Text {...labelProps}>{t('monthResult')}</Text>
-          <AmountText
-            hasPlusSign
-            testID="month-result"
-            amountMinor={resultMinor}
-            currency={currency}
-            color="textOnBrand"
-          />
-        </Column>
-        <Column accessible style={styles.figure}>
-          <Text {...labelProps}>{t('savings')}</Text>
-          <AmountText testID="savings" amountMinor={savingsMinor} currency={currency} color="textOnBrand" />
-        </Column>
-      </Row>
-    </>
-  );
-}
 
 export function DashboardHeader(): ReactNode {
   const tCommon = useCommonTranslate();
@@ -66,9 +16,12 @@ export function DashboardHeader(): ReactNode {
   const today = useToday();
   const { formatDate } = useDateFormatter();
   const { defaultCurrency } = usePreferences();
-  const [currency = defaultCurrency, setCurrency] = useState<Currency>();
+  const [selection = defaultCurrency, setSelection] = useState<CurrencySelection>();
+  const views = useCurrencyViews(selection);
+  const query = useDashboardTotals(views ? { today, views } : skipToken);
+  const totals = query.error ? undefined : query.data;
   return (
-    <Column gap="lg" style={[styles.header, useIsWideLayout() ? styles.card : styles.fullWidth]}>
+    <Column gap="md" style={[styles.header, useIsWideLayout() ? styles.card : styles.fullWidth]}>
       <Row isSpread isWrapping gap="sm">
         <Text variant="title" color="textOnBrand" headingLevel={1}>
           {capitalize(formatDate(today, 'month'))}
@@ -77,20 +30,31 @@ export function DashboardHeader(): ReactNode {
           isCompact
           isOnHeader
           label={tCommon('currency')}
-          options={CURRENCIES.map((value) => ({ value, label: value }))}
-          value={currency}
-          onChange={setCurrency}
+          options={useCurrencyOptions()}
+          value={selection}
+          onChange={setSelection}
         />
       </Row>
-      <QueryView query={useDashboardTotals(today)}>
-        {(totals) => <HeaderTotals totals={totals} currency={currency} />}
-      </QueryView>
+      <Column>
+        <QueryView query={query}>{(loadedTotals) => <Balance totals={loadedTotals} />}</QueryView>
+        <Row gap="sm" style={styles.captionRow}>
+          <Column isFlexible>
+            {selection === 'total' ? (
+              <RateCaption color="headerTextSecondary" />
+            ) : (
+              totals?.[0] && <OtherBalance {...totals[0]} />
+            )}
+          </Column>
+          {totals && <TransferMenuButton />}
+        </Row>
+        {totals && <ResultAndSavings totals={totals} />}
+      </Column>
     </Column>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  header: { minHeight: 244, backgroundColor: colors.headerBackground },
+  header: { minHeight: 258, backgroundColor: colors.headerBackground },
   card: { padding: SPACING.xxl, borderRadius: HEADER_RADIUS },
   fullWidth: {
     marginHorizontal: -SPACING.xl,
@@ -99,5 +63,5 @@ const useStyles = defineStyles((colors) => ({
     borderBottomLeftRadius: HEADER_RADIUS,
     borderBottomRightRadius: HEADER_RADIUS,
   },
-  figure: { flexGrow: 1, minWidth: '45%' },
+  captionRow: { marginBottom: SPACING.sm },
 }));

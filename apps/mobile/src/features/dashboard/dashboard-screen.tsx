@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip, Column, defineStyles, Row, Screen, SPACING, useIsWideLayout } from '../../ui';
 import { useSyncStatus } from '../account';
 import { UpdateNotice } from '../app-update';
+import { BudgetAlerts } from '../budgets';
 import { TodayTasks } from '../tasks';
 import { DashboardHeader } from './dashboard-header';
 import { RecentMovements } from './recent-movements';
@@ -28,9 +29,11 @@ function PhoneContent(): ReactNode {
       <DashboardHeader />
       <Row isWrapping gap="sm">
         <Chip {...linkProps} icon="receipt-outline" label={t('movements')} onPress={() => router.push('/movements')} />
+        <Chip {...linkProps} icon="pie-chart-outline" label={t('metrics')} onPress={() => router.push('/metrics')} />
       </Row>
       <SyncStatusChip />
       <TodayTasks />
+      <BudgetAlerts />
       <UpdateNotice />
       <RecentMovements />
     </>
@@ -48,6 +51,7 @@ function WideContent(): ReactNode {
       </Column>
       <Column gap="xl" style={styles.sideColumn}>
         <TodayTasks />
+        <BudgetAlerts />
       </Column>
     </Row>
   );

@@ -1,28 +1,41 @@
 import {
-  computeMoneyTotals,
+  computePeriodTotals,
+  computeViewTotal,
+  getOtherCurrency,
   getPeriodRange,
   type CalendarDate,
   type Currency,
+  type CurrencyView,
   type MoneyTotals,
 } from '@libreta/domain';
 import { movements } from '../../database';
 import { defineQuery } from '../../state';
 import { sumMovements } from '../movements';
 
-/** Per currency: the balance and the savings over all time, and the result of the month of `today`. */
+export interface DashboardTotals extends MoneyTotals {
+  currency: Currency;
+  /** The balance of the other currency alone. */
+  otherBalanceMinor: number;
+}
+
+/** For each of `views`: the balance and the savings over all time, and the result of the month of `today`. */
 export const useDashboardTotals = defineQuery(
   'dashboardTotals',
   [movements],
-  async ({ database }, today: CalendarDate): Promise<Record<Currency, MoneyTotals>> => {
+  async (
+    { database },
+    { today, views }: { today: CalendarDate; views: CurrencyView[] },
+  ): Promise<DashboardTotals[]> => {
     const [allSums, monthSums] = await Promise.all([
       sumMovements(database.reader, {}),
       sumMovements(database.reader, getPeriodRange('month', today)),
     ]);
-    const totals = computeMoneyTotals(allSums);
-    const monthTotals = computeMoneyTotals(monthSums);
-    return {
-      ARS: { ...totals.ARS, resultMinor: monthTotals.ARS.resultMinor },
-      USD: { ...totals.USD, resultMinor: monthTotals.USD.resultMinor },
-    };
+    return views.map((view) => ({
+      currency: view.currency,
+      balanceMinor: computeViewTotal(allSums, 'balanceMinor', view),
+      savingsMinor: computeViewTotal(allSums, 'savingsMinor', view),
+      resultMinor: computePeriodTotals(monthSums, view).result,
+      otherBalanceMinor: computeViewTotal(allSums, 'balanceMinor', { currency: getOtherCurrency(view.currency) }),
+    }));
   },
 );

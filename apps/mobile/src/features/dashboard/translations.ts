@@ -9,6 +9,7 @@ export const { useTranslate } = defineTranslations('dashboard', {
     monthResult: 'Month result',
     savings: 'Savings',
     movements: 'Movements',
+    metrics: 'Metrics',
     recentMovements: 'Latest movements',
   },
   es: {
@@ -19,6 +20,7 @@ export const { useTranslate } = defineTranslations('dashboard', {
     monthResult: 'Resultado del mes',
     savings: 'Ahorros',
     movements: 'Movimientos',
+    metrics: 'Métricas',
     recentMovements: 'Últimos movimientos',
   },
 });

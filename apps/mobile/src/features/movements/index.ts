@@ -7,4 +7,3 @@ export { sumMovements } from './read-movements';
 export { useMovementsSummary } from './use-movements-summary';
 export { deleteMovement, saveMovement } from './mutations';
 export { NO_CATEGORY_ID } from './movement-filter';
-export { listMonthlySums } from './read-monthly-sums';

@@ -6,18 +6,23 @@ import {
   parseAmountOrZero,
   type Category,
   type Movement,
-  type MovementAmount,
 } from '@libreta/domain';
-import { and, desc, eq, getTableColumns, gt, gte, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
-import { categories, isAnyOf, isLive, matchesSearch, movements, movementTotals, type Reader } from '../../database';
+import { and, desc, eq, getTableColumns, gte, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
+import {
+  categories,
+  isAnyOf,
+  isLive,
+  matchesSearch,
+  movements,
+  movementTotals,
+  sumByTypeAndCurrency,
+  type MovementSum,
+  type Reader,
+} from '../../database';
 import { NO_CATEGORY_ID, TYPE_GROUPS, type MovementFilter } from './movement-filter';
 
 export type ListedMovement = Movement & { category: Pick<Category, 'name' | 'icon' | 'color'> | null };
 export type MovementCursor = Pick<Movement, 'date' | 'createdAt' | 'id'>;
-
-export interface MovementSum extends MovementAmount {
-  movementCount: number;
-}
 
 /** The part of `filter` that `movements` and `movementTotals` both have columns for. */
 function matchesClassification(
@@ -93,25 +98,13 @@ function coversWholeMonths({ startDate, endDate }: MovementFilter): boolean {
 /** Sums the movements that match `filter` by type and currency, from the monthly totals whenever those can answer. */
 export async function sumMovements(reader: Reader, filter: MovementFilter): Promise<MovementSum[]> {
   const { startDate, endDate, searchText } = filter;
-  const canUseTotals = !searchText?.trim() && coversWholeMonths(filter);
-  const table = canUseTotals ? movementTotals : movements;
-  const condition = canUseTotals
-    ? and(
-        gt(movementTotals.movementCount, 0),
-        matchesClassification(movementTotals, filter),
-        startDate ? gte(movementTotals.month, getMonthKey(startDate)) : undefined,
-        endDate ? lte(movementTotals.month, getMonthKey(endDate)) : undefined,
-      )
-    : await buildFilterCondition(reader, filter);
-  return reader
-    .select({
-      type: table.type,
-      currency: table.currency,
-      amountMinor: sql<number>`sum(${table.amountMinor})`,
-      counterAmountMinor: sql<number | null>`sum(${table.counterAmountMinor})`,
-      movementCount: canUseTotals ? sql<number>`sum(${movementTotals.movementCount})` : sql<number>`count(*)`,
-    })
-    .from(table)
-    .where(condition)
-    .groupBy(table.type, table.currency);
+  if (searchText?.trim() || !coversWholeMonths(filter)) {
+    return sumByTypeAndCurrency(reader, movements, await buildFilterCondition(reader, filter));
+  }
+  const condition = and(
+    matchesClassification(movementTotals, filter),
+    startDate ? gte(movementTotals.month, getMonthKey(startDate)) : undefined,
+    endDate ? lte(movementTotals.month, getMonthKey(endDate)) : undefined,
+  );
+  return sumByTypeAndCurrency(reader, movementTotals, condition);
 }

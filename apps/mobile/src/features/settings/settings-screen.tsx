@@ -6,6 +6,7 @@ import { writeRecords } from '../../sync';
 import { Icon, ListGroup, ListRow, runAction, Screen, Section, SelectRow } from '../../ui';
 import { SignOutButton, useSyncStatus } from '../account';
 import { CalendarSettingsRow } from '../calendar';
+import { RateSettingsRow } from '../rates';
 import { useTranslate } from './translations';
 
 export function SettingsScreen(): ReactNode {
@@ -43,6 +44,7 @@ export function SettingsScreen(): ReactNode {
             value={preferences.defaultCurrency}
             onChange={(defaultCurrency) => updatePreferences({ defaultCurrency })}
           />
+          <RateSettingsRow />
           <ListRow
             hasChevron
             title={t('categories')}

@@ -1,8 +1,11 @@
 import { RECORD_COLORS, type Language } from '@libreta/domain';
 import type { IconName } from '../../ui';
 import { useSyncStatusLabel } from '../account';
+import { useBudgetsSummary } from '../budgets';
 import { useCategoriesSummary } from '../categories';
+import { useMetricsSummary } from '../metrics';
 import { useMovementsSummary } from '../movements';
+import { useTransfersSummary } from '../transfers';
 
 /** An icon that Ionicons has both filled and as an outline. */
 type IconFamily<Name = IconName> = Name extends `${infer Family extends IconName}-outline` ? Family : never;
@@ -79,6 +82,30 @@ const MOVEMENTS: ListedScreen = {
   useSummary: useMovementsSummary,
 };
 
+const METRICS: ListedScreen = {
+  path: '/metrics',
+  icon: 'pie-chart',
+  label: { en: 'Metrics', es: 'Métricas' },
+  color: RECORD_COLORS.blue.light,
+  useSummary: useMetricsSummary,
+};
+
+const BUDGETS: ListedScreen = {
+  path: '/budgets',
+  icon: 'speedometer',
+  label: { en: 'Budgets', es: 'Presupuestos' },
+  color: RECORD_COLORS.yellow.light,
+  useSummary: useBudgetsSummary,
+};
+
+const TRANSFERS: ListedScreen = {
+  path: '/transfers/new',
+  icon: 'swap-horizontal',
+  label: { en: 'Move or adjust money', es: 'Mover o ajustar plata' },
+  color: RECORD_COLORS.teal.light,
+  useSummary: useTransfersSummary,
+};
+
 const CATEGORIES: ListedScreen = {
   path: '/categories',
   icon: 'pricetags',
@@ -97,16 +124,17 @@ const SETTINGS: ListedScreen = {
 
 export const TABS: Tab[] = [HOME, TASKS, NOTES, MORE];
 
-export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, TASKS, NOTES, MORE];
+export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, METRICS, TASKS, NOTES, MORE];
 
 /** The rows of More, one array per group. */
-export const MORE_GROUPS: ListedScreen[][] = [[MOVEMENTS, CATEGORIES], [SETTINGS]];
+export const MORE_GROUPS: ListedScreen[][] = [[MOVEMENTS, METRICS, BUDGETS, TRANSFERS, CATEGORIES], [SETTINGS]];
 
 /** The menu of "+": every kind of record. */
 export const ADD_ACTIONS: Destination[] = [
   { path: '/movements/new?type=expense', icon: 'arrow-up', label: { en: 'Expense', es: 'Gasto' } },
   { path: '/movements/new?type=income', icon: 'arrow-down', label: { en: 'Income', es: 'Ingreso' } },
   { path: '/movements/new?type=saving', icon: 'wallet', label: { en: 'Saving', es: 'Ahorro' } },
+  { ...TRANSFERS, label: { en: 'Dollars, withdrawal or adjustment', es: 'Dólares, retiro o ajuste' } },
   { ...NEW_TASK, label: { en: 'Task', es: 'Tarea' } },
   { ...NEW_NOTE, label: { en: 'Note', es: 'Nota' } },
 ];

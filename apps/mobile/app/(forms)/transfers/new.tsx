@@ -1,0 +1,1 @@
+export { NewTransferScreen as default } from '../../../src/features/transfers';

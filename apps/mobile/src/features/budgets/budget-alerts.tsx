@@ -1,0 +1,24 @@
+import { selectBudgetAlerts } from '@libreta/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCommonTranslate } from '../../i18n';
+import { useToday } from '../../state';
+import { ErrorNotice } from '../../ui';
+import { BudgetSection } from './budget-section';
+import { useBudgets } from './queries';
+import { useTranslate } from './translations';
+
+/** The Dashboard's section: this month's budgets that are near or over their limit. */
+export function BudgetAlerts(): ReactNode {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const { data: budgets = [], error, refetch } = useBudgets(useToday());
+  if (error) return <ErrorNotice error={error} onRetry={refetch} />;
+  return (
+    <BudgetSection
+      title={t('title')}
+      action={{ label: tCommon('seeAll'), onPress: () => router.push('/budgets') }}
+      budgets={selectBudgetAlerts(budgets)}
+    />
+  );
+}

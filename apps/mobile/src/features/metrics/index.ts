@@ -1,0 +1,2 @@
+export { MetricsScreen } from './metrics-screen';
+export { useMetricsSummary } from './use-metrics-summary';

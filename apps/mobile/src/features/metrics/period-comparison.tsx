@@ -1,0 +1,37 @@
+import { CASH_FLOWS } from '@libreta/domain';
+import type { ReactNode } from 'react';
+import { formatMoney, formatNumber, useDateFormatter } from '../../i18n';
+import { AmountText, Icon, ListGroup, ListRow, Section } from '../../ui';
+import { formatPeriod } from './format-period';
+import type { MetricsReport } from './read-metrics';
+import { useTranslate } from './translations';
+
+const COMPARED_TOTALS = [...CASH_FLOWS, 'result'] as const;
+
+export function PeriodComparison({ report }: { report: MetricsReport }): ReactNode {
+  const t = useTranslate();
+  const { totals, previousTotals, view } = report;
+  return (
+    <Section title={t('changeFrom', { period: formatPeriod(useDateFormatter(), report, -1) })}>
+      <ListGroup>
+        {COMPARED_TOTALS.filter((name) => totals[name] !== 0 || previousTotals[name] !== 0).map((name) => {
+          const changeMinor = totals[name] - previousTotals[name];
+          // A percentage of a zero or negative base has no meaning.
+          const percent = previousTotals[name] > 0 ? Math.round(Math.abs(changeMinor / previousTotals[name]) * 100) : 0;
+          const textKey = percent === 0 ? 'previousAmount' : changeMinor > 0 ? 'percentMore' : 'percentLess';
+          const amount = formatMoney(previousTotals[name], view.currency);
+          return (
+            <ListRow
+              key={name}
+              testID={`metrics-change-${name}`}
+              title={t(name)}
+              subtitle={t(textKey, { percent: formatNumber(percent), amount })}
+              leading={<Icon name={changeMinor === 0 ? 'remove' : changeMinor > 0 ? 'trending-up' : 'trending-down'} />}
+              value={<AmountText hasPlusSign amountMinor={changeMinor} currency={view.currency} />}
+            />
+          );
+        })}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import { CASH_FLOWS } from '@libreta/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button, EmptyState } from '../../ui';
+import { DistributionCard } from './distribution-card';
+import { MonthResultsCard } from './month-results-card';
+import { PeriodComparison } from './period-comparison';
+import type { MetricsReport } from './read-metrics';
+import { ResponsiveColumns } from './responsive-columns';
+import { TopCategories } from './top-categories';
+import { useTranslate } from './translations';
+
+export function Report({ report }: { report: MetricsReport }): ReactNode {
+  const t = useTranslate();
+  const { totals, previousTotals, topCategories, monthResults, view } = report;
+  return (
+    <>
+      <ResponsiveColumns>
+        {CASH_FLOWS.some((flow) => totals[flow] !== 0) ? (
+          <DistributionCard report={report} />
+        ) : (
+          <EmptyState
+            icon="pie-chart-outline"
+            title={t(view.usdArs ? 'emptyTitle' : `emptyTitle${view.currency}`)}
+            message={t('emptyMessage')}
+          >
+            <Button label={t('addMovement')} variant="secondary" onPress={() => router.push('/movements/new')} />
+          </EmptyState>
+        )}
+        {monthResults.some(({ resultMinor }) => resultMinor) && <MonthResultsCard report={report} />}
+      </ResponsiveColumns>
+      {totals.expense + totals.income > 0 && (
+        <ResponsiveColumns>
+          {topCategories.expense.length > 0 && <TopCategories flow="expense" report={report} />}
+          {topCategories.income.length > 0 && <TopCategories flow="income" report={report} />}
+        </ResponsiveColumns>
+      )}
+      {CASH_FLOWS.some((flow) => previousTotals[flow] !== 0) && <PeriodComparison report={report} />}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Icon, ListRow } from '../../ui';
+import { useRates } from './queries';
+import { useTranslate } from './translations';
+import { useRateDescription } from './use-rate-description';
+
+export function RateSettingsRow(): ReactNode {
+  const t = useTranslate();
+  const rates = useRates().data;
+  return (
+    <ListRow
+      hasChevron
+      title={t('title')}
+      subtitle={useRateDescription(rates?.appliedRate) ?? (rates && t('notSet'))}
+      leading={<Icon name="swap-horizontal-outline" />}
+      onPress={() => router.push('/settings/rate')}
+    />
+  );
+}

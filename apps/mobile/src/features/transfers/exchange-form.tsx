@@ -1,0 +1,121 @@
+import {
+  amountDraftField,
+  completeExchangeDraft,
+  EXCHANGE_TYPES_BY_FUND,
+  getFundChange,
+  movementSchema,
+  parseAmountOrZero,
+  toAmountDraft,
+  type ExchangeDraft,
+  type FundChange,
+  type Movement,
+} from '@libreta/domain';
+import type { ReactNode } from 'react';
+import { useAccount, useRecordId, useToday } from '../../state';
+import {
+  AmountInput,
+  Column,
+  ListGroup,
+  Row,
+  SegmentedControl,
+  SwitchRow,
+  TextField,
+  useAmountInputProps,
+  useForm,
+  type FieldProps,
+} from '../../ui';
+import { saveMovement } from '../movements';
+import { AvailableAmount } from './available-amount';
+import { TransferFormScreen } from './transfer-form-screen';
+import { useTranslate } from './translations';
+
+const DIRECTIONS = ['increase', 'decrease'] as const;
+const formSchema = movementSchema
+  .pick(['date', 'note'])
+  .shape({ usdAmount: amountDraftField, arsAmount: amountDraftField });
+
+type ExchangeValues = ExchangeDraft & FundChange & Pick<Movement, 'date' | 'note'>;
+
+export function ExchangeForm({ movement }: { movement?: Movement }): ReactNode {
+  const t = useTranslate();
+  const account = useAccount();
+  const today = useToday();
+  const id = useRecordId(movement?.id);
+  const form = useForm({
+    schema: formSchema,
+    initialValues: completeExchangeDraft<ExchangeValues>({
+      ...getFundChange(movement?.type ?? 'usd_purchase'),
+      usdAmount: movement ? toAmountDraft(movement.amountMinor) : '',
+      arsAmount: movement?.counterAmountMinor ? toAmountDraft(movement.counterAmountMinor) : '',
+      rate: '',
+      derivedField: 'rate',
+      date: movement?.date ?? today,
+      note: movement?.note ?? '',
+    }),
+    onSubmit: (values) =>
+      saveMovement(account, {
+        id,
+        type: EXCHANGE_TYPES_BY_FUND[values.fund][values.direction],
+        currency: 'USD',
+        amountMinor: parseAmountOrZero(values.usdAmount),
+        counterAmountMinor: parseAmountOrZero(values.arsAmount),
+        date: values.date,
+        note: values.note.trim(),
+        createdAt: movement?.createdAt,
+      }),
+  });
+  const { fund, direction, usdAmount, arsAmount, derivedField } = form.values;
+  const getLinkedFieldProps = (
+    name: 'usdAmount' | 'arsAmount' | 'rate',
+    fieldToDerive: ExchangeDraft['derivedField'],
+  ): FieldProps<string> => ({
+    ...form.getFieldProps(name),
+    onChange: (text) =>
+      form.setValues(completeExchangeDraft({ ...form.values, [name]: text, derivedField: fieldToDerive })),
+  });
+  const usdField = getLinkedFieldProps('usdAmount', derivedField);
+  const arsField = getLinkedFieldProps('arsAmount', 'rate');
+  const rateField = getLinkedFieldProps('rate', 'arsAmount');
+  const usdMinor = parseAmountOrZero(usdAmount);
+  const operation = direction === 'increase' ? 'purchase' : 'sale';
+
+  return (
+    <TransferFormScreen
+      form={form}
+      movement={movement}
+      title={t('exchange')}
+      saveLabel={t(`${operation}Save`)}
+      amountMinor={usdMinor}
+      currency="USD"
+    >
+      <SegmentedControl
+        label={t('operation')}
+        options={DIRECTIONS.map((value) => ({ value, label: t(value === 'increase' ? 'purchase' : 'sale') }))}
+        {...form.getFieldProps('direction')}
+      />
+      <AmountInput autoFocus={!movement} label={t('dollars')} currency="USD" {...usdField} />
+      <Row gap="md" style={{ alignItems: 'flex-start' }}>
+        <Column isFlexible style={{ flex: 3 }}>
+          <TextField label={t(`${operation}Pesos`)} placeholder="0" {...useAmountInputProps(arsField)} />
+        </Column>
+        <Column isFlexible style={{ flex: 2 }}>
+          <TextField label={t('rate')} placeholder="0" {...useAmountInputProps(rateField)} />
+        </Column>
+      </Row>
+      <ListGroup>
+        <SwitchRow
+          icon="wallet-outline"
+          label={t(`${operation}Savings`)}
+          value={fund === 'savings'}
+          onChange={(usesSavings) => form.setValues({ fund: usesSavings ? 'savings' : 'balance' })}
+        />
+      </ListGroup>
+      <AvailableAmount
+        movement={movement}
+        {...(operation === 'purchase'
+          ? { fund: 'balance', currency: 'ARS', amountMinor: parseAmountOrZero(arsAmount), onUseAll: arsField.onChange }
+          : { fund, currency: 'USD', amountMinor: usdMinor, onUseAll: usdField.onChange })}
+      />
+    </TransferFormScreen>
+  );
+}

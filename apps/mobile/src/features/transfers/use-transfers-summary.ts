@@ -1,0 +1,5 @@
+import { useTranslate } from './translations';
+
+export function useTransfersSummary(): string {
+  return useTranslate()('summary');
+}
