@@ -1,5 +1,9 @@
-import { openLocalDatabase, selectRecords } from '@libreta/mobile/src/database';
-import { countOutboxEntries, createApiClient, writeRecords } from '@libreta/mobile/src/sync';
+// Single modules: under tsx, which runs the benchmarks, the app is CommonJS and its `export *` names are invisible.
+import { openLocalDatabase } from '@libreta/mobile/src/database/local-database';
+import { selectRecords } from '@libreta/mobile/src/database/record-repository';
+import { createApiClient } from '@libreta/mobile/src/sync/api-client';
+import { countOutboxEntries } from '@libreta/mobile/src/sync/outbox';
+import { writeRecords } from '@libreta/mobile/src/sync/record-writer';
 import { runSyncCycle } from '@libreta/mobile/src/sync/sync-cycle';
 import { createNodeSqliteStorage } from './node-sqlite-storage';
 
