@@ -17,10 +17,16 @@ const TASKS_WIDGET = {
   updatePeriodMillis: 30 * 60_000,
 };
 
+const LOCATION_PERMISSION_TEXTS = {
+  en: 'Libreta uses your location during a walk to draw the route and measure its distance.',
+  es: 'Libreta usa tu ubicación durante una caminata para dibujar el recorrido y medir la distancia.',
+};
+
 /** `appDirectory` is the path of this directory from the Expo project that uses the configuration. */
 export function createAppConfig(appDirectory: string, applicationId: string): ExpoConfig {
   const serverUrl = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost');
   const linkHosts = serverUrl.protocol === 'https:' ? [serverUrl.hostname] : [];
+  const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   const assetsDirectory = `${appDirectory}/assets`;
 
   return {
@@ -31,6 +37,12 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${assetsDirectory}/icon.png`,
+    locales: {
+      en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PERMISSION_TEXTS.en } },
+      es: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PERMISSION_TEXTS.es } },
+    },
+    // Expo removes `android.config` from the configuration that the app can read.
+    extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
     ios: {
       bundleIdentifier: applicationId,
       // The first version whose ASWebAuthenticationSession accepts an https callback.
@@ -42,7 +54,12 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
       package: applicationId,
       // A restored database would share its device id with the phone that it came from.
       allowBackup: false,
-      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      permissions: [
+        'android.permission.SCHEDULE_EXACT_ALARM',
+        // expo-task-manager delivers locations through persisted jobs, which Android schedules only with this permission.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+      ],
+      config: { googleMaps: { apiKey: googleMapsApiKey } },
       adaptiveIcon: {
         foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetsDirectory}/adaptive-icon.png`,
@@ -70,6 +87,17 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
         {
           fonts: ['inter-regular', 'inter-semibold'].map((name) => `${assetsDirectory}/fonts/${name}.ttf`),
           widgets: [TASKS_WIDGET],
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_PERMISSION_TEXTS.es,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
         },
       ],
       'expo-sqlite',

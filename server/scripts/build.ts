@@ -1,3 +1,4 @@
+import { copyFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../package.json';
 
@@ -12,3 +13,6 @@ await build({
   // The domain package is TypeScript source, so it is bundled; every other dependency loads from node_modules.
   external: [...Object.keys(manifest.dependencies).filter((name) => name !== '@libreta/domain'), 'papaparse'],
 });
+
+// The food table is read on the first search, from beside the bundle.
+await copyFile('src/foods/foods.generated.json', 'dist/foods.generated.json');

@@ -7,6 +7,7 @@ import { registerSignInRoutes, registerSignOutRoute, type SignInDependencies } f
 import type { CalendarDependencies } from './calendar/calendar-client';
 import { registerCalendarRoutes } from './calendar/routes';
 import { registerConnectionDraining } from './http/connection-draining';
+import { registerFoodRoutes } from './foods/routes';
 import { registerErrorHandlers } from './http/error-handlers';
 import { registerHealthRoute } from './http/health-route';
 import { registerRateLimit } from './http/rate-limit';
@@ -53,6 +54,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
       registerSignOutRoute(userApi, dependencies);
       registerRateRoutes(userApi, dependencies);
       registerCalendarRoutes(userApi, dependencies);
+      registerFoodRoutes(userApi);
       await registerSyncRoutes(userApi, dependencies);
     });
   });

@@ -22,6 +22,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-location', () => require('./fake-location').fakeLocation);
+jest.mock('expo-task-manager', () => require('./fake-location').fakeTaskManager);
+jest.mock('expo-maps', () => require('./fake-location').fakeMaps);
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

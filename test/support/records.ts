@@ -39,3 +39,12 @@ export function buildTask(fields = {}) {
 export function buildNote(fields = {}) {
   return buildRecord({ title: 'Shopping', bodyHtml: '<p>leche</p>', color: '#A8761F' }, fields);
 }
+
+export function buildWalk(fields = {}) {
+  const times = { startedAt: '2027-01-01T11:00:00.000Z', endedAt: '2027-01-01T11:30:00.000Z' };
+  return buildRecord({ ...times, distanceM: 2_500, durationS: 1_800, points: [] }, fields);
+}
+
+export function buildMealEntry(fields = {}) {
+  return buildRecord({ date: '2027-01-01', meal: 'lunch', name: 'Tarta', kcal: 250, source: 'manual' }, fields);
+}

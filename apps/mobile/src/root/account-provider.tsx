@@ -6,6 +6,7 @@ import { useRateRefresh } from '../features/rates';
 import { useOfflineInstallation } from '../features/app-update';
 import { useNoteDraftRecovery } from '../features/notes';
 import { useReminders } from '../features/reminders';
+import { useWalkRecorder } from '../features/walks';
 import { useTasksWidget } from '../features/widget';
 import { useHasCompletedPull, usePreferences } from '../state';
 import { AccountContext } from '../state/account';
@@ -31,6 +32,7 @@ function AccountEffects(): null {
   useNoteDraftRecovery();
   useReminders();
   useTasksWidget();
+  useWalkRecorder();
   useOfflineInstallation();
   return null;
 }

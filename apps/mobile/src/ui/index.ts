@@ -2,6 +2,7 @@ export { AmountText, LargeAmount } from './basics/amounts';
 export * from './basics/buttons';
 export * from './basics/icon';
 export * from './basics/icon-tile';
+export * from './basics/large-quantity';
 export * from './basics/stack';
 export * from './basics/text';
 export * from './basics/touchable';

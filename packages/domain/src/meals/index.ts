@@ -1,1 +1,3 @@
+export * from './food';
+export * from './meal-draft';
 export * from './meal-entry';

@@ -1,1 +1,5 @@
+export * from './active-walk';
+export * from './gpx';
+export * from './route';
+export * from './track-filter';
 export * from './walk';

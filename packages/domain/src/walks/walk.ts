@@ -12,6 +12,7 @@ export interface WalkPoint {
   isSegmentStart?: boolean;
 }
 
+export const MAX_PREVIEW_POINT_COUNT = 100;
 const MAX_EPOCH_MS = 8.64e15;
 
 function isWalkPoint(value: unknown): value is WalkPoint {
@@ -42,7 +43,7 @@ export const walkSchema = object({
   distanceM: createIntegerField(0, 1_000_000_000),
   durationS: createIntegerField(0, 1_000_000_000),
   /** A reduced route for thumbnails, so that lists never load `points`. */
-  previewPoints: createPointsField(100),
+  previewPoints: createPointsField(MAX_PREVIEW_POINT_COUNT),
   points: createPointsField(MAX_WALK_POINT_COUNT),
 });
 export type Walk = InferType<typeof walkSchema>;

@@ -4,8 +4,10 @@ import { useSyncStatusLabel } from '../account';
 import { useBudgetsSummary } from '../budgets';
 import { useCategoriesSummary } from '../categories';
 import { useMetricsSummary } from '../metrics';
+import { useMealsSummary } from '../meals';
 import { useMovementsSummary } from '../movements';
 import { useTransfersSummary } from '../transfers';
+import { useWalksSummary } from '../walks';
 
 /** An icon that Ionicons has both filled and as an outline. */
 type IconFamily<Name = IconName> = Name extends `${infer Family extends IconName}-outline` ? Family : never;
@@ -114,6 +116,22 @@ const CATEGORIES: ListedScreen = {
   useSummary: useCategoriesSummary,
 };
 
+const WALKS: ListedScreen = {
+  path: '/walks',
+  icon: 'walk',
+  label: { en: 'Walks', es: 'Caminatas' },
+  color: RECORD_COLORS.olive.light,
+  useSummary: useWalksSummary,
+};
+
+const MEALS: ListedScreen = {
+  path: '/meals',
+  icon: 'restaurant',
+  label: { en: 'Meals', es: 'Comidas' },
+  color: RECORD_COLORS.orange.light,
+  useSummary: useMealsSummary,
+};
+
 const SETTINGS: ListedScreen = {
   path: '/settings',
   icon: 'settings',
@@ -124,10 +142,14 @@ const SETTINGS: ListedScreen = {
 
 export const TABS: Tab[] = [HOME, TASKS, NOTES, MORE];
 
-export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, METRICS, TASKS, NOTES, MORE];
+export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, METRICS, TASKS, NOTES, WALKS, MEALS, MORE];
 
 /** The rows of More, one array per group. */
-export const MORE_GROUPS: ListedScreen[][] = [[MOVEMENTS, METRICS, BUDGETS, TRANSFERS, CATEGORIES], [SETTINGS]];
+export const MORE_GROUPS: ListedScreen[][] = [
+  [MOVEMENTS, METRICS, BUDGETS, TRANSFERS, CATEGORIES],
+  [WALKS, MEALS],
+  [SETTINGS],
+];
 
 /** The menu of "+": every kind of record. */
 export const ADD_ACTIONS: Destination[] = [
@@ -137,4 +159,6 @@ export const ADD_ACTIONS: Destination[] = [
   { ...TRANSFERS, label: { en: 'Dollars, withdrawal or adjustment', es: 'Dólares, retiro o ajuste' } },
   { ...NEW_TASK, label: { en: 'Task', es: 'Tarea' } },
   { ...NEW_NOTE, label: { en: 'Note', es: 'Nota' } },
+  { path: '/meals/new', icon: 'restaurant', label: { en: 'Meal', es: 'Comida' } },
+  { path: '/walks', icon: 'walk', label: { en: 'Walk', es: 'Caminata' } },
 ];

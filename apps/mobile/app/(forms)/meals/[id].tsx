@@ -1,0 +1,1 @@
+export { EditMealEntryScreen as default } from '../../../src/features/meals';

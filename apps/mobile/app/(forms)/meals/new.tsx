@@ -1,0 +1,1 @@
+export { NewMealEntryScreen as default } from '../../../src/features/meals';

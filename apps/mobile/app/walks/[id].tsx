@@ -1,0 +1,1 @@
+export { WalkDetailScreen as default } from '../../src/features/walks';

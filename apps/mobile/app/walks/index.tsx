@@ -1,0 +1,1 @@
+export { WalksScreen as default } from '../../src/features/walks';

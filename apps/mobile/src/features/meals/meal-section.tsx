@@ -1,0 +1,71 @@
+import type { MealEntry } from '@libreta/domain';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCommonTranslate } from '../../i18n';
+import { useAccount, useToday } from '../../state';
+import { Column, Icon, IconButton, ListGroup, ListRow, Row, runAction, showToast, Text } from '../../ui';
+import { EntryRow } from './entry-row';
+import { formatKcal } from './meal-format';
+import { copyPreviousMeal, deleteMealEntries, type MealSlot } from './mutations';
+import { sumKcal } from './read-meals';
+import { useTranslate } from './translations';
+
+interface MealSectionProps extends MealSlot {
+  entries: MealEntry[];
+  /** The same meal's entries of the day before. */
+  previousEntries: MealEntry[];
+}
+
+function CopyMealRow({ date, meal, previousEntries }: MealSectionProps): ReactNode {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const account = useAccount();
+  const copyMeal = async (): Promise<void> => {
+    const ids = await copyPreviousMeal(account, { date, meal }, randomUUID);
+    const undoCopy = (): void => runAction(() => deleteMealEntries(account, ids));
+    if (ids.length > 0) showToast(t('copied', { count: ids.length }), { label: tCommon('undo'), onPress: undoCopy });
+  };
+  return (
+    <ListRow
+      leading={<Icon name="copy-outline" color="brandText" />}
+      title={t(date === useToday() ? 'copyYesterday' : 'copyPreviousDay')}
+      titleColor="brandText"
+      subtitle={`${previousEntries.map(({ name }) => name).join(', ')} · ${formatKcal(sumKcal(previousEntries))}`}
+      onPress={() => runAction(copyMeal)}
+    />
+  );
+}
+
+export function MealSection(props: MealSectionProps): ReactNode {
+  const t = useTranslate();
+  const { date, meal, entries, previousEntries } = props;
+  return (
+    <Column testID={`meal-${meal}`}>
+      <Row gap="xs">
+        <Column isFlexible>
+          <Text variant="heading" headingLevel={2}>
+            {t(meal)}
+          </Text>
+        </Column>
+        {entries.length > 0 && (
+          <Text variant="secondary" color="textSecondary" isTabular>
+            {formatKcal(sumKcal(entries))}
+          </Text>
+        )}
+        <IconButton
+          icon="add-circle-outline"
+          color="brandText"
+          label={`${t('addFood')}: ${t(meal)}`}
+          onPress={() => router.push({ pathname: '/meals/new', params: { date, meal } })}
+        />
+      </Row>
+      <ListGroup>
+        {entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} onPress={() => router.push(`/meals/${entry.id}`)} />
+        ))}
+        {entries.length === 0 && previousEntries.length > 0 && <CopyMealRow {...props} />}
+      </ListGroup>
+    </Column>
+  );
+}

@@ -1,0 +1,72 @@
+import { addDaysToDate, MEALS, type CalendarDate } from '@libreta/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { formatNumber, useCommonTranslate, useDateFormatter } from '../../i18n';
+import { useToday } from '../../state';
+import { Button, Card, Column, LargeQuantity, PeriodStepper, QueryView, Screen, Text, TextButton } from '../../ui';
+import { MealSection } from './meal-section';
+import { useDayLog } from './queries';
+import { sumKcal } from './read-meals';
+import { useTranslate } from './translations';
+import { useDateParam } from './use-date-param';
+import { WeekBars } from './week-bars';
+
+export function MealsScreen(): ReactNode {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const today = useToday();
+  const selectedDate = useDateParam();
+  // Today has no parameter, so that a screen left open follows the date at midnight.
+  const selectDate = (date: CalendarDate): void => router.setParams({ date: date === today ? undefined : date });
+
+  return (
+    <Screen
+      title={t('title')}
+      level="section"
+      actions={selectedDate !== today && <TextButton label={tCommon('today')} onPress={() => selectDate(today)} />}
+    >
+      <PeriodStepper
+        title={useDateFormatter().formatDay(selectedDate, today, 'long')}
+        previousLabel={t('previousDay')}
+        nextLabel={t('nextDay')}
+        onStep={(offset) => selectDate(addDaysToDate(selectedDate, offset))}
+      />
+      <QueryView query={useDayLog(selectedDate)}>
+        {({ date, entries, previousEntries }) => (
+          <>
+            <Card>
+              <Column>
+                <Text variant="footnote" weight="semibold" color="textSecondary">
+                  {t('dayTotal')}
+                </Text>
+                <LargeQuantity value={formatNumber(sumKcal(entries))} unit="kcal" testID="day-calories" />
+                {entries.length === 0 && (
+                  <Text variant="secondary" color="textSecondary">
+                    {t('emptyDay')}
+                  </Text>
+                )}
+              </Column>
+              <WeekBars selectedDate={date} onSelectDate={selectDate} />
+            </Card>
+            <Button
+              label={t('addFood')}
+              icon="add"
+              onPress={() => router.push({ pathname: '/meals/new', params: { date } })}
+            />
+            <Column gap="sm">
+              {MEALS.map((meal) => (
+                <MealSection
+                  key={meal}
+                  date={date}
+                  meal={meal}
+                  entries={entries.filter((entry) => entry.meal === meal)}
+                  previousEntries={previousEntries.filter((entry) => entry.meal === meal)}
+                />
+              ))}
+            </Column>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

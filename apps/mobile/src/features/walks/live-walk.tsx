@@ -1,0 +1,131 @@
+import {
+  getElapsedMs,
+  getRecordingStatus,
+  hasReachedPointLimit,
+  MAX_WALK_POINT_COUNT,
+  pauseWalk,
+  resumeWalk,
+  type ActiveWalk,
+  type RecordingStatus,
+  type WalkPoint,
+} from '@libreta/domain';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { formatNumber, useCommonTranslate } from '../../i18n';
+import type { LocationProblem } from '../../platform/location.types';
+import { useAccount } from '../../state';
+import { askChoice, Button, Notice, Row, runAction, type ColorToken } from '../../ui';
+import { discardWalk, finishWalk, updateActiveWalk } from './active-walk-store';
+import { LocationProblemCard } from './location-problem-card';
+import { RouteMap } from './map/route-map';
+import { useLiveRoute } from './queries';
+import { useTranslate } from './translations';
+import type { LocationAccessState } from './use-location-access';
+import { WalkStats } from './walk-stats';
+
+const NO_POINTS: WalkPoint[] = [];
+/** The share of the window's height that leaves the numbers and the buttons in view. */
+const MAP_HEIGHT_RATIO = 0.42;
+const STATUS_COLORS: Record<RecordingStatus, ColorToken> = {
+  recording: 'success',
+  paused: 'textSecondary',
+  waiting: 'warning',
+  approximate: 'warning',
+};
+
+interface LiveWalkProps {
+  walk: ActiveWalk;
+  location: LocationAccessState;
+}
+
+function useNowMs(): number {
+  const { getDeviceNowMs } = useAccount();
+  const [nowMs, setNowMs] = useState(getDeviceNowMs);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(getDeviceNowMs()), 1_000);
+    return () => clearInterval(timer);
+  }, [getDeviceNowMs]);
+  return nowMs;
+}
+
+function findProblem({ access, problem }: LocationAccessState, status: RecordingStatus): LocationProblem | undefined {
+  if (problem) return problem;
+  if (status === 'approximate') return status;
+  // A one-time permission expires when the app is closed in the middle of a walk.
+  return access === 'undetermined' && status === 'waiting' ? 'denied' : undefined;
+}
+
+function WalkControls({ walk, location }: LiveWalkProps): ReactNode {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const account = useAccount();
+  const pauseRecording = (): void => runAction(() => updateActiveWalk(account, pauseWalk));
+  const resumeRecording = (): void =>
+    runAction(async () => (await location.requestAccess()) && updateActiveWalk(account, resumeWalk));
+  const askToSaveEmptyWalk = (): Promise<'save' | 'discard' | null> =>
+    askChoice({
+      title: t('noDistanceTitle'),
+      message: t('noRoute'),
+      choices: [
+        { value: 'save', label: t('saveAnyway') },
+        { value: 'discard', label: tCommon('discard'), isDestructive: true },
+      ],
+    });
+  const stopRecording = async (): Promise<void> => {
+    const choice = walk.pointCount > 0 ? 'save' : await askToSaveEmptyWalk();
+    if (choice === 'discard') await discardWalk(account);
+    const walkId = choice === 'save' && (await finishWalk(account));
+    if (walkId) router.push(`/walks/${walkId}`);
+  };
+
+  const toggleProps = walk.interval
+    ? ({ label: t('pause'), icon: 'pause', onPress: pauseRecording } as const)
+    : ({ label: t('resume'), icon: 'play', onPress: resumeRecording } as const);
+  return (
+    <Row gap="md" isWrapping>
+      {!hasReachedPointLimit(walk) && <Button {...toggleProps} containerStyle={styles.control} />}
+      <Button
+        containerStyle={styles.control}
+        label={t('stop')}
+        icon="stop"
+        variant="secondary"
+        onPress={() => runAction(stopRecording)}
+      />
+    </Row>
+  );
+}
+
+export function LiveWalk({ walk, location }: LiveWalkProps): ReactNode {
+  const t = useTranslate();
+  const nowMs = useNowMs();
+  const status = getRecordingStatus(walk, nowMs);
+  const problem = findProblem(location, status);
+  const points = useLiveRoute().data;
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const isWaiting = status === 'waiting' || status === 'approximate';
+  return (
+    <>
+      {problem && <LocationProblemCard problem={problem} requestAccess={location.requestAccess} />}
+      {hasReachedPointLimit(walk) && (
+        <Notice tone="warning" message={t('pointLimit', { limit: formatNumber(MAX_WALK_POINT_COUNT) })} />
+      )}
+      <WalkStats
+        testID="live-distance"
+        caption={t(isWaiting ? 'waiting' : status)}
+        captionColor={STATUS_COLORS[status]}
+        distanceM={walk.distanceM}
+        durationS={getElapsedMs(walk, nowMs) / 1_000}
+      />
+      <RouteMap
+        isLive
+        points={walk.pointCount > 0 && points ? points : NO_POINTS}
+        height={mapHeight}
+        emptyText={t(isWaiting ? 'waitingHint' : 'routeHint')}
+      />
+      <WalkControls walk={walk} location={location} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ control: { flexGrow: 1, flexBasis: 132 } });

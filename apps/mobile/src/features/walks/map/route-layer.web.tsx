@@ -1,0 +1,1 @@
+export { SvgRouteLayer as RouteLayer } from './svg-route-layer';

@@ -1,0 +1,96 @@
+import { computeDistanceM, type Coordinates } from './route';
+import type { WalkPoint } from './walk';
+
+export interface LocationFix extends Coordinates {
+  /** Epoch milliseconds. */
+  t: number;
+  accuracyM: number;
+}
+
+const MAX_ACCURACY_M = 30;
+const MAX_SPEED_M_PER_MS = 15_000 / 3_600_000;
+/** Above the drift of a stationary receiver that has a good signal. */
+const MIN_DISPLACEMENT_M = 8;
+/** Consecutive jumps that return to the track within this time are outliers, not a ride. */
+const MAX_OUTLIER_RUN_MS = 10_000;
+
+/** Everything that the filter remembers. Its size does not depend on the length of the track. */
+export interface TrackState {
+  /** The last accurate fix. */
+  previousFix: LocationFix;
+  /** The fix from which displacement is measured. */
+  anchorFix: LocationFix;
+  /** False until the segment that starts at `anchorFix` has gained distance. */
+  isAnchorRecorded: boolean;
+  /** The current run of fixes above walking speed, and the fix before it. */
+  jump: { originFix: LocationFix; fixCount: number } | null;
+}
+
+interface TrackStep {
+  state: TrackState | null;
+  addedDistanceM: number;
+  addedPoints: WalkPoint[];
+}
+
+function isAccurateFix({ lat, lng, t, accuracyM }: LocationFix): boolean {
+  return accuracyM > 0 && accuracyM <= MAX_ACCURACY_M && Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && t >= 0;
+}
+
+function isWalkingSpeed(from: LocationFix, to: LocationFix): boolean {
+  return computeDistanceM(from, to) <= MAX_SPEED_M_PER_MS * (to.t - from.t);
+}
+
+/** Six decimals are about 0.1 m. */
+function toWalkPoint({ lat, lng, t }: LocationFix): WalkPoint {
+  return { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)), t: Math.round(t) };
+}
+
+function startSegment(fix: LocationFix): TrackState {
+  return { previousFix: fix, anchorFix: fix, isAnchorRecorded: false, jump: null };
+}
+
+function createEmptyStep(state: TrackState | null): TrackStep {
+  return { state, addedDistanceM: 0, addedPoints: [] };
+}
+
+function extendSegment({ anchorFix, isAnchorRecorded }: TrackState, fix: LocationFix): TrackStep {
+  const displacementM = computeDistanceM(anchorFix, fix);
+  if (displacementM < Math.max(MIN_DISPLACEMENT_M, anchorFix.accuracyM, fix.accuracyM)) {
+    return createEmptyStep({ previousFix: fix, anchorFix, isAnchorRecorded, jump: null });
+  }
+  const startPoints = isAnchorRecorded ? [] : [{ ...toWalkPoint(anchorFix), isSegmentStart: true }];
+  return {
+    state: { ...startSegment(fix), isAnchorRecorded: true },
+    addedDistanceM: displacementM,
+    addedPoints: [...startPoints, toWalkPoint(fix)],
+  };
+}
+
+/** Applies the accuracy, speed and displacement filters to one `fix`. A null `state` starts a segment. */
+export function filterFix(state: TrackState | null, fix: LocationFix): TrackStep {
+  if (!isAccurateFix(fix)) return createEmptyStep(state);
+  if (!state) return createEmptyStep(startSegment(fix));
+  const { previousFix, jump } = state;
+  if (fix.t <= previousFix.t) return createEmptyStep(state);
+
+  const isShortJump = jump && (jump.fixCount === 1 || fix.t - jump.originFix.t <= MAX_OUTLIER_RUN_MS);
+  if (isShortJump && isWalkingSpeed(jump.originFix, fix)) return extendSegment(state, fix);
+  if (isWalkingSpeed(previousFix, fix)) return extendSegment(jump ? startSegment(previousFix) : state, fix);
+  return createEmptyStep({
+    ...state,
+    previousFix: fix,
+    jump: { originFix: jump?.originFix ?? previousFix, fixCount: (jump?.fixCount ?? 0) + 1 },
+  });
+}
+
+/** Returns the meters that `fixes` cover after filtering. */
+export function computeTrackDistance(fixes: readonly LocationFix[]): number {
+  let state: TrackState | null = null;
+  let distanceM = 0;
+  for (const fix of fixes) {
+    const step = filterFix(state, fix);
+    state = step.state;
+    distanceM += step.addedDistanceM;
+  }
+  return distanceM;
+}
