@@ -4,6 +4,7 @@ export * from './colors';
 export * from './dates';
 export * from './errors';
 export * from './groups';
+export { parseStatement } from './import/statement';
 export * from './limits';
 export * from './meals';
 export * from './money';

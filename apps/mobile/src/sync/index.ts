@@ -1,5 +1,6 @@
 export * from './api-client';
 export { countOutboxEntries, readBaseVersions } from './outbox';
+export { READ_CHUNK_SIZES } from './push-batch';
 export * from './record-writer';
 export { postDueOccurrences } from './server-records';
 export { readServerStatus } from './server-status';

@@ -14,8 +14,8 @@ import type { OutboxVersion } from './outbox';
 /** Far below the protocol's bound, so that a slow connection makes progress. A larger record travels alone. */
 const MAX_BATCH_BYTES = 1_000_000;
 
-/** Records that can reach a megabyte are read a few at a time, which bounds the memory of a push. */
-const READ_CHUNK_SIZES: Partial<Record<EntityName, number>> = { notes: 25, walks: 5 };
+/** Records that can reach a megabyte are read a few at a time, which bounds memory. */
+export const READ_CHUNK_SIZES: Partial<Record<EntityName, number>> = { notes: 25, walks: 5 };
 
 export interface PushBatch {
   changes: PushRequest['changes'];

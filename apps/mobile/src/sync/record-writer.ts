@@ -21,6 +21,8 @@ import { readSyncState, type Replica } from './sync-state';
 interface SaveOptions {
   /** For a note whose editor is open: the version that the editor loaded. */
   baseVersion?: BaseVersion;
+  /** For a restore: a record keeps its own `updatedAt` when that is in the past and follows the stored version. */
+  preservesUpdatedAt?: boolean;
 }
 
 /** Makes the user's edits inside one transaction. Each is validated, stamped, queued and reconciled. */
@@ -45,7 +47,7 @@ export class RecordWriter {
   async saveRecords<Name extends EntityName>(
     entity: Name,
     inputs: readonly (RecordInput<Name> | EntityRecord<Name>)[],
-    { baseVersion }: SaveOptions = {},
+    { baseVersion, preservesUpdatedAt }: SaveOptions = {},
   ): Promise<EntityRecord<Name>[]> {
     if (inputs.length === 0) return [];
     const ids = inputs.map(({ id }) => id);
@@ -54,7 +56,8 @@ export class RecordWriter {
     const nowMs = Date.parse(this.now);
     const records = inputs.map((input) => {
       const storedRecord = storedRecordsById.get(input.id);
-      const updatedAt = getNextTimestamp(storedRecord?.updatedAt, nowMs);
+      const editTimeMs = preservesUpdatedAt && input.updatedAt ? Math.min(Date.parse(input.updatedAt), nowMs) : nowMs;
+      const updatedAt = getNextTimestamp(storedRecord?.updatedAt, editTimeMs);
       const record = completeRecord(entity, { deleted: false, ...(input as object), updatedAt }, storedRecord);
       validateValue<unknown>(ENTITY_DEFINITIONS[entity].schema, record);
       return record;

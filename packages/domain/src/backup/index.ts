@@ -1,0 +1,2 @@
+export * from './backup-format';
+export * from './restore-rules';

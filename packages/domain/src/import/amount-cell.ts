@@ -1,0 +1,31 @@
+import type { Currency } from '../money/currency';
+import { parseAmount, removeCurrencyMark } from '../money/parse-amount';
+import { normalizeLabel } from './table';
+
+export type AmountCellError = 'amount_invalid' | 'amount_too_large';
+
+const MAX_AMOUNT_CELL_LENGTH = 60;
+const USD_MARK = /(?:^|[^a-z])(?:us ?\$|u\$[sd]|usd|dolar(?:es)?|dollars?)(?![a-z])/;
+const ARS_LABEL = /^(?:ars|ar\$|\$|\$ ars|pesos?(?: argentinos?)?)$/;
+
+/** Returns signed minor units, and 0 for an empty cell. `-5`, `5-` and `(5)` are negative. */
+export function parseAmountCell(cell: string): number | AmountCellError {
+  const trimmedCell = cell.trim();
+  if (trimmedCell.length > MAX_AMOUNT_CELL_LENGTH) return 'amount_invalid';
+  const text = removeCurrencyMark(trimmedCell.replace(/^'/, '').replace(/[−–—]/g, '-'));
+  const negativeMatch = /^-(.*)$|^(.*)-$|^\((.*)\)$/.exec(text);
+  const unsignedText = negativeMatch ? negativeMatch.slice(1).join('') : text;
+  if (unsignedText.includes('-')) return 'amount_invalid';
+  const amount = parseAmount(unsignedText);
+  if (amount.ok) return negativeMatch ? -amount.amountMinor : amount.amountMinor;
+  return amount.code === 'amount_not_positive' ? 0 : amount.code;
+}
+
+export function hasUsdMark(text: string): boolean {
+  return /[a-z]/i.test(text) && USD_MARK.test(normalizeLabel(text));
+}
+
+export function parseCurrencyCell(cell: string): Currency | null {
+  if (ARS_LABEL.test(normalizeLabel(cell))) return 'ARS';
+  return hasUsdMark(cell) ? 'USD' : null;
+}

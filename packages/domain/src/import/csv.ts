@@ -1,0 +1,65 @@
+import Papa from 'papaparse';
+import { CodedError } from '../errors';
+import { isDateCell } from './date-cell';
+import type { IncrementalTask } from './incremental-task';
+import { assertRowCount, isBlankRow, MAX_PREAMBLE_ROW_COUNT, type Table } from './table';
+
+const DELIMITERS = [';', '\t', ',', '|'];
+const SAMPLE_LENGTH = 64 * 1024;
+const ROWS_PER_STEP = 2_000;
+/** The height of a worksheet. It bounds blank rows, which the row limit does not count. */
+const MAX_LINE_COUNT = 2 ** 20;
+/** Each malformed quote can cost a scan to the end of the text. */
+const MAX_MALFORMED_ROW_COUNT = 100;
+
+/** `fastMode` is off because it splits the whole text whatever `preview` is. */
+function parseLeadingRows(text: string, delimiter: string, rowCount: number): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rowCount, fastMode: false });
+}
+
+/** Chooses the delimiter that isolates the most dates. Title rows and decimal commas mislead Papa's own detection. */
+function detectDelimiter(sampleText: string): string {
+  const candidates = DELIMITERS.map((delimiter) => {
+    const { data } = parseLeadingRows(sampleText, delimiter, 2 * MAX_PREAMBLE_ROW_COUNT);
+    const splitRows = data.filter((cells) => cells.length > 1);
+    const datedRowCount = splitRows.filter((cells) => cells.some(isDateCell)).length;
+    return { delimiter, datedRowCount, splitRowCount: splitRows.length };
+  });
+  return candidates.reduce((best, candidate) =>
+    (candidate.datedRowCount - best.datedRowCount || candidate.splitRowCount - best.splitRowCount) > 0
+      ? candidate
+      : best,
+  ).delimiter;
+}
+
+export function* parseCsv(fileText: string): IncrementalTask<Table> {
+  if (fileText.includes('\0')) throw new CodedError('file_unreadable', 'fileText contains NUL');
+  const text = fileText.replace(/\uFEFF/g, '').replace(/\r\n?/g, '\n');
+  const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH));
+  const table: Table = [];
+  let filledRowCount = 0;
+  let malformedRowCount = 0;
+
+  for (let offset = 0; offset < text.length;) {
+    yield;
+    const remainingText = text.slice(offset);
+    let result = parseLeadingRows(remainingText, delimiter, ROWS_PER_STEP);
+    const malformedIndex = result.errors[0]?.row;
+    if (malformedIndex === 0) {
+      if (++malformedRowCount > MAX_MALFORMED_ROW_COUNT) {
+        throw new CodedError('file_unreadable', `More than ${MAX_MALFORMED_ROW_COUNT} rows have malformed quotes`);
+      }
+      // An unbalanced quote would absorb the following rows, so this line's quotes are read as text.
+      const [line = ''] = remainingText.split('\n', 1);
+      table.push(line.split(delimiter));
+      offset += line.length + 1;
+      continue;
+    }
+    if (malformedIndex) result = parseLeadingRows(remainingText, delimiter, malformedIndex);
+    table.push(...result.data);
+    filledRowCount += result.data.filter((cells) => !isBlankRow(cells)).length;
+    assertRowCount(table.length > MAX_LINE_COUNT + 1 ? table.length : filledRowCount - MAX_PREAMBLE_ROW_COUNT);
+    offset = result.meta.truncated ? offset + result.meta.cursor : text.length;
+  }
+  return table;
+}

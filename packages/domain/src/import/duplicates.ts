@@ -1,0 +1,73 @@
+import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
+import { normalizeSearchText } from '../text';
+import { visitIncrementally, type IncrementalTask } from './incremental-task';
+import type { MovementContent, StatementRow } from './statement-row';
+
+/** Changing it, or the fingerprint, would make rows of earlier imports that were edited since look new. */
+const IMPORT_NAMESPACE = parseUuid('6f1d3c52-8a47-4e0b-9d35-b2c7e41a90f8');
+
+export interface RowMatch {
+  row: StatementRow;
+  /** The id of the stored movement that equals the row, or else the id under which the row is imported. */
+  id: string;
+}
+
+function computeFingerprint(content: MovementContent): string {
+  const { date, type, currency, amountMinor, counterAmountMinor, installmentLabel, note } = content;
+  const normalizedNote = normalizeSearchText(note).replace(/\s+/g, ' ').trim();
+  return [date, type, currency, amountMinor, counterAmountMinor, installmentLabel, normalizedNote].join('|');
+}
+
+/**
+ * Pairs each stored movement with at most one row of equal content, so that two identical rows stay two. Any other
+ * row gets an id derived from its content and its occurrence index. That id is the same on every device and survives
+ * edits, so a row is a duplicate exactly when a live movement has its id.
+ */
+export function* matchRows(
+  rows: readonly StatementRow[],
+  storedMovements: readonly (MovementContent & { id: string })[],
+): IncrementalTask<RowMatch[]> {
+  const unpairedFingerprints = new Map<string, string>();
+  const idsByFingerprint = new Map<string, string[]>();
+  yield* visitIncrementally(storedMovements, (movement) => {
+    const fingerprint = computeFingerprint(movement);
+    unpairedFingerprints.set(movement.id, fingerprint);
+    if (!idsByFingerprint.get(fingerprint)?.push(movement.id)) idsByFingerprint.set(fingerprint, [movement.id]);
+  });
+
+  const matches: (RowMatch & { fingerprint: string })[] = [];
+  const pairedIds = new Set<string>();
+  const pairMovement = (match: RowMatch, id: string | undefined): void => {
+    if (match.id || !id || !unpairedFingerprints.delete(id)) return;
+    match.id = id;
+    pairedIds.add(id);
+  };
+
+  // In order of certainty: equal id and content, equal content, equal id.
+  yield* visitIncrementally(rows, (row) => {
+    const match = { row, id: '', fingerprint: computeFingerprint(row) };
+    matches.push(match);
+    if (unpairedFingerprints.get(row.sourceId) === match.fingerprint) pairMovement(match, row.sourceId);
+  });
+  yield* visitIncrementally(matches, (match) => {
+    const candidateIds = idsByFingerprint.get(match.fingerprint) ?? [];
+    while (!match.id && candidateIds.length > 0) pairMovement(match, candidateIds.pop());
+  });
+  yield* visitIncrementally(matches, (match) => pairMovement(match, match.row.sourceId));
+
+  const occurrenceCounts = new Map<string, number>();
+  yield* visitIncrementally(matches, (match) => {
+    while (!match.id) {
+      const occurrenceIndex = occurrenceCounts.get(match.fingerprint) ?? 0;
+      occurrenceCounts.set(match.fingerprint, occurrenceIndex + 1);
+      const id = createUuidV5(`${occurrenceIndex}|${match.fingerprint}`, IMPORT_NAMESPACE);
+      if (!pairedIds.has(id)) match.id = id;
+    }
+  });
+  return matches;
+}
+
+/** The id of a duplicate row that the user imports anyway. */
+export function getRepeatedRowId({ rowNumber }: StatementRow, importId: string): string {
+  return createUuidV5(`row:${rowNumber}`, importId);
+}

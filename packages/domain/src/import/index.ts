@@ -1,0 +1,13 @@
+export * from './category-assignment';
+export * from './category-suggestions';
+export * from './csv';
+export { DATE_ORDERS } from './date-cell';
+export * from './duplicates';
+export * from './incremental-task';
+export * from './movement-export';
+export * from './splitwise';
+export * from './statement';
+export * from './statement-columns';
+export type { MovementContent, StatementRow, StatementRowError } from './statement-row';
+export * from './table';
+export { EXPORTED_TYPE_LABELS } from './type-cell';

@@ -1,0 +1,115 @@
+import type { CalendarDate } from '../dates/calendar-date';
+import { CodedError } from '../errors';
+import { parseAmountCell, type AmountCellError } from './amount-cell';
+import { detectDateOrder, parseDateCell, type AmbiguousDate } from './date-cell';
+import { visitIncrementally, type IncrementalTask } from './incremental-task';
+import type { StatementOptions } from './statement';
+import { isBlankRow, MAX_PREAMBLE_ROW_COUNT, normalizeLabel, parseTextCell, type RowError, type Table } from './table';
+
+export type SplitwiseRowError =
+  | AmountCellError
+  | 'date_invalid'
+  | 'currency_unsupported'
+  | 'too_many_cells'
+  | 'balances_uneven'
+  | 'balances_exceed_cost'
+  | 'balances_unchanged';
+
+export interface SplitwiseRow {
+  date: CalendarDate;
+  description: string;
+  isPayment: boolean;
+  costMinor: number;
+  /** Any ISO 4217 code. */
+  currency: string;
+  /** What each member paid minus their share, in the order of `memberNames`. */
+  netsMinor: number[];
+}
+
+export interface SplitwiseExport {
+  memberNames: string[];
+  rows: SplitwiseRow[];
+  /** The file's own "Total balance" rows. */
+  statedNetsByCurrency: Map<string, number[]>;
+  errors: RowError<SplitwiseRowError>[];
+  ambiguousDate: AmbiguousDate | null;
+}
+
+const HEADER_LABELS = [
+  ['date', 'fecha'],
+  ['description', 'descripcion'],
+  ['category', 'categoria'],
+  ['cost', 'coste', 'costo'],
+  ['currency', 'moneda'],
+];
+const PAYMENT_LABELS = ['payment', 'pago'];
+const TOTAL_LABELS = ['total balance', 'saldo total', 'balance total'];
+
+function findFixedColumns(headers: string[]): number[] {
+  const labels = headers.map(normalizeLabel);
+  return HEADER_LABELS.map((names) => labels.findIndex((label) => names.includes(label)));
+}
+
+function findBalanceError(costMinor: number, netsMinor: number[]): SplitwiseRowError | null {
+  if (netsMinor.reduce((sum, netMinor) => sum + netMinor, 0) !== 0) return 'balances_uneven';
+  const lentMinor = netsMinor.reduce((sum, netMinor) => sum + Math.max(netMinor, 0), 0);
+  if (lentMinor === 0) return 'balances_unchanged';
+  return lentMinor > Math.abs(costMinor) ? 'balances_exceed_cost' : null;
+}
+
+export function* readSplitwiseExport(
+  table: Table,
+  options: Pick<StatementOptions, 'dateOrder' | 'timeZone'>,
+): IncrementalTask<SplitwiseExport> {
+  const headerIndex = table
+    .slice(0, MAX_PREAMBLE_ROW_COUNT)
+    .findIndex((cells) => !findFixedColumns(cells).includes(-1));
+  const headers = table[headerIndex] ?? [];
+  const fixedIndexes = findFixedColumns(headers);
+  const memberIndexes = [...headers.keys()].filter((index) => headers[index]?.trim() && !fixedIndexes.includes(index));
+  if (memberIndexes.length < 2)
+    throw new CodedError('splitwise_invalid', 'table has no Splitwise header with two members');
+
+  const dataRows = table.slice(headerIndex + 1);
+  const { ambiguousDate, dateOrder: detectedOrder } = yield* detectDateOrder(dataRows, fixedIndexes[0] ?? 0);
+  const dateOrder = (ambiguousDate && options.dateOrder) ?? detectedOrder;
+  const memberNames = memberIndexes.map((index) => parseTextCell(headers[index] ?? '', Infinity));
+  const result: SplitwiseExport = { memberNames, rows: [], statedNetsByCurrency: new Map(), errors: [], ambiguousDate };
+
+  function readRow(cells: string[]): SplitwiseRowError | null {
+    const [dateCell = '', description = '', category = '', costCell = '', currencyCell = ''] = fixedIndexes.map(
+      (index) => parseTextCell(cells[index] ?? '', Infinity),
+    );
+    if (!isBlankRow(cells.slice(headers.length))) return 'too_many_cells';
+    const amounts = [costCell, ...memberIndexes.map((index) => cells[index] ?? '')].map(parseAmountCell);
+    const amountError = amounts.find((amount) => typeof amount === 'string');
+    if (amountError) return amountError;
+    const [costMinor = 0, ...netsMinor] = amounts as number[];
+    const currency = currencyCell.toUpperCase();
+    if (costMinor === 0 && TOTAL_LABELS.includes(normalizeLabel(description))) {
+      result.statedNetsByCurrency.set(currency, netsMinor);
+      return null;
+    }
+    const date = parseDateCell(dateCell, dateOrder, options.timeZone);
+    if (!date) return 'date_invalid';
+    if (!/^[A-Z]{3}$/.test(currency)) return 'currency_unsupported';
+    const balanceError = findBalanceError(costMinor, netsMinor);
+    if (balanceError) return balanceError;
+    const isPayment = PAYMENT_LABELS.includes(normalizeLabel(category));
+    result.rows.push({
+      date,
+      description: description || category || 'Splitwise',
+      isPayment,
+      costMinor,
+      currency,
+      netsMinor,
+    });
+    return null;
+  }
+
+  yield* visitIncrementally(dataRows, (cells, index) => {
+    const code = isBlankRow(cells) ? null : readRow(cells);
+    if (code) result.errors.push({ rowNumber: headerIndex + index + 2, code });
+  });
+  return result;
+}

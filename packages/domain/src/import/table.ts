@@ -1,0 +1,43 @@
+import { CodedError } from '../errors';
+import { MAX_IMPORT_ROW_COUNT } from '../limits';
+import { normalizeSearchText, removeUnstorableCharacters } from '../text';
+
+/** The cells of a CSV file or a worksheet. Index 0 is the row that a spreadsheet numbers 1. */
+export type Table = string[][];
+
+export interface RowError<Code extends string = string> {
+  rowNumber: number;
+  code: Code;
+}
+
+/** The header must be within this many rows of the top. */
+export const MAX_PREAMBLE_ROW_COUNT = 100;
+
+export function assertRowCount(rowCount: number): void {
+  if (rowCount <= MAX_IMPORT_ROW_COUNT) return;
+  throw new CodedError('too_many_rows', `rowCount=${rowCount} exceeds ${MAX_IMPORT_ROW_COUNT}`);
+}
+
+export function isBlankRow(cells: readonly string[]): boolean {
+  return cells.every((cell) => cell.trim() === '');
+}
+
+/** Reduces a header or an enumerated value to unaccented lower-case words. */
+export function normalizeLabel(text: string): string {
+  return normalizeSearchText(text)
+    .replace(/[^a-z0-9$]+/g, ' ')
+    .trim();
+}
+
+/** A spreadsheet evaluates a CSV cell that starts like this, unless an apostrophe precedes it. */
+const FORMULA_PREFIX = /^['\s]*[=+\-@]/;
+
+export function escapeFormula(text: string): string {
+  return FORMULA_PREFIX.test(text) ? `'${text}` : text;
+}
+
+/** Inverts `escapeFormula`, and returns one storable line of at most `maxLength` characters. */
+export function parseTextCell(cell: string, maxLength: number): string {
+  const text = cell.startsWith("'") && FORMULA_PREFIX.test(cell) ? cell.slice(1) : cell;
+  return removeUnstorableCharacters(text.replace(/\s+/g, ' ').trim().normalize().slice(0, maxLength)).trim();
+}
