@@ -3,23 +3,29 @@ import {
   getNextOccurrenceDate,
   getOccurrenceDate,
   getPostedThroughDate,
+  getRuleSchedule,
+  type CalendarDate,
   type RecurringRule,
 } from '@libreta/domain';
 import { sql } from 'drizzle-orm';
 import type { RecordWriter } from '../sync/record-writer';
 import { recurringRules } from '../sync/tables';
 
-/** Stores `lastPostedDate` and `nextDueDate` of the rules `ruleIds`, whose movements are already reconciled. */
-export async function updateRuleProgress(writer: RecordWriter, ruleIds: string[]): Promise<void> {
-  const today = await writer.getToday();
+/** Stores `lastPostedDate` and `nextDueDate` of `rules`, whose movements are already reconciled. */
+export async function updateRuleProgress(
+  writer: RecordWriter,
+  rules: RecurringRule[],
+  today: CalendarDate,
+): Promise<void> {
   const changedRules: RecurringRule[] = [];
   const dueDates: { id: string; date: string | null }[] = [];
-  for (const rule of await writer.findRecords('recurringRules', 'id', ruleIds)) {
+  for (const rule of rules) {
+    const schedule = getRuleSchedule(rule);
     const postedThroughDate = getPostedThroughDate(rule, today);
-    const postedCount = countOccurrences(rule, postedThroughDate);
-    const lastPostedDate = postedCount > 0 ? getOccurrenceDate(rule, postedCount - 1) : null;
+    const postedCount = countOccurrences(schedule, postedThroughDate);
+    const lastPostedDate = postedCount > 0 ? getOccurrenceDate(schedule, postedCount - 1) : null;
     if (lastPostedDate !== rule.lastPostedDate) changedRules.push({ ...rule, lastPostedDate });
-    dueDates.push({ id: rule.id, date: getNextOccurrenceDate(rule, postedThroughDate) });
+    dueDates.push({ id: rule.id, date: getNextOccurrenceDate(schedule, postedThroughDate) });
   }
 
   await writer.upsertRecords('recurringRules', changedRules);

@@ -10,6 +10,9 @@ import type { PushedVersion, PushRule, Resolution } from '../sync/push-rule';
 import { recurringRules } from '../sync/tables';
 import { updateRuleProgress } from './rule-progress';
 
+/** They never change: a new schedule is a new rule. */
+const SCHEDULE_FIELDS = ['frequency', 'startDate', 'installmentCount'] as const;
+
 /** Last write wins, except that `templateChanges` is the union of both versions and a deleted rule ends by `today`. */
 function mergeVersions(
   { pushedRecord, storedRecord }: PushedVersion<RecurringRule>,
@@ -38,8 +41,8 @@ export const rulePushRule: PushRule<'recurringRules'> = {
 
     return versions.map((version) => {
       const { pushedRecord, storedRecord } = version;
-      const { id, frequency, startDate } = pushedRecord;
-      if (storedRecord && (storedRecord.frequency !== frequency || storedRecord.startDate !== startDate)) {
+      const { id, startDate } = pushedRecord;
+      if (storedRecord && SCHEDULE_FIELDS.some((field) => storedRecord[field] !== pushedRecord[field])) {
         return { id, rejectionCode: 'schedule_changed' };
       }
       // A new tombstone counts too, because it also produces movements.
@@ -53,5 +56,11 @@ export const rulePushRule: PushRule<'recurringRules'> = {
       return resolution;
     });
   },
-  afterPush: updateRuleProgress,
+  async afterPush(writer, ruleIds) {
+    await updateRuleProgress(
+      writer,
+      await writer.findRecords('recurringRules', 'id', ruleIds),
+      await writer.getToday(),
+    );
+  },
 };

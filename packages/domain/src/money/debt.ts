@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 import { object, type InferType } from 'yup';
+import type { CalendarDate } from '../dates/calendar-date';
 import { getTimestampDate } from '../dates/time-zone';
 import { EPOCH_TIMESTAMP, syncRecordFields, type EntityDefinition } from '../sync/entity-definition';
 import {
@@ -38,6 +39,17 @@ export const debtDefinition = {
   defaults: { dueDate: null, paidAt: null, paidDate: null, date: null, note: '' },
 } satisfies EntityDefinition<Debt>;
 
+/** The type of the movement when the money is lent or borrowed, and when it is paid back. The two cancel out. */
+export const DEBT_MOVEMENT_TYPES = {
+  i_owe: { loan: 'income', payment: 'expense' },
+  owed_to_me: { loan: 'expense', payment: 'income' },
+} as const;
+
+/** The day under which `debt` is listed among the movements. */
+export function getDebtDate(debt: Debt): CalendarDate {
+  return debt.date ?? getTimestampDate(debt.updatedAt);
+}
+
 /** A paid debt produces one movement; an open or deleted debt produces none. */
 export function produceDebtMovements(debt: Debt): Movement[] {
   if (debt.deleted || debt.status !== 'paid') return [];
@@ -48,7 +60,7 @@ export function produceDebtMovements(debt: Debt): Movement[] {
       id: createUuidV5('payment', debt.id),
       updatedAt: EPOCH_TIMESTAMP,
       deleted: false,
-      type: debt.direction === 'i_owe' ? 'expense' : 'income',
+      type: DEBT_MOVEMENT_TYPES[debt.direction].payment,
       amountMinor: debt.amountMinor,
       currency: debt.currency,
       date: debt.paidDate ?? getTimestampDate(paidAt),

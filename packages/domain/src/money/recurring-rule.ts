@@ -6,9 +6,12 @@ import { movementSchema } from './movement';
 export const RULE_FREQUENCIES = ['weekly', 'monthly', 'yearly'] as const;
 export type RuleFrequency = (typeof RULE_FREQUENCIES)[number];
 
+/** The types of the Movement form, which are also those that a rule can post. */
+export const TEMPLATE_TYPES = ['expense', 'income', 'saving', 'debt'] as const;
+
 const movementTemplateSchema = movementSchema
   .pick(['amountMinor', 'currency', 'categoryId', 'note'])
-  .shape({ type: createEnumField(['expense', 'income', 'saving', 'debt']) })
+  .shape({ type: createEnumField(TEMPLATE_TYPES) })
   .exact()
   .defined();
 export type MovementTemplate = InferType<typeof movementTemplateSchema>;
@@ -23,6 +26,20 @@ const templateChangeSchema = object({
   .defined();
 export type TemplateChange = InferType<typeof templateChangeSchema>;
 
+export const installmentCountField = createIntegerField(2, 360);
+
+/** Every installment must be at least one minor unit. The other fields of `rule` may themselves be invalid. */
+function coversInstallments(
+  rule: Partial<Record<'template' | 'templateChanges', unknown>>,
+  installmentCount: number,
+): boolean {
+  type TemplateHolder = { template?: { amountMinor?: unknown } | null } | null;
+  const holders = [rule, rule.templateChanges].flat() as TemplateHolder[];
+  return holders
+    .map((holder) => holder?.template?.amountMinor)
+    .every((totalMinor) => typeof totalMinor !== 'number' || totalMinor >= installmentCount);
+}
+
 export const recurringRuleSchema = object({
   ...syncRecordFields,
   template: movementTemplateSchema,
@@ -32,7 +49,13 @@ export const recurringRuleSchema = object({
   endDate: dateField.nullable(),
   lastPostedDate: dateField.nullable(),
   /** Makes the rule an installment plan: the template's amount is the total, split among this many postings. */
-  installmentCount: createIntegerField(2, 360).nullable(),
+  installmentCount: installmentCountField
+    .nullable()
+    .test(
+      'installment_too_small',
+      'installment_too_small',
+      (count, { parent }) => !count || coversInstallments(parent, count),
+    ),
 });
 export type RecurringRule = InferType<typeof recurringRuleSchema>;
 

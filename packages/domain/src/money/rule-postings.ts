@@ -1,10 +1,20 @@
 import { v5 as createUuidV5 } from 'uuid';
-import { addMonthsToDate, getLaterDate, type CalendarDate } from '../dates/calendar-date';
-import { listOccurrenceDates } from '../dates/recurrence';
+import { addMonthsToDate, getEarlierDate, getLaterDate, type CalendarDate } from '../dates/calendar-date';
+import { countOccurrences, getNextOccurrenceDate, getOccurrenceDate, type Schedule } from '../dates/recurrence';
+import { splitAmountEqually } from '../groups/splits';
 import { MAX_RECURRING_RULE_COUNT, MAX_RULE_AGE_YEARS } from '../limits';
-import { EPOCH_TIMESTAMP } from '../sync/entity-definition';
+import { EPOCH_TIMESTAMP, type SyncRecord } from '../sync/entity-definition';
 import { movementDefinition, type Movement } from './movement';
 import type { MovementTemplate, RecurringRule, TemplateChange } from './recurring-rule';
+
+/** The fields that decide what a rule posts. */
+export type RuleTerms = Omit<RecurringRule, keyof SyncRecord | 'lastPostedDate'>;
+
+/** One occurrence of a rule. */
+export interface RulePosting extends MovementTemplate {
+  date: CalendarDate;
+  installmentLabel: string | null;
+}
 
 /** Orders changes by `updatedAt` first; the remaining fields break ties identically on every replica. */
 function getChangeKey({ updatedAt, afterDate, template }: TemplateChange): string {
@@ -30,15 +40,51 @@ export function getPostedThroughDate(rule: RecurringRule, today: CalendarDate): 
   return getLaterDate(today, rule.lastPostedDate);
 }
 
-export function produceRuleMovements(rule: RecurringRule, today: CalendarDate): Movement[] {
+/** The schedule of an installment plan ends with its last installment, or earlier at its `endDate`. */
+export function getRuleSchedule(rule: Omit<RuleTerms, 'template' | 'templateChanges'>): Schedule {
+  if (!rule.installmentCount) return rule;
+  return { ...rule, endDate: getEarlierDate(getOccurrenceDate(rule, rule.installmentCount - 1), rule.endDate) };
+}
+
+/** Returns the postings of `rule` up to `lastDate`, inclusive; with `afterDate`, only those strictly after it. */
+export function listRulePostings(
+  rule: RuleTerms,
+  lastDate: CalendarDate,
+  afterDate?: CalendarDate | null,
+): RulePosting[] {
+  const { installmentCount } = rule;
+  const schedule = getRuleSchedule(rule);
   const resolveTemplate = createTemplateResolver(rule);
-  return listOccurrenceDates(rule, getPostedThroughDate(rule, today)).map((date) => ({
+  const startIndex = afterDate ? countOccurrences(schedule, afterDate) : 0;
+  return Array.from({ length: countOccurrences(schedule, lastDate) - startIndex }, (_, offset) => {
+    const index = startIndex + offset;
+    const date = getOccurrenceDate(schedule, index);
+    const template = resolveTemplate(date);
+    if (!installmentCount) return { ...template, date, installmentLabel: null };
+    const amountMinor = splitAmountEqually(template.amountMinor, installmentCount)[index] as number;
+    return { ...template, amountMinor, date, installmentLabel: `${index + 1}/${installmentCount}` };
+  });
+}
+
+/** Returns the first posting that is not yet due, or null when `rule` has ended. */
+export function findNextPosting(rule: RecurringRule, today: CalendarDate): RulePosting | null {
+  const postedThroughDate = getPostedThroughDate(rule, today);
+  const nextDate = getNextOccurrenceDate(getRuleSchedule(rule), postedThroughDate);
+  return nextDate === null ? null : (listRulePostings(rule, nextDate, postedThroughDate)[0] ?? null);
+}
+
+/** Returns the movements that `rule` owes on `today`; with `afterDate`, only those strictly after it. */
+export function produceRuleMovements(
+  rule: RecurringRule,
+  today: CalendarDate,
+  afterDate?: CalendarDate | null,
+): Movement[] {
+  return listRulePostings(rule, getPostedThroughDate(rule, today), afterDate).map((posting) => ({
     ...movementDefinition.defaults,
-    ...resolveTemplate(date),
-    id: createUuidV5(date, rule.id),
+    ...posting,
+    id: createUuidV5(posting.date, rule.id),
     updatedAt: EPOCH_TIMESTAMP,
     deleted: false,
-    date,
     recurringRuleId: rule.id,
   }));
 }

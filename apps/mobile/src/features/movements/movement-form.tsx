@@ -1,88 +1,58 @@
-import {
-  amountDraftField,
-  CATEGORY_KINDS,
-  movementSchema,
-  parseAmountOrZero,
-  toAmountDraft,
-  type Movement,
-  type MovementType,
-} from '@libreta/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { CATEGORY_KINDS, parseAmountOrZero, TEMPLATE_TYPES, type Movement } from '@libreta/domain';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatMoney, useCommonTranslate } from '../../i18n';
-import { useAccount, usePreferences, useRecordId, useToday } from '../../state';
+import { useToday } from '../../state';
 import {
   AmountInput,
-  confirmDestructiveAction,
+  Button,
+  Column,
   DateRow,
   FormLoader,
   FormScreen,
+  LargeAmount,
   ListGroup,
+  ModalScreen,
+  Notice,
   SegmentedControl,
+  Text,
   TextRow,
-  useForm,
 } from '../../ui';
 import { CategoryPicker } from '../categories';
-import { deleteMovement, saveMovement } from './mutations';
+import { DebtFields } from '../debts';
+import { PostingNotice, REPEAT_MODES, RepeatFields, RuleLinkRow } from '../recurring';
+import { getMovementPath, isEditableMovement } from './movement-path';
+import { useOriginTranslate } from './origin-translations';
 import { useStoredMovement } from './queries';
 import { useTranslate } from './translations';
+import { useMovementForm, type MovementFormOptions } from './use-movement-form';
 
-const movementFormSchema = movementSchema
-  .pick(['type', 'currency', 'categoryId', 'date', 'note'])
-  .shape({ amount: amountDraftField });
-
-function MovementForm({
-  movement,
-  initialType = 'expense',
-}: {
-  movement?: Movement;
-  initialType?: MovementType;
-}): ReactNode {
+function MovementForm(options: MovementFormOptions): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
-  const account = useAccount();
   const today = useToday();
-  const { defaultCurrency } = usePreferences();
-  const id = useRecordId(movement?.id);
-  const form = useForm({
-    schema: movementFormSchema,
-    initialValues: {
-      type: movement?.type ?? initialType,
-      amount: movement ? toAmountDraft(movement.amountMinor) : '',
-      currency: movement?.currency ?? defaultCurrency,
-      categoryId: movement?.categoryId ?? null,
-      date: movement?.date ?? today,
-      note: movement?.note ?? '',
-    },
-    onSubmit: ({ amount, note, ...values }) =>
-      saveMovement(account, {
-        ...values,
-        id,
-        amountMinor: parseAmountOrZero(amount),
-        note: note.trim(),
-        createdAt: movement?.createdAt,
-      }),
-  });
-  const confirmAndDelete = async (): Promise<unknown> =>
-    (await confirmDestructiveAction({ title: t('deleteTitle'), message: t('deleteMessage') })) &&
-    deleteMovement(account, id);
-
-  const { type, amount, currency } = form.values;
+  const { movement } = options;
+  const { form, isNewDebt, rule, confirmAndDelete } = useMovementForm(options);
+  const { type, amount, currency, repeat } = form.values;
   const amountMinor = parseAmountOrZero(amount);
   const categoryKind = CATEGORY_KINDS.find((kind) => kind === type);
+  const types = movement && movement.type !== 'debt' ? CATEGORY_KINDS : TEMPLATE_TYPES;
   const saveLabel = t('save', { type: t(type).toLowerCase() });
   return (
     <FormScreen
       form={form}
       title={t(movement ? 'editMovement' : 'newMovement')}
       submitLabel={amountMinor ? `${saveLabel} · ${formatMoney(amountMinor, currency)}` : saveLabel}
-      onDelete={movement && confirmAndDelete}
+      notice={rule && <PostingNotice rule={rule} />}
+      onDelete={confirmAndDelete}
     >
       <SegmentedControl
         label={t('type')}
-        options={CATEGORY_KINDS.map((kind) => ({ value: kind, label: t(kind) }))}
+        options={types.map((value) => ({ value, label: t(value) }))}
         value={type}
-        onChange={(newType) => form.setValues({ type: newType, categoryId: null })}
+        onChange={(newType) =>
+          form.setValues({ type: newType, categoryId: null, repeat: repeat === 'installments' ? 'none' : repeat })
+        }
       />
       <AmountInput
         autoFocus={!movement}
@@ -91,24 +61,58 @@ function MovementForm({
         {...form.getFieldProps('amount')}
       />
       {categoryKind && <CategoryPicker kind={categoryKind} {...form.getFieldProps('categoryId')} />}
-      <ListGroup>
-        <TextRow icon="create-outline" label={t('note')} {...form.getFieldProps('note')} />
-        <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />
-      </ListGroup>
+      {isNewDebt ? (
+        <DebtFields isNew getFieldProps={form.getFieldProps} />
+      ) : (
+        <ListGroup>
+          <TextRow icon="create-outline" label={t('note')} {...form.getFieldProps('note')} />
+          <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />
+          {movement?.recurringRuleId ? (
+            <RuleLinkRow ruleId={movement.recurringRuleId} installmentLabel={movement.installmentLabel} />
+          ) : (
+            <RepeatFields getFieldProps={form.getFieldProps} rule={rule} canUseInstallments={type === 'expense'} />
+          )}
+        </ListGroup>
+      )}
     </FormScreen>
   );
 }
 
+function GroupShare({ movement }: { movement: Movement }): ReactNode {
+  const t = useOriginTranslate();
+  return (
+    <ModalScreen
+      title={t('groupShare')}
+      footer={<Button label={t('openGroup')} onPress={() => router.replace(getMovementPath(movement))} />}
+    >
+      <Column>
+        <Text color="textSecondary">{movement.note}</Text>
+        <LargeAmount amountMinor={movement.amountMinor} currency={movement.currency} />
+      </Column>
+      <Notice message={t('groupShareMessage')} />
+    </ModalScreen>
+  );
+}
+
 export function NewMovementScreen(): ReactNode {
-  const { type } = useLocalSearchParams();
-  return <MovementForm initialType={CATEGORY_KINDS.find((kind) => kind === type)} />;
+  const parameters = useLocalSearchParams();
+  const repeat = REPEAT_MODES.find((mode) => mode === parameters.repeat);
+  const type = repeat === 'installments' ? 'expense' : TEMPLATE_TYPES.find((value) => value === parameters.type);
+  return <MovementForm initialType={type} initialRepeat={repeat} />;
 }
 
 export function EditMovementScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <FormLoader title={useTranslate()('editMovement')} query={useStoredMovement(id)}>
-      {(movement) => <MovementForm movement={movement} />}
+      {(movement) => {
+        if (movement.groupId) return <GroupShare movement={movement} />;
+        return isEditableMovement(movement) ? (
+          <MovementForm movement={movement} />
+        ) : (
+          <Redirect href={getMovementPath(movement)} />
+        );
+      }}
     </FormLoader>
   );
 }

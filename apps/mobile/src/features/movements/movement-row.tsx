@@ -1,10 +1,20 @@
-import type { MovementType } from '@libreta/domain';
+import {
+  ADJUSTMENT_TYPES,
+  getOtherCurrency,
+  MOVEMENT_EFFECTS,
+  type Movement,
+  type MovementType,
+} from '@libreta/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
-import { AmountText, ListRow, type ColorToken, type IconName } from '../../ui';
+import { AmountText, Column, ListRow, type ColorToken, type IconName } from '../../ui';
 import { CategoryTile } from '../categories';
+import { usePostingLabelFormatter } from '../recurring';
+import { getMovementPath } from './movement-path';
+import { useOriginTranslate } from './origin-translations';
 import type { ListedMovement } from './read-movements';
 import { useTranslate } from './translations';
 
@@ -27,6 +37,43 @@ const TYPE_STYLES: Record<MovementType, { icon: IconName; amountColor: ColorToke
   usd_sale_from_savings: EXCHANGE_STYLE,
 };
 
+/** An adjustment shows its sign. An exchange shows the dollars above the pesos, each with its sign. */
+function MovementAmounts({ movement }: { movement: Movement }): ReactNode {
+  const { type, amountMinor, currency, counterAmountMinor } = movement;
+  const { balance, savings, counterBalance } = MOVEMENT_EFFECTS[type];
+  const isSigned = type === 'income' || counterBalance !== 0 || ADJUSTMENT_TYPES.some((value) => value === type);
+  const amount = (
+    <AmountText
+      amountMinor={isSigned ? (balance + savings) * amountMinor : amountMinor}
+      currency={currency}
+      hasPlusSign={isSigned}
+      color={TYPE_STYLES[type].amountColor}
+    />
+  );
+  if (!counterAmountMinor) return amount;
+  return (
+    <Column style={styles.amounts}>
+      {amount}
+      <AmountText
+        hasPlusSign
+        variant="footnote"
+        color="textSecondary"
+        amountMinor={counterBalance * counterAmountMinor}
+        currency={getOtherCurrency(currency)}
+      />
+    </Column>
+  );
+}
+
+/** Names what produced `movement`, when the user did not enter it. */
+function useOriginLabel({ groupId, debtId, recurringRuleId, installmentLabel }: Movement): string | undefined {
+  const t = useOriginTranslate();
+  const formatPostingLabel = usePostingLabelFormatter();
+  if (groupId) return t('groupShare');
+  if (debtId) return t('debtPayment');
+  return recurringRuleId ? formatPostingLabel(installmentLabel) : undefined;
+}
+
 interface MovementRowProps {
   movement: ListedMovement;
   /** For lists that have no day headers. */
@@ -37,19 +84,19 @@ export const MovementRow = memo(function MovementRow({ movement, hasDate }: Move
   const t = useTranslate();
   const today = useToday();
   const { formatDay } = useDateFormatter();
-  const { id, type, amountMinor, currency, category, note, date } = movement;
-  const { icon, amountColor } = TYPE_STYLES[type];
+  const originLabel = useOriginLabel(movement);
+  const { type, category, note, date } = movement;
   const [title = '', detail] = [note, category?.name, t(type)].filter(Boolean);
   return (
     <ListRow
       testID="movement-row"
       title={title}
-      subtitle={[detail, hasDate && formatDay(date, today)].filter(Boolean).join(' · ')}
-      leading={<CategoryTile category={category} fallbackIcon={icon} />}
-      value={
-        <AmountText amountMinor={amountMinor} currency={currency} hasPlusSign={type === 'income'} color={amountColor} />
-      }
-      onPress={() => router.push(`/movements/${id}`)}
+      subtitle={[originLabel ?? detail, hasDate && formatDay(date, today)].filter(Boolean).join(' · ')}
+      leading={<CategoryTile category={category} fallbackIcon={TYPE_STYLES[type].icon} />}
+      value={<MovementAmounts movement={movement} />}
+      onPress={() => router.push(getMovementPath(movement))}
     />
   );
 });
+
+const styles = StyleSheet.create({ amounts: { alignItems: 'flex-end' } });

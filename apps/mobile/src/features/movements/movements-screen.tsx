@@ -3,18 +3,18 @@ import { useState, type ReactNode } from 'react';
 import { useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
 import { Button, EmptyState, IconButton, PagedList, Screen, SearchField, useDebouncedValue } from '../../ui';
+import { DebtRow } from '../debts';
 import { FilterBar } from './filter-bar';
 import { FilterSummary } from './filter-summary';
 import { EMPTY_FILTER, parseMovementFilter, type MovementFilter } from './movement-filter';
 import { MovementRow } from './movement-row';
 import { NoMovementsState } from './no-movements-state';
-import { useMovementPages } from './queries';
-import type { ListedMovement } from './read-movements';
 import { useTranslate } from './translations';
+import { useLedgerEntries, type LedgerEntry } from './use-ledger-entries';
 
 const SEARCH_DELAY_MS = 60;
 
-function getMovementDate({ date }: ListedMovement): string {
+function getEntryDate({ date }: LedgerEntry): string {
   return date;
 }
 
@@ -39,9 +39,11 @@ export function MovementsScreen(): ReactNode {
       actions={<IconButton icon="add" label={t('newMovement')} onPress={() => router.push('/movements/new')} />}
     >
       <PagedList
-        query={useMovementPages(filter)}
-        renderRow={(movement) => <MovementRow movement={movement} />}
-        getSectionKey={getMovementDate}
+        query={useLedgerEntries(filter)}
+        renderRow={(entry) =>
+          'direction' in entry ? <DebtRow hasDirection debt={entry} /> : <MovementRow movement={entry} />
+        }
+        getSectionKey={getEntryDate}
         formatSectionTitle={(date) => formatDay(date, today, 'long')}
         header={
           <>

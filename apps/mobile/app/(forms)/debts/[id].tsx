@@ -1,0 +1,1 @@
+export { EditDebtScreen as default } from '../../../src/features/debts';

@@ -1,0 +1,51 @@
+import { DEBT_DIRECTIONS } from '@libreta/domain';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useCommonTranslate } from '../../i18n';
+import { useToday } from '../../state';
+import { DateRow, ListGroup, SegmentedControl, SwitchRow, TextField, TextRow, type FieldProps } from '../../ui';
+import type { DebtValues } from './debt-values';
+import { useTranslate } from './translations';
+
+interface DebtFieldsProps extends PropsWithChildren {
+  getFieldProps: <Name extends keyof DebtValues>(name: Name) => FieldProps<DebtValues[Name]>;
+  isNew?: boolean;
+}
+
+/** The fields of a debt below its amount. `children` are further rows. */
+export function DebtFields({ getFieldProps, isNew, children }: DebtFieldsProps): ReactNode {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const today = useToday();
+  const direction = getFieldProps('direction');
+  const dueDate = getFieldProps('dueDate');
+  return (
+    <>
+      <SegmentedControl
+        label={t('direction')}
+        options={DEBT_DIRECTIONS.map((value) => ({ value, label: t(value) }))}
+        {...direction}
+      />
+      <TextField label={t(`${direction.value}_counterpart`)} autoCapitalize="words" {...getFieldProps('counterpart')} />
+      <ListGroup>
+        <TextRow icon="create-outline" label={t('note')} {...getFieldProps('note')} />
+        <DateRow label={tCommon('date')} today={today} {...getFieldProps('date')} />
+        <DateRow
+          label={t('dueDate')}
+          today={today}
+          emptyText={t('noDueDate')}
+          onClear={() => dueDate.onChange(null)}
+          {...dueDate}
+        />
+        {isNew && (
+          <SwitchRow
+            icon="cash-outline"
+            label={t('moneyMovesNow')}
+            subtitle={t(`${direction.value}_hint`)}
+            {...getFieldProps('hasLoanMovement')}
+          />
+        )}
+        {children}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { getDebtDate, produceDebtMovements, toAmountDraft, type CalendarDate, type Debt } from '@libreta/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useAccount, useToday } from '../../state';
+import { writeRecords } from '../../sync';
+import {
+  AmountInput,
+  Button,
+  confirmDestructiveAction,
+  DateRow,
+  FormLoader,
+  FormScreen,
+  Notice,
+  useForm,
+} from '../../ui';
+import { changeDebtStatus, markDebtPaid } from './debt-actions';
+import { DebtFields } from './debt-fields';
+import { debtFormSchema, toDebtInput, type DebtValues } from './debt-values';
+import { saveDebt } from './mutations';
+import { useStoredDebt } from './queries';
+import { useTranslate } from './translations';
+
+type EditedDebtValues = DebtValues & { paidDate: CalendarDate | null };
+
+function DebtForm({ debt }: { debt: Debt }): ReactNode {
+  const t = useTranslate();
+  const account = useAccount();
+  const today = useToday();
+  const [payment] = produceDebtMovements(debt);
+  const saveValues = (values: EditedDebtValues): Promise<void> =>
+    writeRecords(account, (writer) =>
+      saveDebt(writer, { ...toDebtInput(debt.id, values), paidDate: values.paidDate ?? undefined }),
+    );
+  const form = useForm<EditedDebtValues>({
+    schema: debtFormSchema,
+    initialValues: {
+      ...debt,
+      amount: toAmountDraft(debt.amountMinor),
+      date: getDebtDate(debt),
+      paidDate: payment?.date ?? null,
+      hasLoanMovement: false,
+    },
+    onSubmit: saveValues,
+  });
+
+  const saveAndToggleStatus = (): void => {
+    // Submitting invalid values shows their errors and saves nothing.
+    if (!debtFormSchema.isValidSync(form.values)) return form.submit();
+    form.completeWith(async () => {
+      if (form.isDirty) await saveValues(form.values);
+      return payment
+        ? changeDebtStatus(account, debt.id, 'open')
+        : markDebtPaid(account, toDebtInput(debt.id, form.values));
+    });
+  };
+  const confirmAndDelete = async (): Promise<unknown> =>
+    (await confirmDestructiveAction({
+      title: t('deleteTitle'),
+      message: t(payment ? 'deletePaidMessage' : 'deleteOpenMessage'),
+    })) && writeRecords(account, (writer) => writer.deleteRecords('debts', [debt.id]));
+
+  return (
+    <FormScreen form={form} title={t('editDebt')} onDelete={confirmAndDelete}>
+      {payment && <Notice message={t('paidMessage')} />}
+      <AmountInput
+        currency={form.values.currency}
+        onCurrencyChange={form.getFieldProps('currency').onChange}
+        {...form.getFieldProps('amount')}
+      />
+      <Button
+        variant="secondary"
+        icon={payment ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
+        label={t(payment ? 'undoPayment' : 'markPaid')}
+        onPress={saveAndToggleStatus}
+      />
+      <DebtFields getFieldProps={form.getFieldProps}>
+        {payment && <DateRow label={t('paidDate')} today={today} {...form.getFieldProps('paidDate')} />}
+      </DebtFields>
+    </FormScreen>
+  );
+}
+
+export function EditDebtScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <FormLoader title={useTranslate()('editDebt')} query={useStoredDebt(id)}>
+      {(debt) => <DebtForm debt={debt} />}
+    </FormLoader>
+  );
+}

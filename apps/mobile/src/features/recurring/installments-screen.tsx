@@ -1,0 +1,120 @@
+import { getLatestTemplate, sumByCurrency, type InstallmentMonth } from '@libreta/domain';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { capitalize, formatMoney, useCommonTranslate, useDateFormatter } from '../../i18n';
+import { useToday } from '../../state';
+import {
+  AmountText,
+  Button,
+  Column,
+  CurrencyTotals,
+  EmptyState,
+  IconButton,
+  ListGroup,
+  ListRow,
+  PagedList,
+  ProgressBar,
+  Screen,
+  Section,
+  SPACING,
+  Text,
+} from '../../ui';
+import { getRuleStatus, useInstallmentOverview, type ListedPlan } from './queries';
+import { RuleRow } from './rule-row';
+import { useTranslate } from './translations';
+
+const COLLAPSED_MONTH_COUNT = 3;
+
+function PlanRow({ plan }: { plan: ListedPlan }): ReactNode {
+  const t = useTranslate();
+  const { id, nextPosting, postedCount, remainingAmounts } = plan;
+  const installmentCount = plan.installmentCount ?? 1;
+  const progressText = t('planProgress', { postedCount, installmentCount });
+  const rowProps = { ruleId: id, fallbackIcon: 'card-outline' } as const;
+  if (!nextPosting) return <RuleRow {...rowProps} posting={getLatestTemplate(plan)} detail={progressText} />;
+
+  const amount = remainingAmounts.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency)).join(' + ');
+  return (
+    <>
+      <RuleRow
+        {...rowProps}
+        posting={nextPosting}
+        detail={t('installmentLabel', { label: nextPosting.installmentLabel ?? '' })}
+      />
+      <Column gap="xs" style={styles.progress}>
+        <ProgressBar label={progressText} ratio={postedCount / installmentCount} />
+        <Text variant="footnote" color="textSecondary">
+          {`${progressText} · ${t('planRemainder', { amount })}`}
+        </Text>
+      </Column>
+    </>
+  );
+}
+
+function RemainingInstallments({ months }: { months: InstallmentMonth[] }): ReactNode {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const { formatDate } = useDateFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const toggleAction = {
+    label: isExpanded ? t('seeFewer') : tCommon('seeAll'),
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+  return (
+    <Column gap="lg">
+      <CurrencyTotals
+        totals={[{ label: t('remainingTotal'), amounts: sumByCurrency(months.flatMap(({ amounts }) => amounts)) }]}
+      />
+      <Section title={t('comingMonths')} action={months.length > COLLAPSED_MONTH_COUNT ? toggleAction : undefined}>
+        <ListGroup>
+          {months
+            .slice(0, isExpanded ? undefined : COLLAPSED_MONTH_COUNT)
+            .map(({ month, installmentCount, amounts }) => (
+              <ListRow
+                key={month}
+                testID="installment-month"
+                title={capitalize(formatDate(`${month}-01`, 'monthYear'))}
+                subtitle={t('installmentCount', { count: installmentCount })}
+                value={
+                  <Column style={styles.amounts}>
+                    {amounts.map((amount) => (
+                      <AmountText key={amount.currency} {...amount} />
+                    ))}
+                  </Column>
+                }
+              />
+            ))}
+        </ListGroup>
+      </Section>
+    </Column>
+  );
+}
+
+export function InstallmentsScreen(): ReactNode {
+  const t = useTranslate();
+  const query = useInstallmentOverview(useToday());
+  const { plans, months = [] } = query.data ?? {};
+  const addAction = { label: t('newPlan'), onPress: () => router.push('/movements/new?repeat=installments') };
+  return (
+    <Screen title={t('installmentsTitle')} isScrollable={false} actions={<IconButton icon="add" {...addAction} />}>
+      <PagedList
+        query={{ ...query, data: plans }}
+        renderRow={(plan) => <PlanRow plan={plan} />}
+        getSectionKey={getRuleStatus}
+        formatSectionTitle={(status) => t(status === 'active' ? 'activePlans' : 'endedPlans')}
+        header={months.length > 0 && <RemainingInstallments months={months} />}
+        emptyState={
+          <EmptyState icon="card-outline" title={t('noPlansTitle')} message={t('noPlansMessage')}>
+            <Button icon="add" {...addAction} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  amounts: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,2 @@
+export { UpcomingScreen } from './upcoming-screen';
+export { UpcomingSection } from './upcoming-section';
