@@ -43,7 +43,7 @@ function PlanRow({ plan }: { plan: ListedPlan }): ReactNode {
         detail={t('installmentLabel', { label: nextPosting.installmentLabel ?? '' })}
       />
       <Column gap="xs" style={styles.progress}>
-        <ProgressBar label={progressText} ratio={postedCount / installmentCount} />
+        <ProgressBar ratio={postedCount / installmentCount} />
         <Text variant="footnote" color="textSecondary">
           {`${progressText} · ${t('planRemainder', { amount })}`}
         </Text>

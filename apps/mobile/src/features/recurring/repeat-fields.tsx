@@ -14,7 +14,6 @@ import {
   DateRow,
   defineStyles,
   Icon,
-  ListGroup,
   ListRow,
   Notice,
   PlainInput,
@@ -84,6 +83,7 @@ function InstallmentRows({ getFieldProps }: Pick<RepeatFieldsProps, 'getFieldPro
   }));
   return (
     <>
+      <Separator />
       <ListRow
         title={t('installmentCountLabel')}
         subtitle={countField.error}
@@ -120,21 +120,27 @@ export function RepeatFields({ getFieldProps, rule, canUseInstallments }: Repeat
     onChange: (isOn) => onChange(isOn ? mode : 'none'),
   });
   return (
-    <ListGroup>
+    <>
       <SwitchRow icon="repeat-outline" label={t('recurring')} {...getSwitchProps('recurring')} />
       {repeat === 'recurring' && (
-        <ScheduleRows frequency={getFieldProps('frequency')} endDate={getFieldProps('endDate')} />
+        <>
+          <Separator />
+          <ScheduleRows frequency={getFieldProps('frequency')} endDate={getFieldProps('endDate')} />
+        </>
       )}
-      {canUseInstallments && (
-        <SwitchRow
-          icon="card-outline"
-          label={t('inInstallments')}
-          subtitle={installmentsText}
-          {...getSwitchProps('installments')}
-        />
+      {canUseInstallments && repeat !== 'recurring' && (
+        <>
+          <Separator />
+          <SwitchRow
+            icon="card-outline"
+            label={t('inInstallments')}
+            subtitle={installmentsText}
+            {...getSwitchProps('installments')}
+          />
+        </>
       )}
       {repeat === 'installments' && <InstallmentRows getFieldProps={getFieldProps} />}
-    </ListGroup>
+    </>
   );
 }
 
