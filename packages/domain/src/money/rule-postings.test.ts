@@ -93,7 +93,7 @@ it('changes only the installments that remain', () => {
 });
 
 it('neither reprices nor unposts an occurrence from a device whose clock is behind', () => {
-  const rule = createRule({ lastPostedDate: '2027-03-10' });
+  const rule = { ...createRule(), lastPostedDate: '2027-03-10' };
   const changedRule = applyPostingChange(rule, { amountMinor: 7 }, { now: NOW, today: '2027-02-15' });
   expect(listPostedValues(changedRule, '2027-04-10', 'amountMinor')).toEqual([100_000, 100_000, 100_000, 7]);
   expect(getStopDate(rule, '2027-02-15')).toBe('2027-03-10');

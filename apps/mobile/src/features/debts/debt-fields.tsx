@@ -2,22 +2,21 @@ import { DEBT_DIRECTIONS } from '@libreta/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
 import { useToday } from '../../state';
-import { DateRow, ListGroup, SegmentedControl, SwitchRow, TextField, TextRow, type FieldProps } from '../../ui';
+import { DateRow, ListGroup, SegmentedControl, SwitchRow, TextField, TextRow, type FormFields } from '../../ui';
 import type { DebtValues } from './debt-values';
 import { useTranslate } from './translations';
 
 interface DebtFieldsProps extends PropsWithChildren {
-  getFieldProps: <Name extends keyof DebtValues>(name: Name) => FieldProps<DebtValues[Name]>;
+  fields: FormFields<DebtValues>;
   isNew?: boolean;
 }
 
 /** The fields of a debt below its amount. `children` are further rows. */
-export function DebtFields({ getFieldProps, isNew, children }: DebtFieldsProps): ReactNode {
+export function DebtFields({ fields, isNew, children }: DebtFieldsProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const today = useToday();
-  const direction = getFieldProps('direction');
-  const dueDate = getFieldProps('dueDate');
+  const { direction, dueDate } = fields;
   return (
     <>
       <SegmentedControl
@@ -25,10 +24,10 @@ export function DebtFields({ getFieldProps, isNew, children }: DebtFieldsProps):
         options={DEBT_DIRECTIONS.map((value) => ({ value, label: t(value) }))}
         {...direction}
       />
-      <TextField label={t(`${direction.value}_counterpart`)} autoCapitalize="words" {...getFieldProps('counterpart')} />
+      <TextField label={t(`${direction.value}_counterpart`)} autoCapitalize="words" {...fields.counterpart} />
       <ListGroup>
-        <TextRow icon="create-outline" label={t('note')} {...getFieldProps('note')} />
-        <DateRow label={tCommon('date')} today={today} {...getFieldProps('date')} />
+        <TextRow icon="create-outline" label={t('note')} {...fields.note} />
+        <DateRow label={tCommon('date')} today={today} {...fields.date} />
         <DateRow
           label={t('dueDate')}
           today={today}
@@ -41,7 +40,7 @@ export function DebtFields({ getFieldProps, isNew, children }: DebtFieldsProps):
             icon="cash-outline"
             label={t('moneyMovesNow')}
             subtitle={t(`${direction.value}_hint`)}
-            {...getFieldProps('hasLoanMovement')}
+            {...fields.hasLoanMovement}
           />
         )}
         {children}

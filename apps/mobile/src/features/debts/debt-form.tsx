@@ -10,6 +10,7 @@ import {
   DateRow,
   FormLoader,
   FormScreen,
+  getFormFields,
   Notice,
   useForm,
 } from '../../ui';
@@ -73,7 +74,7 @@ function DebtForm({ debt }: { debt: Debt }): ReactNode {
         label={t(payment ? 'undoPayment' : 'markPaid')}
         onPress={saveAndToggleStatus}
       />
-      <DebtFields getFieldProps={form.getFieldProps}>
+      <DebtFields fields={getFormFields(form)}>
         {payment && <DateRow label={t('paidDate')} today={today} {...form.getFieldProps('paidDate')} />}
       </DebtFields>
     </FormScreen>

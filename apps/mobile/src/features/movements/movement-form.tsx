@@ -10,6 +10,7 @@ import {
   DateRow,
   FormLoader,
   FormScreen,
+  getFormFields,
   LargeAmount,
   ListGroup,
   ModalScreen,
@@ -34,6 +35,7 @@ function MovementForm(options: MovementFormOptions): ReactNode {
   const { movement } = options;
   const { form, isNewDebt, rule, confirmAndDelete } = useMovementForm(options);
   const { type, amount, currency, repeat } = form.values;
+  const fields = getFormFields(form);
   const amountMinor = parseAmountOrZero(amount);
   const categoryKind = CATEGORY_KINDS.find((kind) => kind === type);
   const types = movement && movement.type !== 'debt' ? CATEGORY_KINDS : TEMPLATE_TYPES;
@@ -57,20 +59,20 @@ function MovementForm(options: MovementFormOptions): ReactNode {
       <AmountInput
         autoFocus={!movement}
         currency={currency}
-        onCurrencyChange={form.getFieldProps('currency').onChange}
-        {...form.getFieldProps('amount')}
+        onCurrencyChange={fields.currency.onChange}
+        {...fields.amount}
       />
-      {categoryKind && <CategoryPicker kind={categoryKind} {...form.getFieldProps('categoryId')} />}
+      {categoryKind && <CategoryPicker kind={categoryKind} {...fields.categoryId} />}
       {isNewDebt ? (
-        <DebtFields isNew getFieldProps={form.getFieldProps} />
+        <DebtFields isNew fields={fields} />
       ) : (
         <ListGroup>
-          <TextRow icon="create-outline" label={t('note')} {...form.getFieldProps('note')} />
-          <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />
+          <TextRow icon="create-outline" label={t('note')} {...fields.note} />
+          <DateRow label={tCommon('date')} today={today} {...fields.date} />
           {movement?.recurringRuleId ? (
             <RuleLinkRow ruleId={movement.recurringRuleId} installmentLabel={movement.installmentLabel} />
           ) : (
-            <RepeatFields getFieldProps={form.getFieldProps} rule={rule} canUseInstallments={type === 'expense'} />
+            <RepeatFields fields={fields} rule={rule} canUseInstallments={type === 'expense'} />
           )}
         </ListGroup>
       )}

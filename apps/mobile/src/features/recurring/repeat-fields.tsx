@@ -23,16 +23,18 @@ import {
   SPACING,
   SwitchRow,
   type FieldProps,
+  type FormFields,
 } from '../../ui';
 import type { RepeatValues } from './repeat-values';
 import { useTranslate } from './translations';
 
 const FIRST_MONTH_OPTION_COUNT = 13;
 
-type RepeatFieldProps = { [Name in keyof RepeatValues]: FieldProps<RepeatValues[Name]> };
-
 /** Two rows of a `ListGroup`. */
-export function ScheduleRows({ frequency, endDate }: Pick<RepeatFieldProps, 'frequency' | 'endDate'>): ReactNode {
+export function ScheduleRows({
+  frequency,
+  endDate,
+}: Pick<FormFields<RepeatValues>, 'frequency' | 'endDate'>): ReactNode {
   const t = useTranslate();
   return (
     <>
@@ -66,20 +68,20 @@ function useInstallmentsText(plan: RuleTerms | null): string | undefined {
 }
 
 interface RepeatFieldsProps {
-  getFieldProps: <Name extends keyof RepeatValues>(name: Name) => FieldProps<RepeatValues[Name]>;
+  fields: FormFields<RepeatValues>;
   /** The rule that the form would save. */
   rule: RuleTerms | null;
   canUseInstallments: boolean;
 }
 
-function InstallmentRows({ getFieldProps }: Pick<RepeatFieldsProps, 'getFieldProps'>): ReactNode {
+function InstallmentRows({ fields }: Pick<RepeatFieldsProps, 'fields'>): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const { formatDate } = useDateFormatter();
-  const countField = getFieldProps('installmentCount');
+  const countField = fields.installmentCount;
   const monthOptions = Array.from({ length: FIRST_MONTH_OPTION_COUNT }, (_, offset) => ({
     value: offset,
-    label: capitalize(formatDate(addMonthsToDate(getFieldProps('date').value, offset), 'monthYear')),
+    label: capitalize(formatDate(addMonthsToDate(fields.date.value, offset), 'monthYear')),
   }));
   return (
     <>
@@ -104,17 +106,17 @@ function InstallmentRows({ getFieldProps }: Pick<RepeatFieldsProps, 'getFieldPro
         icon="calendar-number-outline"
         label={t('firstInstallment')}
         options={monthOptions}
-        {...getFieldProps('firstMonthOffset')}
+        {...fields.firstMonthOffset}
       />
     </>
   );
 }
 
 /** The "Recurring" and "In installments" switches of the Movement form, with the fields of the one that is on. */
-export function RepeatFields({ getFieldProps, rule, canUseInstallments }: RepeatFieldsProps): ReactNode {
+export function RepeatFields({ fields, rule, canUseInstallments }: RepeatFieldsProps): ReactNode {
   const t = useTranslate();
   const installmentsText = useInstallmentsText(rule);
-  const { value: repeat, onChange } = getFieldProps('repeat');
+  const { value: repeat, onChange } = fields.repeat;
   const getSwitchProps = (mode: RepeatValues['repeat']): FieldProps<boolean> => ({
     value: repeat === mode,
     onChange: (isOn) => onChange(isOn ? mode : 'none'),
@@ -125,7 +127,7 @@ export function RepeatFields({ getFieldProps, rule, canUseInstallments }: Repeat
       {repeat === 'recurring' && (
         <>
           <Separator />
-          <ScheduleRows frequency={getFieldProps('frequency')} endDate={getFieldProps('endDate')} />
+          <ScheduleRows frequency={fields.frequency} endDate={fields.endDate} />
         </>
       )}
       {canUseInstallments && repeat !== 'recurring' && (
@@ -139,7 +141,7 @@ export function RepeatFields({ getFieldProps, rule, canUseInstallments }: Repeat
           />
         </>
       )}
-      {repeat === 'installments' && <InstallmentRows getFieldProps={getFieldProps} />}
+      {repeat === 'installments' && <InstallmentRows fields={fields} />}
     </>
   );
 }
