@@ -1,4 +1,5 @@
 import { postDueOccurrences } from '@libreta/mobile/src/sync';
+import { postDueRules } from '@libreta/server/recurring/post-due-rules';
 import { createTestDevice } from '../support/test-device';
 import { TEST_START_MS } from '../support/test-server';
 import { EDITS } from './models';
@@ -53,6 +54,7 @@ export async function createSimulation(testServer, clockErrorsHours) {
     await postDueOccurrences(devices[deviceIndex]);
   }
 
+  const postOnServer = () => postDueRules(testServer.dependencies, { userIds: [user.id] });
   const stepHandlers = {
     edit: applyEdit,
     restart: startDevice,
@@ -66,6 +68,7 @@ export async function createSimulation(testServer, clockErrorsHours) {
     async advanceClock(deviceIndex, { hourCount }) {
       testServer.clock.nowMs += hourCount * HOUR_MS;
       await postDueOccurrences(devices[deviceIndex]);
+      if (hourCount % 2 === 0) await postOnServer();
       for (const request of delayedRequests.splice(0)) await testServer.fetch(...request);
     },
   };
@@ -78,6 +81,7 @@ export async function createSimulation(testServer, clockErrorsHours) {
     runStep: (step) => stepHandlers[step.kind](step.deviceIndex % devices.length, step),
     /** Syncs every device twice over a reliable network. */
     async syncAllDevices() {
+      await postOnServer();
       for (const device of [...devices, ...devices]) await device.runSync();
     },
   };

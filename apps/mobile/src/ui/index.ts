@@ -1,5 +1,6 @@
 export { AmountText, LargeAmount } from './basics/amounts';
 export * from './basics/buttons';
+export * from './basics/currency-totals';
 export * from './basics/icon';
 export * from './basics/icon-tile';
 export * from './basics/large-quantity';
@@ -8,8 +9,10 @@ export * from './basics/text';
 export * from './basics/touchable';
 export * from './feedback/empty-state';
 export * from './feedback/notice';
+export * from './feedback/progress-bar';
 export * from './feedback/query-view';
 export * from './feedback/toast';
+export * from './forms/form-fields';
 export * from './forms/form-screen';
 export * from './forms/use-form';
 export * from './gesture-root';

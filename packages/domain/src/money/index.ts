@@ -13,5 +13,7 @@ export * from './movement-effects';
 export * from './movement';
 export * from './parse-amount';
 export * from './recurring-rule';
+export * from './rule-edits';
+export * from './rule-forecast';
 export * from './rule-postings';
 export * from './transfers';

@@ -8,6 +8,7 @@ import { useSyncStatus } from '../account';
 import { UpdateNotice } from '../app-update';
 import { BudgetAlerts } from '../budgets';
 import { TodayTasks } from '../tasks';
+import { UpcomingSection } from '../upcoming';
 import { DashboardHeader } from './dashboard-header';
 import { RecentMovements } from './recent-movements';
 import { useTranslate } from './translations';
@@ -30,11 +31,13 @@ function PhoneContent(): ReactNode {
       <Row isWrapping gap="sm">
         <Chip {...linkProps} icon="receipt-outline" label={t('movements')} onPress={() => router.push('/movements')} />
         <Chip {...linkProps} icon="pie-chart-outline" label={t('metrics')} onPress={() => router.push('/metrics')} />
+        <Chip {...linkProps} icon="swap-vertical-outline" label={t('debts')} onPress={() => router.push('/debts')} />
       </Row>
       <SyncStatusChip />
       <TodayTasks />
       <BudgetAlerts />
       <UpdateNotice />
+      <UpcomingSection />
       <RecentMovements />
     </>
   );
@@ -51,6 +54,7 @@ function WideContent(): ReactNode {
       </Column>
       <Column gap="xl" style={styles.sideColumn}>
         <TodayTasks />
+        <UpcomingSection />
         <BudgetAlerts />
       </Column>
     </Row>

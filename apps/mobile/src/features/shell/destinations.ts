@@ -3,9 +3,11 @@ import type { IconName } from '../../ui';
 import { useSyncStatusLabel } from '../account';
 import { useBudgetsSummary } from '../budgets';
 import { useCategoriesSummary } from '../categories';
+import { useDebtsSummary } from '../debts';
 import { useMetricsSummary } from '../metrics';
 import { useMealsSummary } from '../meals';
 import { useMovementsSummary } from '../movements';
+import { useInstallmentsSummary, useRecurringSummary } from '../recurring';
 import { useTransfersSummary } from '../transfers';
 import { useWalksSummary } from '../walks';
 
@@ -92,6 +94,30 @@ const METRICS: ListedScreen = {
   useSummary: useMetricsSummary,
 };
 
+const DEBTS: ListedScreen = {
+  path: '/debts',
+  icon: 'swap-vertical',
+  label: { en: 'Debts', es: 'Deudas' },
+  color: RECORD_COLORS.violet.light,
+  useSummary: useDebtsSummary,
+};
+
+const RECURRING: ListedScreen = {
+  path: '/recurring',
+  icon: 'repeat',
+  label: { en: 'Recurring', es: 'Recurrentes' },
+  color: RECORD_COLORS.sky.light,
+  useSummary: useRecurringSummary,
+};
+
+const INSTALLMENTS: ListedScreen = {
+  path: '/installments',
+  icon: 'card',
+  label: { en: 'Installments', es: 'Cuotas' },
+  color: RECORD_COLORS.orange.light,
+  useSummary: useInstallmentsSummary,
+};
+
 const BUDGETS: ListedScreen = {
   path: '/budgets',
   icon: 'speedometer',
@@ -142,11 +168,11 @@ const SETTINGS: ListedScreen = {
 
 export const TABS: Tab[] = [HOME, TASKS, NOTES, MORE];
 
-export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, METRICS, TASKS, NOTES, WALKS, MEALS, MORE];
+export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, METRICS, DEBTS, TASKS, NOTES, WALKS, MEALS, MORE];
 
 /** The rows of More, one array per group. */
 export const MORE_GROUPS: ListedScreen[][] = [
-  [MOVEMENTS, METRICS, BUDGETS, TRANSFERS, CATEGORIES],
+  [MOVEMENTS, METRICS, DEBTS, RECURRING, INSTALLMENTS, BUDGETS, TRANSFERS, CATEGORIES],
   [WALKS, MEALS],
   [SETTINGS],
 ];
@@ -156,6 +182,7 @@ export const ADD_ACTIONS: Destination[] = [
   { path: '/movements/new?type=expense', icon: 'arrow-up', label: { en: 'Expense', es: 'Gasto' } },
   { path: '/movements/new?type=income', icon: 'arrow-down', label: { en: 'Income', es: 'Ingreso' } },
   { path: '/movements/new?type=saving', icon: 'wallet', label: { en: 'Saving', es: 'Ahorro' } },
+  { path: '/movements/new?type=debt', icon: 'swap-vertical', label: { en: 'Debt', es: 'Deuda' } },
   { ...TRANSFERS, label: { en: 'Dollars, withdrawal or adjustment', es: 'Dólares, retiro o ajuste' } },
   { ...NEW_TASK, label: { en: 'Task', es: 'Tarea' } },
   { ...NEW_NOTE, label: { en: 'Note', es: 'Nota' } },

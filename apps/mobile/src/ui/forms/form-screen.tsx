@@ -41,16 +41,18 @@ interface FormScreenProps extends PropsWithChildren {
   form: FormStatus;
   title: string;
   submitLabel?: string;
+  /** Stays in view above the submit button. */
+  notice?: ReactNode;
   /** Adds a delete button. It confirms by itself and resolves to false when the user cancels. */
   onDelete?: () => Promise<unknown>;
 }
 
-export function FormScreen({ form, title, submitLabel, onDelete, children }: FormScreenProps): ReactNode {
+export function FormScreen({ form, title, submitLabel, notice, onDelete, children }: FormScreenProps): ReactNode {
   const t = useCommonTranslate();
   useDiscardConfirmation(form);
   const footer = (
     <>
-      <ErrorNotice error={form.error} />
+      {form.error ? <ErrorNotice error={form.error} /> : notice}
       <Button label={submitLabel ?? t('save')} isBusy={form.isSubmitting} onPress={form.submit} />
     </>
   );

@@ -11,7 +11,8 @@ const MIN_TITLE_WIDTH = 104;
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' | 'containerStyle'> {
   title: string;
   titleColor?: ColorToken;
-  subtitle?: string;
+  /** Text, in which a nested `Text` can color a part. */
+  subtitle?: ReactNode;
   subtitleColor?: ColorToken;
   /** An icon or an icon tile. */
   leading?: ReactNode;
