@@ -1,0 +1,110 @@
+import { addDaysToDate, getMonthKey } from '@libreta/domain';
+import { buildTask } from '../support/records';
+import { chooseOption, pressDialogButton } from './support/actions';
+import { expect, getToday, signIn, test } from './support/fixtures';
+
+function getTaskRows(page) {
+  return page.getByTestId('task-row').filter({ visible: true });
+}
+
+async function swipeLeft(page, title, distance) {
+  const { x, y, width, height } = await getTaskRows(page).filter({ hasText: title }).boundingBox();
+  await page.mouse.move(x + width - 4, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 4 - distance, y + height / 2, { steps: 6 });
+  await page.mouse.up();
+}
+
+test('a completed weekly task appears in History and its next occurrence in Calendar', async ({ page, user }) => {
+  const nextDate = addDaysToDate(getToday(), 7);
+  await signIn(page, user, '/tasks');
+  await expect(page.getByText('No tasks for this day')).toBeVisible();
+  await page.getByTestId('add-button').click();
+  await page.getByLabel('Title').fill('Water the plants');
+  await chooseOption(page, 'Repeat', 'Weekly');
+  await page.getByRole('radio', { name: 'High' }).click();
+  await page.getByRole('radio', { name: 'Red' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('checkbox', { name: 'Water the plants' }).click();
+
+  await page.getByRole('radio', { name: 'History' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Water the plants' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Calendar' }).click();
+  if (getMonthKey(nextDate) !== getMonthKey(getToday())) await page.getByLabel('Next month').click();
+  const nextDay = page.getByTestId(`calendar-day-${nextDate}`);
+  await expect(nextDay).toHaveAccessibleName(/, 1 open task$/);
+  await expect(nextDay.getByTestId('task-dot')).toHaveCSS('background-color', 'rgb(179, 67, 46)');
+  await nextDay.click();
+  await expect(getTaskRows(page)).toHaveText(['Water the plantsHigh priority · Weekly']);
+
+  await page.getByTestId('add-button').click();
+  await page.getByLabel('Title').fill('Buy soil');
+  await page.keyboard.press('Enter');
+  await expect(getTaskRows(page)).toHaveText([/Water the plants/, /Buy soil/]);
+
+  await page.getByRole('radio', { name: 'History' }).click();
+  await page.getByRole('checkbox', { name: 'Water the plants' }).press('Space');
+  await expect(page.getByText('No completed tasks yet')).toBeVisible();
+  await page.getByRole('radio', { name: 'Day' }).click();
+  await expect(getTaskRows(page)).toHaveText([/Buy soil/]);
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(getTaskRows(page)).toHaveText([/Water the plants/]);
+  await page.getByRole('button', { name: 'See all: For today' }).click();
+  await expect(page.getByRole('heading', { name: /^Today · / })).toBeVisible();
+});
+
+test('adding, swiping, undoing and postponing work offline and sync later', async ({ page, context, user }) => {
+  const today = getToday();
+  await user.seedRecords({
+    tasks: [
+      buildTask({ title: 'Pay rent', date: today, priority: 3 }),
+      buildTask({ title: 'Call Ana', date: addDaysToDate(today, -1), priority: 1 }),
+    ],
+  });
+  await signIn(page, user, '/tasks?view=unknown&date=2027-02-30');
+  await context.setOffline(true);
+  const quickAddInput = page.getByLabel('Add a task');
+  await quickAddInput.fill('x'.repeat(121));
+  await quickAddInput.press('Enter');
+  await expect(page.getByText('Use at most 120 characters.')).toBeVisible();
+  await quickAddInput.clear();
+  await page.keyboard.type('Buy yerba\nBuy bread\n');
+  await expect(getTaskRows(page)).toHaveText([/Call AnaOverdue: Yesterday/, /Pay rent/, /^Buy yerba/, /^Buy bread/]);
+
+  await swipeLeft(page, 'Pay rent', 230);
+  await expect(getTaskRows(page)).toHaveText([/Call Ana/, /Buy yerba/, /Buy bread/]);
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(getTaskRows(page)).toHaveCount(4);
+  await swipeLeft(page, 'Call Ana', 120);
+  await page.getByText('Tomorrow', { exact: true }).click();
+  await expect(getTaskRows(page)).toHaveCount(3);
+  await page.getByRole('button', { name: 'Delete: Buy bread' }).press('Enter');
+  await expect(getTaskRows(page)).toHaveText([/Pay rent/, /Buy yerba/]);
+  await page.getByLabel('Next day').click();
+  await expect(getTaskRows(page)).toHaveText(['Call AnaLow priority']);
+
+  await context.setOffline(false);
+  const listSyncedTitles = async () =>
+    (await user.pullRecords('tasks')).flatMap(({ title, deleted }) => (deleted ? [] : title)).sort();
+  await expect.poll(listSyncedTitles).toEqual(['Buy yerba', 'Call Ana', 'Pay rent']);
+});
+
+test('deleting a repeating task skips one occurrence or stops the series', async ({ page, user }) => {
+  await user.seedRecords({ tasks: [buildTask({ title: 'Stretch', date: getToday(), repeat: 'daily' })] });
+  await signIn(page, user, '/tasks');
+  await getTaskRows(page).click();
+  await page.getByLabel('Title').fill('Stretch twice');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Delete: Stretch twice' }).click();
+  await pressDialogButton(page, /^Delete/, 'Only this one');
+  await expect(page.getByText('No tasks for this day')).toBeVisible();
+
+  await page.getByLabel('Next day').click();
+  await expect(getTaskRows(page)).toHaveText(['StretchMedium priority · Daily']);
+  await getTaskRows(page).click();
+  await pressDialogButton(page, 'Edit task', 'Delete');
+  await pressDialogButton(page, /^Delete/, 'Stop repeating');
+  await expect(page.getByText('No tasks for this day')).toBeVisible();
+  await expect.poll(() => user.pullRecords('tasks')).toMatchObject([{ deleted: true }, { deleted: true }]);
+});
