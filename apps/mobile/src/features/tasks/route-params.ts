@@ -20,8 +20,9 @@ export function parseTaskRouteParams({ view, date }: { view?: unknown; date?: un
 
 /** Returns the date of the Day view directly under the calling form, so that "+" adds to the visible day. */
 export function useUnderlyingDayDate(): CalendarDate | undefined {
-  return useNavigationState(({ routes, index }) => {
-    const tabsState = routes[index - 1]?.state;
+  return useNavigationState(({ routes }) => {
+    // During the form's first render, `routes` does not include the form yet.
+    const tabsState = routes.findLast(({ name }) => !name.startsWith('(forms)/'))?.state;
     const tabRoute = tabsState?.routes[tabsState.index ?? 0];
     if (tabRoute?.name !== 'tasks') return undefined;
     const { view, date } = parseTaskRouteParams(tabRoute.params ?? {});

@@ -60,6 +60,7 @@ function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft
       onDelete={task && (() => requestTaskDeletion(account, task))}
     >
       <TextField label={t('titleField')} autoFocus={!task} {...form.getFieldProps('title')} />
+      <TextField multiline label={t('notes')} {...form.getFieldProps('notes')} />
       <ListGroup>
         <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />
         <TimeRow
@@ -74,15 +75,6 @@ function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft
           options={TASK_REPEATS.map((value) => ({ value, label: t(value) }))}
           {...form.getFieldProps('repeat')}
         />
-        {continuesSeries && (
-          <SwitchRow
-            label={t('applyToSeries')}
-            subtitle={appliesToSeries ? undefined : t('occurrenceOnly')}
-            icon="layers-outline"
-            {...form.getFieldProps('appliesToSeries')}
-          />
-        )}
-        <CalendarSyncRow {...form.getFieldProps('syncCalendar')} />
       </ListGroup>
       {time !== null && <ReminderPermissionNotice />}
       <Column gap="xs">
@@ -96,7 +88,17 @@ function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft
         />
       </Column>
       <ColorPicker {...form.getFieldProps('color')} />
-      <TextField multiline label={t('notes')} {...form.getFieldProps('notes')} />
+      <ListGroup>
+        {continuesSeries && (
+          <SwitchRow
+            label={t('applyToSeries')}
+            subtitle={appliesToSeries ? undefined : t('occurrenceOnly')}
+            icon="layers-outline"
+            {...form.getFieldProps('appliesToSeries')}
+          />
+        )}
+        <CalendarSyncRow {...form.getFieldProps('syncCalendar')} />
+      </ListGroup>
     </FormScreen>
   );
 }

@@ -68,7 +68,7 @@ export function TaskRow({ task, hasActions }: TaskRowProps): ReactNode {
   if (!hasActions) return <ListRow {...rowProps} />;
 
   const postponeAction: SwipeAction = {
-    icon: 'arrow-redo-outline',
+    icon: 'arrow-forward-circle-outline',
     label: t('moveToTomorrow'),
     shortLabel: tCommon('tomorrow'),
     onPress: () => runAction(() => postponeTask(account, task)),

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -17,6 +17,8 @@ export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): Reac
   const [restingOffset, setRestingOffset] = useState(0);
   const offset = useSharedValue(0);
   const translationStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  // Hidden while the row is closed, because their fill would show at a list's antialiased corners.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
 
   const animateToOffset = (targetOffset: number): void => {
     setRestingOffset(targetOffset);
@@ -40,7 +42,9 @@ export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): Reac
   return (
     <GestureDetector gesture={panGesture}>
       <View collapsable={false}>
-        <SwipeRowActions actions={actions} onClose={closeRow} />
+        <Animated.View style={[StyleSheet.absoluteFill, visibilityStyle]}>
+          <SwipeRowActions actions={actions} onClose={closeRow} />
+        </Animated.View>
         <Animated.View style={[{ backgroundColor: colors.surface }, translationStyle]}>
           <ListRow
             {...rowProps}
