@@ -3,6 +3,7 @@ import { DEBT_EDITS, DEBT_INVARIANTS } from './debts';
 import { MOVEMENT_EDITS } from './movements';
 import { NOTE_EDITS, NOTE_INVARIANTS } from './notes';
 import { REPLICA_INVARIANTS } from './replicas';
+import { TASK_EDITS, TASK_INVARIANTS } from './tasks';
 import { RULE_EDITS, RULE_INVARIANTS } from './rules';
 import { WALK_AND_MEAL_EDITS } from './walks-and-meals';
 
@@ -14,6 +15,7 @@ export const EDITS = {
   ...WALK_AND_MEAL_EDITS,
   ...BUDGET_EDITS,
   ...NOTE_EDITS,
+  ...TASK_EDITS,
 };
 
 /** Each takes the simulation with `serverRecords`, by entity, and `today`, after every device has synced. */
@@ -23,4 +25,5 @@ export const INVARIANTS = [
   ...DEBT_INVARIANTS,
   ...BUDGET_INVARIANTS,
   ...NOTE_INVARIANTS,
+  ...TASK_INVARIANTS,
 ];

@@ -7,6 +7,7 @@ import { LoadingIndicator, type LoadState } from '../feedback/query-view';
 import { useContentPadding } from '../screens/screen';
 import { defineStyles } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
+import { ListCell, sortListCells } from './list-cell';
 import { Separator } from './list-group';
 
 interface ListEntry<Item> {
@@ -85,6 +86,8 @@ export function PagedList<Item extends { id: string }>({
       onScroll={({ nativeEvent }) => {
         if (scrollOffsetRef) scrollOffsetRef.current = nativeEvent.contentOffset.y;
       }}
+      CellRendererComponent={ListCell}
+      onCommitLayoutEffect={() => sortListCells?.(listRef.current?.getScrollableNode())}
       onEndReached={query.fetchNextPage}
       onEndReachedThreshold={3}
       drawDistance={400}
