@@ -1,6 +1,7 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import { registerAccountRoutes } from './account/routes';
 import { registerAppLinkRoutes, type AppLinks } from './auth/app-link-routes';
 import { requireSession } from './auth/require-session';
 import { registerSignInRoutes, registerSignOutRoute, type SignInDependencies } from './auth/routes';
@@ -8,6 +9,7 @@ import type { CalendarDependencies } from './calendar/calendar-client';
 import { registerCalendarRoutes } from './calendar/routes';
 import { registerConnectionDraining } from './http/connection-draining';
 import { registerFoodRoutes } from './foods/routes';
+import { registerGroupRoutes } from './groups/routes';
 import { registerErrorHandlers } from './http/error-handlers';
 import { registerHealthRoute } from './http/health-route';
 import { registerRateLimit } from './http/rate-limit';
@@ -55,6 +57,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
       registerRateRoutes(userApi, dependencies);
       registerCalendarRoutes(userApi, dependencies);
       registerFoodRoutes(userApi);
+      registerGroupRoutes(userApi, dependencies);
+      registerAccountRoutes(userApi, dependencies);
       await registerSyncRoutes(userApi, dependencies);
     });
   });

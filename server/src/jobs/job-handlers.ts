@@ -3,6 +3,7 @@ import { exportCalendar } from '../calendar/export-calendar';
 import { resumeCalendarExports } from '../calendar/export-requests';
 import { revokeCalendarGrant } from '../calendar/links';
 import type { ServerDependencies } from '../create-server';
+import { syncShareMovements } from '../groups/share-movements';
 import { deleteExpiredRateLimits } from '../http/rate-limit';
 import { enqueueDueRules, postDueRules } from '../recurring/post-due-rules';
 
@@ -17,6 +18,7 @@ export const JOB_HANDLERS: Record<string, JobHandler> = {
   post_due_rules: postDueRules,
   resume_calendar_exports: resumeCalendarExports,
   revoke_calendar_grant: revokeCalendarGrant,
+  sync_share_movements: syncShareMovements,
 };
 
 /** graphile-worker crontab lines, in UTC. Each tick enqueues one job however many API processes run. */

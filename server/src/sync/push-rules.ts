@@ -1,5 +1,6 @@
 import type { EntityName } from '@libreta/domain';
 import { requestCalendarExport } from '../calendar/export-requests';
+import { movementPushRule } from '../groups/share-movements';
 import { rulePushRule } from '../recurring/rule-push-rule';
 import { restoredNotePushRule } from '../restore/restored-note-rule';
 import { resolveByLastWrite, type PushRule } from './push-rule';
@@ -16,6 +17,7 @@ const preferencesPushRule: PushRule<'preferences'> = {
 /** An entity that is absent here resolves by last write wins alone. */
 export const PUSH_RULES: { [Name in EntityName]?: PushRule<Name> } = {
   preferences: preferencesPushRule,
+  movements: movementPushRule,
   recurringRules: rulePushRule,
   tasks: { afterPush: requestCalendarExport },
   notes: restoredNotePushRule,
