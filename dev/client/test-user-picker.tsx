@@ -8,7 +8,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING, TEXT_VARIANTS } from '@libreta/mobile/
 import { useEffect, useState, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
-const TEST_USER_NAMES = ['Ana', 'Bruno', 'Carla'];
+const TEST_USER_NAMES = ['Demo', 'Ana', 'Bruno'];
 
 const { useTranslate } = defineTranslations('development', {
   en: { title: 'Development: the button signs in as', defaultUser: 'Default', otherName: 'Test user name' },

@@ -1,5 +1,6 @@
 import { createLogger } from '@libreta/server/logger';
 import { exitWithMessage, startServer, type StartOptions } from '@libreta/server/start-server';
+import { seedDemoUser } from './demo/seed-demo-user';
 import { FAKE_CALENDAR_PATH, registerFakeCalendarPage } from './fake-calendar-page';
 import { createDatabaseIfMissing, getDatabaseUrl } from './local-postgres';
 import { createStandIns } from './stand-ins';
@@ -24,6 +25,7 @@ export async function startDevelopmentServer(createWebApp?: () => Promise<StartO
           await server.register(webApp);
         }),
     });
+    if (webApp) await seedDemoUser(url);
     console.log(`Libreta is running at ${url}`);
     if (webApp) console.log(`The fake Google Calendar is at ${url}${FAKE_CALENDAR_PATH}`);
   } catch (error) {
