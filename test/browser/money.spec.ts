@@ -129,4 +129,7 @@ test('a budget appears on the Dashboard from 85%', async ({ page, user }) => {
   await expect(page.getByTestId('budget-row')).toHaveCount(0);
   await addExpense(page, '1');
   await expectTexts(page, { 'budget-row': [/All expenses85%\$\s150 left of \$\s1,000/] });
+  await page.getByTestId('budget-row').click();
+  await page.getByRole('link', { name: 'Spent this month' }).click();
+  await expect(page.getByTestId('filter-summary')).toHaveText('2 movements$ 850');
 });

@@ -1,5 +1,12 @@
-import { amountDraftField, budgetSchema, parseAmountOrZero, toAmountDraft, type Budget } from '@libreta/domain';
-import { useLocalSearchParams } from 'expo-router';
+import {
+  amountDraftField,
+  budgetSchema,
+  getPeriodRange,
+  parseAmountOrZero,
+  toAmountDraft,
+  type Budget,
+} from '@libreta/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatMoney } from '../../i18n';
 import { useAccount, usePreferences, useToday } from '../../state';
@@ -26,6 +33,7 @@ const budgetFormSchema = budgetSchema.pick(['categoryId', 'currency']).shape({ a
 function BudgetForm({ budget }: { budget?: Budget }): ReactNode {
   const t = useTranslate();
   const account = useAccount();
+  const today = useToday();
   const { defaultCurrency } = usePreferences();
   const form = useForm({
     schema: budgetFormSchema,
@@ -45,9 +53,19 @@ function BudgetForm({ budget }: { budget?: Budget }): ReactNode {
 
   const { amount, currency, categoryId } = form.values;
   const amountMinor = parseAmountOrZero(amount);
-  const expenses = useRecentExpenses({ today: useToday(), categoryId, currency }).currentData;
+  const expenses = useRecentExpenses({ today, categoryId, currency }).currentData;
   const categories = (useCategories().data ?? []).filter(({ id, kind }) => kind === 'expense' || id === categoryId);
   const overallOption = { value: null, label: t('allExpenses'), leading: <IconTile icon="speedometer-outline" /> };
+  const openExpenses = (monthOffset: number): void =>
+    router.replace({
+      pathname: '/movements',
+      params: {
+        type: 'expense',
+        currency,
+        ...getPeriodRange('month', today, monthOffset),
+        ...(categoryId && { categoryId }),
+      },
+    });
   return (
     <FormScreen
       form={form}
@@ -71,8 +89,20 @@ function BudgetForm({ budget }: { budget?: Budget }): ReactNode {
         />
       </ListGroup>
       <ListGroup>
-        <ListRow title={t('spentThisMonth')} value={expenses && formatMoney(expenses.currentMinor, currency)} />
-        <ListRow title={t('spentLastMonth')} value={expenses && formatMoney(expenses.previousMinor, currency)} />
+        <ListRow
+          hasChevron
+          role="link"
+          title={t('spentThisMonth')}
+          value={expenses && formatMoney(expenses.currentMinor, currency)}
+          onPress={() => openExpenses(0)}
+        />
+        <ListRow
+          hasChevron
+          role="link"
+          title={t('spentLastMonth')}
+          value={expenses && formatMoney(expenses.previousMinor, currency)}
+          onPress={() => openExpenses(-1)}
+        />
       </ListGroup>
       <Text variant="footnote" color="textSecondary">
         {t(`explanation${currency}`)}

@@ -23,11 +23,11 @@ import {
   useCurrencyViews,
   type CurrencySelection,
 } from '../rates';
+import { formatPeriod } from './format-period';
 import { useMetrics } from './queries';
 import { Report } from './report';
 import { ResponsiveColumns } from './responsive-columns';
 import { useTranslate } from './translations';
-import { formatPeriod } from './format-period';
 
 const MAX_WIDTH = 1_120;
 
@@ -95,7 +95,9 @@ export function MetricsScreen(): ReactNode {
         {selection === 'total' && <RateCaption />}
       </Column>
       <QueryView query={query}>
-        {(reports) => reports.map((report, index) => <Report key={index} report={report} />)}
+        {(reports) =>
+          reports.map((report, index) => <Report key={index} report={report} hasHeading={reports.length > 1} />)
+        }
       </QueryView>
     </Screen>
   );

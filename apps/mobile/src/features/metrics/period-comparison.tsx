@@ -1,7 +1,7 @@
 import { CASH_FLOWS } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { formatMoney, formatNumber, useDateFormatter } from '../../i18n';
-import { AmountText, Icon, ListGroup, ListRow, Section } from '../../ui';
+import { AmountText, ListGroup, ListRow, Section } from '../../ui';
 import { formatPeriod } from './format-period';
 import type { MetricsReport } from './read-metrics';
 import { useTranslate } from './translations';
@@ -26,7 +26,6 @@ export function PeriodComparison({ report }: { report: MetricsReport }): ReactNo
               testID={`metrics-change-${name}`}
               title={t(name)}
               subtitle={t(textKey, { percent: formatNumber(percent), amount })}
-              leading={<Icon name={changeMinor === 0 ? 'remove' : changeMinor > 0 ? 'trending-up' : 'trending-down'} />}
               value={<AmountText hasPlusSign amountMinor={changeMinor} currency={view.currency} />}
             />
           );

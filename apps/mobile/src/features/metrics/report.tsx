@@ -1,7 +1,7 @@
 import { CASH_FLOWS } from '@libreta/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmptyState } from '../../ui';
+import { Button, EmptyState, Text } from '../../ui';
 import { DistributionCard } from './distribution-card';
 import { MonthResultsCard } from './month-results-card';
 import { PeriodComparison } from './period-comparison';
@@ -10,11 +10,22 @@ import { ResponsiveColumns } from './responsive-columns';
 import { TopCategories } from './top-categories';
 import { useTranslate } from './translations';
 
-export function Report({ report }: { report: MetricsReport }): ReactNode {
+interface ReportProps {
+  report: MetricsReport;
+  /** Names the currency, for a screen that shows one report per currency. */
+  hasHeading: boolean;
+}
+
+export function Report({ report, hasHeading }: ReportProps): ReactNode {
   const t = useTranslate();
   const { totals, previousTotals, topCategories, monthResults, view } = report;
   return (
     <>
+      {hasHeading && (
+        <Text variant="title" headingLevel={2}>
+          {t(view.currency)}
+        </Text>
+      )}
       <ResponsiveColumns>
         {CASH_FLOWS.some((flow) => totals[flow] !== 0) ? (
           <DistributionCard report={report} />

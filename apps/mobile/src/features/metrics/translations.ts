@@ -3,6 +3,8 @@ import { defineTranslations } from '../../i18n';
 export const { useTranslate } = defineTranslations('metrics', {
   en: {
     title: 'Metrics',
+    ARS: 'Pesos',
+    USD: 'Dollars',
     period: 'Period',
     month: 'Month',
     quarter: 'Quarter',
@@ -37,6 +39,8 @@ export const { useTranslate } = defineTranslations('metrics', {
   },
   es: {
     title: 'Métricas',
+    ARS: 'Pesos',
+    USD: 'Dólares',
     period: 'Período',
     month: 'Mes',
     quarter: 'Trimestre',
@@ -58,7 +62,7 @@ export const { useTranslate } = defineTranslations('metrics', {
     noCategory: 'Sin categoría',
     movementCount_one: '{{formattedCount}} movimiento',
     movementCount_other: '{{formattedCount}} movimientos',
-    changeFrom: 'Cambio desde {{period}}',
+    changeFrom: 'Comparado con {{period}}',
     percentMore: '{{percent}}\u00A0% más que {{amount}}',
     percentLess: '{{percent}}\u00A0% menos que {{amount}}',
     previousAmount: 'Antes: {{amount}}',

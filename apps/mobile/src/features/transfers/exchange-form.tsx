@@ -1,13 +1,12 @@
 import {
   amountDraftField,
-  completeExchangeDraft,
+  applyExchangeEdit,
+  createExchangeDraft,
   EXCHANGE_TYPES_BY_FUND,
   getFundChange,
   movementSchema,
   parseAmountOrZero,
-  toAmountDraft,
-  type ExchangeDraft,
-  type FundChange,
+  type ExchangeField,
   type Movement,
 } from '@libreta/domain';
 import type { ReactNode } from 'react';
@@ -34,8 +33,6 @@ const formSchema = movementSchema
   .pick(['date', 'note'])
   .shape({ usdAmount: amountDraftField, arsAmount: amountDraftField });
 
-type ExchangeValues = ExchangeDraft & FundChange & Pick<Movement, 'date' | 'note'>;
-
 export function ExchangeForm({ movement }: { movement?: Movement }): ReactNode {
   const t = useTranslate();
   const account = useAccount();
@@ -43,15 +40,12 @@ export function ExchangeForm({ movement }: { movement?: Movement }): ReactNode {
   const id = useRecordId(movement?.id);
   const form = useForm({
     schema: formSchema,
-    initialValues: completeExchangeDraft<ExchangeValues>({
+    initialValues: {
       ...getFundChange(movement?.type ?? 'usd_purchase'),
-      usdAmount: movement ? toAmountDraft(movement.amountMinor) : '',
-      arsAmount: movement?.counterAmountMinor ? toAmountDraft(movement.counterAmountMinor) : '',
-      rate: '',
-      derivedField: 'rate',
+      ...createExchangeDraft(movement?.amountMinor, movement?.counterAmountMinor),
       date: movement?.date ?? today,
       note: movement?.note ?? '',
-    }),
+    },
     onSubmit: (values) =>
       saveMovement(account, {
         id,
@@ -64,18 +58,14 @@ export function ExchangeForm({ movement }: { movement?: Movement }): ReactNode {
         createdAt: movement?.createdAt,
       }),
   });
-  const { fund, direction, usdAmount, arsAmount, derivedField } = form.values;
-  const getLinkedFieldProps = (
-    name: 'usdAmount' | 'arsAmount' | 'rate',
-    fieldToDerive: ExchangeDraft['derivedField'],
-  ): FieldProps<string> => ({
+  const { fund, direction, usdAmount, arsAmount } = form.values;
+  const getLinkedFieldProps = (name: ExchangeField): FieldProps<string> => ({
     ...form.getFieldProps(name),
-    onChange: (text) =>
-      form.setValues(completeExchangeDraft({ ...form.values, [name]: text, derivedField: fieldToDerive })),
+    onChange: (text) => form.setValues(applyExchangeEdit(form.values, name, text)),
   });
-  const usdField = getLinkedFieldProps('usdAmount', derivedField);
-  const arsField = getLinkedFieldProps('arsAmount', 'rate');
-  const rateField = getLinkedFieldProps('rate', 'arsAmount');
+  const usdField = getLinkedFieldProps('usdAmount');
+  const arsField = getLinkedFieldProps('arsAmount');
+  const rateField = getLinkedFieldProps('rate');
   const usdMinor = parseAmountOrZero(usdAmount);
   const operation = direction === 'increase' ? 'purchase' : 'sale';
 

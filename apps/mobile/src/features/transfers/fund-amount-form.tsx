@@ -61,7 +61,6 @@ export function FundAmountForm(): ReactNode {
       <ListGroup>
         <ListRow title={t('recordedAmount')} value={amounts && formatMoney(amounts.currentMinor, currency)} />
         <ListRow
-          testID="adjustment-difference"
           title={t('difference')}
           value={amounts && hasTarget ? formatChange(targetMinor - amounts.currentMinor) : '—'}
         />

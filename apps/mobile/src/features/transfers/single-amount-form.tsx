@@ -50,6 +50,7 @@ export function SingleAmountForm({ movement }: { movement?: Movement }): ReactNo
       <AmountInput
         {...amountField}
         autoFocus={!movement}
+        label={isWithdrawal ? undefined : t('difference')}
         currency={form.values.currency}
         onCurrencyChange={form.getFieldProps('currency').onChange}
       />
