@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { users } from '../auth/tables';
+import { requestGrantRevocation } from '../calendar/links';
 import type { ServerContext } from '../context';
 import { runTransaction } from '../database/connection';
 import { lockUser } from '../groups/group-lifecycle';
@@ -12,6 +13,7 @@ function deleteAccount({ database, getNowMs }: ServerContext, userId: string): P
   return runTransaction(database, async (transaction) => {
     await lockUser(transaction, userId);
     await releaseMemberships(transaction, userId, getNowMs());
+    await requestGrantRevocation(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
     // Ends the long polls of the user's other devices, which then receive a 401.
     await notifyUsers(transaction, [userId]);

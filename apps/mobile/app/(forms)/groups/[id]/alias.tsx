@@ -1,0 +1,1 @@
+export { PaymentAliasScreen as default } from '../../../../src/features/groups';

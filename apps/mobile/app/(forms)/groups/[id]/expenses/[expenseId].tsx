@@ -1,0 +1,1 @@
+export { EditSharedExpenseScreen as default } from '../../../../../src/features/groups';

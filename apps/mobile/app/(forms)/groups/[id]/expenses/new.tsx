@@ -1,0 +1,1 @@
+export { NewSharedExpenseScreen as default } from '../../../../../src/features/groups';

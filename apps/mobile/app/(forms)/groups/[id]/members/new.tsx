@@ -1,0 +1,1 @@
+export { NewGuestScreen as default } from '../../../../../src/features/groups';

@@ -1,0 +1,1 @@
+export { ChooseGroupScreen as default } from '../../../src/features/groups';

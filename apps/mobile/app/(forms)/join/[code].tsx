@@ -1,0 +1,1 @@
+export { JoinGroupScreen as default } from '../../../src/features/groups';

@@ -1,0 +1,1 @@
+export { EnterJoinCodeScreen as default } from '../../../src/features/groups';

@@ -1,0 +1,149 @@
+import type { GroupDetail, GroupEntry } from '@libreta/domain';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDateFormatter } from '../../../i18n';
+import { useToday } from '../../../state';
+import {
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  LargeAmount,
+  PagedList,
+  Row,
+  Screen,
+  SegmentedControl,
+  Text,
+} from '../../../ui';
+import { getOwnNetKey } from '../group-row';
+import { StaleDataNotice, UnloadedGroupScreen } from '../load-states';
+import { useGroup, useGroupEntries } from '../server-data/queries';
+import { useTranslate } from '../translations';
+import { EntryRow } from './entry-row';
+import { BalanceList, MemberList } from './member-lists';
+
+const SECTIONS = ['expenses', 'balances', 'members'] as const;
+const NO_ENTRIES: GroupEntry[] = [];
+
+function getEntryDate({ date }: GroupEntry): string {
+  return date;
+}
+
+function GroupHeader({ group }: { group: GroupDetail }): ReactNode {
+  const t = useTranslate();
+  const { id, netMinor, currency } = group;
+  return (
+    <>
+      <Column style={styles.net}>
+        <Text variant="footnote" color="textSecondary">
+          {t(getOwnNetKey(netMinor))}
+        </Text>
+        <LargeAmount
+          isCentered
+          testID="group-net"
+          amountMinor={Math.abs(netMinor)}
+          currency={currency}
+          color={netMinor > 0 ? 'success' : undefined}
+        />
+      </Column>
+      <Row isWrapping gap="sm">
+        <Button
+          label={t('addExpense')}
+          icon="add"
+          containerStyle={styles.button}
+          onPress={() => router.push(`/groups/${id}/expenses/new`)}
+        />
+        <Button
+          label={t('settleUp')}
+          variant="secondary"
+          containerStyle={styles.button}
+          onPress={() => router.push(`/groups/${id}/settlement`)}
+        />
+      </Row>
+    </>
+  );
+}
+
+function NoEntriesState({ group }: { group: GroupDetail }): ReactNode {
+  const t = useTranslate();
+  const isAlone = group.members.length === 1;
+  return (
+    <EmptyState
+      icon="receipt-outline"
+      title={t('noExpensesTitle')}
+      message={t(isAlone ? 'aloneMessage' : 'noExpensesMessage')}
+    >
+      {isAlone && (
+        <>
+          <Button label={t('invite')} variant="secondary" onPress={() => router.push(`/groups/${group.id}/invite`)} />
+          <Button
+            label={t('addGuest')}
+            variant="secondary"
+            onPress={() => router.push(`/groups/${group.id}/members/new`)}
+          />
+        </>
+      )}
+    </EmptyState>
+  );
+}
+
+/** What each section draws when it lists no entries. One list serves all three, so the header keeps its focus. */
+const SECTION_BODIES = { expenses: NoEntriesState, balances: BalanceList, members: MemberList };
+
+function GroupSections({ group, notice }: { group: GroupDetail; notice: ReactNode }): ReactNode {
+  const t = useTranslate();
+  const today = useToday();
+  const { formatDay } = useDateFormatter();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('expenses');
+  const entriesQuery = useGroupEntries(group.id);
+  const SectionBody = SECTION_BODIES[section];
+  return (
+    <PagedList
+      query={section === 'expenses' ? entriesQuery : { data: NO_ENTRIES, refetch: entriesQuery.refetch }}
+      renderRow={(entry) => <EntryRow group={group} entry={entry} />}
+      getSectionKey={getEntryDate}
+      formatSectionTitle={(date) => formatDay(date, today, 'long')}
+      emptyState={<SectionBody group={group} />}
+      header={
+        <>
+          {notice}
+          <GroupHeader group={group} />
+          <SegmentedControl
+            label={t('group')}
+            options={SECTIONS.map((value) => ({ value, label: t(value) }))}
+            value={section}
+            onChange={setSection}
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function GroupPane({ groupId }: { groupId: string }): ReactNode {
+  const t = useTranslate();
+  const query = useGroup(groupId);
+  if (!query.data) return <UnloadedGroupScreen query={query} />;
+  const actions = (
+    <>
+      <IconButton
+        icon="person-add-outline"
+        label={t('invite')}
+        onPress={() => router.push(`/groups/${groupId}/invite`)}
+      />
+      <IconButton
+        icon="settings-outline"
+        label={t('settings')}
+        onPress={() => router.push(`/groups/${groupId}/settings`)}
+      />
+    </>
+  );
+  return (
+    <Screen title={query.data.name} level="section" isScrollable={false} actions={actions}>
+      <GroupSections group={query.data} notice={<StaleDataNotice query={query} />} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ net: { alignItems: 'center' }, button: { flexGrow: 1 } });

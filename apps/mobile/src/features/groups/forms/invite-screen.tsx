@@ -1,0 +1,73 @@
+import { formatJoinCode, type GroupDetail } from '@libreta/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { browserPage } from '../../../platform/browser-page';
+import { useAccount } from '../../../state';
+import {
+  Button,
+  Card,
+  confirmDestructiveAction,
+  ErrorNotice,
+  ModalScreen,
+  Notice,
+  Text,
+  TextButton,
+} from '../../../ui';
+import { GroupFormLoader } from '../load-states';
+import { sendGroupWrite } from '../server-data/mutations';
+import { copyText, shareOrCopyText } from '../text-sharing';
+import { useTranslate } from '../translations';
+
+function Invitation({ group }: { group: GroupDetail }): ReactNode {
+  const t = useTranslate();
+  const account = useAccount();
+  // A toast would be hidden behind this modal.
+  const [outcome, setOutcome] = useState<{ isCopied?: boolean; error?: unknown }>({});
+  const link = `${browserPage?.getUrl().origin ?? account.services.serverUrl}/join/${group.joinCode}`;
+  const reportCopied = (): void => setOutcome({ isCopied: true });
+  const runInvitationAction = (action: () => Promise<unknown>): void => {
+    setOutcome({});
+    action().catch((error: unknown) => setOutcome({ error }));
+  };
+  const shareLink = (): Promise<void> => shareOrCopyText(t('invitationText', { name: group.name, link }), reportCopied);
+  const replaceCode = async (): Promise<unknown> =>
+    (await confirmDestructiveAction({
+      title: t('replaceCodeTitle'),
+      message: t('replaceCodeMessage'),
+      confirmLabel: t('replaceCode'),
+    })) && sendGroupWrite(account, 'POST', `/groups/${group.id}/join-code`);
+
+  return (
+    <ModalScreen title={t('invite')}>
+      <Card>
+        <Text variant="secondary" color="textSecondary" style={styles.centeredText}>
+          {t('inviteHint', { name: group.name })}
+        </Text>
+        <Text selectable testID="join-code" variant="largeTitle" style={[styles.centeredText, styles.code]}>
+          {formatJoinCode(group.joinCode)}
+        </Text>
+        <Text selectable testID="join-link" variant="footnote" color="textSecondary" style={styles.centeredText}>
+          {link}
+        </Text>
+      </Card>
+      <Button label={t('shareLink')} icon="share-outline" onPress={() => runInvitationAction(shareLink)} />
+      <Button
+        label={t('copyLink')}
+        icon="copy-outline"
+        variant="secondary"
+        onPress={() => runInvitationAction(() => copyText(link, reportCopied))}
+      />
+      {outcome.isCopied && <Notice message={t('copied')} />}
+      <ErrorNotice error={outcome.error} />
+      {group.membership.role === 'owner' && (
+        <TextButton label={t('replaceCode')} onPress={() => runInvitationAction(replaceCode)} />
+      )}
+    </ModalScreen>
+  );
+}
+
+export function InviteScreen(): ReactNode {
+  return <GroupFormLoader title={useTranslate()('invite')}>{(group) => <Invitation group={group} />}</GroupFormLoader>;
+}
+
+const styles = StyleSheet.create({ centeredText: { textAlign: 'center' }, code: { letterSpacing: 3 } });

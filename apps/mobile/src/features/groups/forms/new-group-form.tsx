@@ -1,0 +1,42 @@
+import { createJoinCode, newGroupSchema } from '@libreta/domain';
+import { getRandomBytes } from 'expo-crypto';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCommonTranslate } from '../../../i18n';
+import { useAccount, usePreferences, useRecordId } from '../../../state';
+import { CurrencyControl, FormScreen, ListGroup, ListRow, TextField, useForm } from '../../../ui';
+import { sendGroupWrite } from '../server-data/mutations';
+import { useTranslate } from '../translations';
+
+const groupFormSchema = newGroupSchema.pick(['name', 'currency']);
+
+export function NewGroupScreen(): ReactNode {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const account = useAccount();
+  const id = useRecordId();
+  const form = useForm({
+    schema: groupFormSchema,
+    initialValues: { name: '', currency: usePreferences().defaultCurrency },
+    onSubmit: (values) =>
+      sendGroupWrite(account, 'POST', '/groups', { ...values, id, joinCode: createJoinCode(getRandomBytes) }),
+    onComplete: () => router.replace(`/groups/${id}`),
+  });
+  return (
+    <FormScreen form={form} title={t('newGroup')} submitLabel={t('createGroup')}>
+      <TextField
+        autoFocus
+        label={tCommon('name')}
+        placeholder={t('groupNameExample')}
+        {...form.getFieldProps('name')}
+      />
+      <ListGroup>
+        <ListRow
+          title={tCommon('currency')}
+          subtitle={t('currencyHint')}
+          trailingControl={<CurrencyControl {...form.getFieldProps('currency')} />}
+        />
+      </ListGroup>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,101 @@
+import {
+  amountDraftField,
+  findTransfer,
+  groupPaymentSchema,
+  MAX_AMOUNT_MINOR,
+  parseAmountOrZero,
+  toAmountDraft,
+  type GroupDetail,
+} from '@libreta/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { formatMoney, useCommonTranslate } from '../../../i18n';
+import { useAccount, useRecordId, useToday } from '../../../state';
+import {
+  AmountInput,
+  DateRow,
+  FormScreen,
+  ListGroup,
+  Notice,
+  runAction,
+  SelectRow,
+  showToast,
+  useForm,
+} from '../../../ui';
+import { GroupFormLoader } from '../load-states';
+import { toMemberOption } from '../members';
+import { sendGroupWrite } from '../server-data/mutations';
+import { useTranslate } from '../translations';
+import { OfflineNotice } from './offline-notice';
+
+const paymentFormSchema = groupPaymentSchema
+  .pick(['fromMemberId', 'toMemberId', 'date'])
+  .shape({ amount: amountDraftField });
+
+function PaymentForm({ group }: { group: GroupDetail }): ReactNode {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const account = useAccount();
+  const today = useToday();
+  const id = useRecordId();
+  const { members, membership, settlement, currency } = group;
+  const parameters = useLocalSearchParams<{ from?: string; to?: string }>();
+  const fromMemberId = parameters.from ?? membership.memberId;
+  const toMemberId = parameters.to ?? members.find((member) => member.id !== fromMemberId)?.id ?? fromMemberId;
+  const requestedTransfer = parameters.to ? findTransfer(settlement, { fromMemberId, toMemberId }) : undefined;
+  const initialAmount = requestedTransfer
+    ? toAmountDraft(Math.min(requestedTransfer.amountMinor, MAX_AMOUNT_MINOR))
+    : '';
+  const paymentsPath = `/groups/${group.id}/payments`;
+  const undoPayment = (): void => runAction(() => sendGroupWrite(account, 'DELETE', `${paymentsPath}/${id}`));
+  const form = useForm({
+    schema: paymentFormSchema,
+    initialValues: { fromMemberId, toMemberId, amount: initialAmount, date: today },
+    async onSubmit({ amount, ...values }) {
+      await sendGroupWrite(account, 'POST', paymentsPath, { ...values, id, amountMinor: parseAmountOrZero(amount) });
+      showToast(t('paymentRecorded'), { label: tCommon('undo'), onPress: undoPayment });
+    },
+  });
+
+  const amountMinor = parseAmountOrZero(form.values.amount);
+  const remainingMinor = (findTransfer(settlement, form.values)?.amountMinor ?? 0) - amountMinor;
+  const memberOptions = members.map((member) => toMemberOption(group, member));
+  const title = t('recordPayment');
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      submitLabel={amountMinor ? `${title} · ${formatMoney(amountMinor, currency)}` : title}
+    >
+      <OfflineNotice formError={form.error} />
+      <AmountInput autoFocus={!parameters.to} currency={currency} {...form.getFieldProps('amount')} />
+      <ListGroup>
+        <SelectRow
+          icon="arrow-up-outline"
+          label={t('paidBy')}
+          options={memberOptions}
+          {...form.getFieldProps('fromMemberId')}
+        />
+        <SelectRow
+          icon="arrow-down-outline"
+          label={t('paidTo')}
+          options={memberOptions}
+          {...form.getFieldProps('toMemberId')}
+        />
+        <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />
+      </ListGroup>
+      {remainingMinor > 0 && <Notice message={t('stillOwed', { amount: formatMoney(remainingMinor, currency) })} />}
+      {Boolean(parameters.to) && !requestedTransfer && !form.isSubmitting && (
+        <Notice tone="warning" message={t('transferGone')} />
+      )}
+    </FormScreen>
+  );
+}
+
+export function NewPaymentScreen(): ReactNode {
+  return (
+    <GroupFormLoader title={useTranslate()('recordPayment')}>
+      {(group) => <PaymentForm group={group} />}
+    </GroupFormLoader>
+  );
+}

@@ -1,0 +1,14 @@
+export { ActivityScreen } from './detail/activity-screen';
+export { GroupSettingsScreen } from './detail/settings-screen';
+export { SettlementScreen } from './detail/settlement';
+export { ChooseGroupScreen } from './forms/choose-group-screen';
+export { EditSharedExpenseScreen, NewSharedExpenseScreen } from './forms/expense-form';
+export { InviteScreen } from './forms/invite-screen';
+export { EnterJoinCodeScreen, JoinGroupScreen } from './forms/join-screens';
+export { MemberScreen } from './forms/member-screen';
+export { NewGroupScreen } from './forms/new-group-form';
+export { NewPaymentScreen } from './forms/payment-form';
+export { NewGuestScreen, PaymentAliasScreen, RenameGroupScreen } from './forms/text-forms';
+export { GroupScreen, GroupsScreen } from './groups-screen';
+export { OpenGroupBalances } from './open-group-balances';
+export { useGroupCacheRefresh } from './server-data/queries';
