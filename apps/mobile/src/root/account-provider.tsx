@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { FirstSyncStatus, useDeviceTimeZone } from '../features/account';
 import { useRateRefresh } from '../features/rates';
 import { useOfflineInstallation } from '../features/app-update';
+import { useGroupCacheRefresh } from '../features/groups';
 import { useNoteDraftRecovery } from '../features/notes';
 import { useReminders } from '../features/reminders';
 import { useWalkRecorder } from '../features/walks';
@@ -29,6 +30,7 @@ function AccountEffects(): null {
   useEffect(() => applyAppearance({ theme, language }), [applyAppearance, theme, language]);
   useDeviceTimeZone();
   useRateRefresh();
+  useGroupCacheRefresh();
   useNoteDraftRecovery();
   useReminders();
   useTasksWidget();

@@ -1,3 +1,4 @@
+export { DeleteAccountButton } from './delete-account-button';
 export { FirstSyncStatus } from './first-sync-status';
 export { SignOutButton } from './sign-out-button';
 export { SyncScreen } from './sync-screen';

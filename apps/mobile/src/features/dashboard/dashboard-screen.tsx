@@ -7,6 +7,7 @@ import { Chip, Column, defineStyles, Row, Screen, SPACING, useIsWideLayout } fro
 import { useSyncStatus } from '../account';
 import { UpdateNotice } from '../app-update';
 import { BudgetAlerts } from '../budgets';
+import { OpenGroupBalances } from '../groups';
 import { TodayTasks } from '../tasks';
 import { UpcomingSection } from '../upcoming';
 import { DashboardHeader } from './dashboard-header';
@@ -38,6 +39,7 @@ function PhoneContent(): ReactNode {
       <BudgetAlerts />
       <UpdateNotice />
       <UpcomingSection />
+      <OpenGroupBalances />
       <RecentMovements />
     </>
   );
@@ -56,6 +58,7 @@ function WideContent(): ReactNode {
         <TodayTasks />
         <UpcomingSection />
         <BudgetAlerts />
+        <OpenGroupBalances />
       </Column>
     </Row>
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAccount, usePreferences } from '../../state';
 import { writeRecords } from '../../sync';
 import { Icon, ListGroup, ListRow, runAction, Screen, Section, SelectRow } from '../../ui';
-import { SignOutButton, useSyncStatus } from '../account';
+import { DeleteAccountButton, SignOutButton, useSyncStatus } from '../account';
 import { CalendarSettingsRow } from '../calendar';
 import { RateSettingsRow } from '../rates';
 import { useTranslate } from './translations';
@@ -71,6 +71,7 @@ export function SettingsScreen(): ReactNode {
         </ListGroup>
       </Section>
       <SignOutButton />
+      <DeleteAccountButton />
     </Screen>
   );
 }

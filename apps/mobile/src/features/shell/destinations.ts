@@ -71,6 +71,14 @@ const NOTES: Tab = {
   addAction: NEW_NOTE,
 };
 
+const GROUPS: Tab = {
+  routeName: 'groups',
+  path: '/groups',
+  icon: 'people',
+  label: { en: 'Groups', es: 'Grupos' },
+  addAction: { path: '/groups/new', icon: 'people', label: { en: 'New group', es: 'Nuevo grupo' } },
+};
+
 const MORE: Tab = {
   routeName: 'more',
   path: '/more',
@@ -166,9 +174,20 @@ const SETTINGS: ListedScreen = {
   useSummary: useSyncStatusLabel,
 };
 
-export const TABS: Tab[] = [HOME, TASKS, NOTES, MORE];
+export const TABS: Tab[] = [HOME, TASKS, GROUPS, NOTES, MORE];
 
-export const SIDEBAR_DESTINATIONS: Destination[] = [HOME, MOVEMENTS, METRICS, DEBTS, TASKS, NOTES, WALKS, MEALS, MORE];
+export const SIDEBAR_DESTINATIONS: Destination[] = [
+  HOME,
+  MOVEMENTS,
+  METRICS,
+  DEBTS,
+  TASKS,
+  GROUPS,
+  NOTES,
+  WALKS,
+  MEALS,
+  MORE,
+];
 
 /** The rows of More, one array per group. */
 export const MORE_GROUPS: ListedScreen[][] = [
@@ -184,6 +203,7 @@ export const ADD_ACTIONS: Destination[] = [
   { path: '/movements/new?type=saving', icon: 'wallet', label: { en: 'Saving', es: 'Ahorro' } },
   { path: '/movements/new?type=debt', icon: 'swap-vertical', label: { en: 'Debt', es: 'Deuda' } },
   { ...TRANSFERS, label: { en: 'Dollars, withdrawal or adjustment', es: 'Dólares, retiro o ajuste' } },
+  { path: '/groups/add-expense', icon: 'people', label: { en: 'Shared expense', es: 'Gasto compartido' } },
   { ...NEW_TASK, label: { en: 'Task', es: 'Tarea' } },
   { ...NEW_NOTE, label: { en: 'Note', es: 'Nota' } },
   { path: '/meals/new', icon: 'restaurant', label: { en: 'Meal', es: 'Comida' } },
