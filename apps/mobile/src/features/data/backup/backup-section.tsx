@@ -1,0 +1,80 @@
+import { getDateInTimeZone, RECORD_COLORS } from '@libreta/domain';
+import { useState, type ReactNode } from 'react';
+import { useDateFormatter } from '../../../i18n';
+import { pickFile, shareFile } from '../../../platform/files';
+import { playHaptic } from '../../../platform/haptics';
+import { useAccount, usePreferences, useToday, type Account } from '../../../state';
+import { askChoice, Column, ListGroup, Notice, Section } from '../../../ui';
+import type { ProgressListener } from '../event-loop';
+import { OperationRow } from '../operation-row';
+import { OperationStatus } from '../operation-status';
+import { toCountValues, useTranslate } from '../translations';
+import { useOperation } from '../use-operation';
+import { createBackup } from './create-backup';
+import { readBackupFile, restoreBackup } from './restore-backup';
+
+const SYNC_TIMEOUT_MS = 5_000;
+
+/** Brings in other devices' changes when the network allows it; without a connection the local data is used. */
+function attemptSync({ syncEngine }: Account): Promise<unknown> {
+  return Promise.race([syncEngine.syncNow(), new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS))]);
+}
+
+export function BackupSection(): ReactNode {
+  const t = useTranslate();
+  const account = useAccount();
+  const today = useToday();
+  const { timeZone } = usePreferences();
+  const { formatDate } = useDateFormatter();
+  const { runningName, startOperation, ...status } = useOperation<'save' | 'restore'>();
+  const [restoredCount, setRestoredCount] = useState<number | null>(null);
+
+  async function saveBackup(onProgress: ProgressListener): Promise<void> {
+    setRestoredCount(null);
+    await attemptSync(account);
+    const content = await createBackup(account, account.user.id, onProgress);
+    await shareFile({ name: `libreta-backup-${today}.json`, mimeType: 'application/json', content });
+  }
+
+  async function pickAndRestoreBackup(onProgress: ProgressListener): Promise<void> {
+    setRestoredCount(null);
+    const file = await pickFile(['.json']);
+    if (!file) return;
+    const backup = await readBackupFile(file);
+    const date = formatDate(getDateInTimeZone(Date.parse(backup.createdAt), timeZone), 'dayMonthYear');
+    const question = { title: t('restoreQuestion', { date }), message: t('restoreMessage') };
+    if (!(await askChoice({ ...question, choices: [{ value: true, label: t('restore') }] }))) return;
+    await attemptSync(account);
+    setRestoredCount(await restoreBackup(account, account.user.id, backup, onProgress));
+    playHaptic('success');
+  }
+
+  return (
+    <Section title={t('backup')}>
+      <Column gap="md">
+        <ListGroup>
+          <OperationRow
+            icon="archive-outline"
+            color={RECORD_COLORS.violet.light}
+            title={t('saveBackup')}
+            subtitle={t('saveBackupHint')}
+            isBusy={runningName === 'save'}
+            onPress={() => startOperation('save', saveBackup)}
+          />
+          <OperationRow
+            icon="refresh-outline"
+            color={RECORD_COLORS.orange.light}
+            title={t('restoreBackup')}
+            subtitle={t('restoreBackupHint')}
+            isBusy={runningName === 'restore'}
+            onPress={() => startOperation('restore', pickAndRestoreBackup)}
+          />
+        </ListGroup>
+        <OperationStatus {...status} />
+        {restoredCount !== null && (
+          <Notice message={restoredCount > 0 ? t('restored', toCountValues(restoredCount)) : t('nothingRestored')} />
+        )}
+      </Column>
+    </Section>
+  );
+}

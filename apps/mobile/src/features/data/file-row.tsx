@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { IconTile, ListRow, TextButton } from '../../ui';
+import { useTranslate } from './translations';
+
+export interface FileRowProps {
+  fileName: string;
+  onChangeFile: () => void;
+}
+
+export function FileRow({ fileName, onChangeFile }: FileRowProps): ReactNode {
+  const t = useTranslate();
+  return (
+    <ListRow
+      title={fileName}
+      leading={<IconTile icon="document-text-outline" />}
+      trailingControl={<TextButton label={t('change')} aria-label={t('changeFile')} onPress={onChangeFile} />}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { getDateInTimeZone } from '@libreta/domain';
+import { and, count, desc, isNotNull, sql } from 'drizzle-orm';
+import type { ReactNode } from 'react';
+import { isLive, movements } from '../../../database';
+import { useCommonTranslate, useDateFormatter } from '../../../i18n';
+import { playHaptic } from '../../../platform/haptics';
+import { defineQuery, useAccount, usePreferences } from '../../../state';
+import { confirmDestructiveAction, ListRow, QueryView, TextButton } from '../../../ui';
+import { OperationStatus } from '../operation-status';
+import { ExpandableSection } from '../expandable-section';
+import { toCountValues } from '../translations';
+import { useOperation } from '../use-operation';
+import { undoImport } from './mutations';
+import { useTranslate } from './translations';
+
+const useImports = defineQuery('imports', [movements], async ({ database }) => {
+  const importedAt = sql<string>`max(${movements.createdAt})`;
+  return database.reader
+    .select({
+      importId: sql<string>`${movements.importId}`,
+      importedAt,
+      movementCount: count(),
+      startDate: sql<string>`min(${movements.date})`,
+      endDate: sql<string>`max(${movements.date})`,
+    })
+    .from(movements)
+    .where(and(isNotNull(movements.importId), isLive(movements)))
+    .groupBy(movements.importId)
+    .orderBy(desc(importedAt));
+});
+
+export function ImportHistory({ onUndo }: { onUndo: () => void }): ReactNode {
+  const t = useTranslate();
+  const undoLabel = useCommonTranslate()('undo');
+  const account = useAccount();
+  const { timeZone } = usePreferences();
+  const { formatDate } = useDateFormatter();
+  const operation = useOperation();
+  const formatFullDate = (date: string): string => formatDate(date, 'dayMonthYear');
+
+  const confirmAndUndo = (importId: string, movementCount: number): void =>
+    operation.startOperation('undo', async (onProgress) => {
+      const question = { title: t('undoTitle'), message: t('undoMessage', toCountValues(movementCount)) };
+      if (!(await confirmDestructiveAction({ ...question, confirmLabel: undoLabel }))) return;
+      await undoImport(account, importId, onProgress);
+      playHaptic('success');
+      onUndo();
+    });
+
+  return (
+    <>
+      <OperationStatus {...operation} />
+      <QueryView query={useImports()}>
+        {(imports) => (
+          <ExpandableSection
+            title={t('history')}
+            items={imports}
+            renderRow={({ importId, importedAt, movementCount, startDate, endDate }) => {
+              const title = t('movementCount', toCountValues(movementCount));
+              const subtitle = t('historyDetail', {
+                range: [...new Set([startDate, endDate])].map(formatFullDate).join(' – '),
+                date: formatFullDate(getDateInTimeZone(Date.parse(importedAt), timeZone)),
+              });
+              const undoButton = (
+                <TextButton
+                  label={undoLabel}
+                  aria-label={`${undoLabel}: ${title}`}
+                  color="danger"
+                  onPress={() => confirmAndUndo(importId, movementCount)}
+                />
+              );
+              return <ListRow key={importId} title={title} subtitle={subtitle} trailingControl={undoButton} />;
+            }}
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}

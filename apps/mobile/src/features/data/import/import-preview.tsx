@@ -1,0 +1,87 @@
+import { detectColumns, hasRequiredColumns } from '@libreta/domain/import';
+import { useState, type ReactNode } from 'react';
+import type { Worksheet } from '../../../platform/workbook.types';
+import { usePreferences } from '../../../state';
+import { Button, ListGroup, Notice, SelectRow } from '../../../ui';
+import { FileRow, type FileRowProps } from '../file-row';
+import { OperationStatus } from '../operation-status';
+import { RowErrors } from '../row-errors';
+import { toCountValues } from '../translations';
+import type { Operation } from '../use-operation';
+import { FormatSettings } from './format-settings';
+import { hasOpenQuestion, ImportQuestions } from './import-questions';
+import type { ImportOptions, ImportPlan } from './plan-import';
+import { PlannedMovements, PlanSummary } from './plan-summary';
+import { useTranslate } from './translations';
+import { useImportPlan } from './use-import-plan';
+
+export interface ImportSource {
+  importId: string;
+  fileName: string;
+  worksheets: [Worksheet, ...Worksheet[]];
+}
+
+interface ImportPreviewProps extends ImportSource, FileRowProps {
+  operation: Omit<Operation, 'startOperation'>;
+  onImport: (plan: ImportPlan) => void;
+}
+
+export function ImportPreview({ importId, worksheets, operation, onImport, ...fileProps }: ImportPreviewProps): ReactNode {
+  const t = useTranslate();
+  const { defaultCurrency: currency, timeZone } = usePreferences();
+  const createOptions = ({ table }: Worksheet): ImportOptions => ({ ...detectColumns(table), importId, currency, timeZone });
+  const [worksheet, setWorksheet] = useState(
+    () => worksheets.find((candidate) => hasRequiredColumns(createOptions(candidate).columnIndexes)) ?? worksheets[0],
+  );
+  const [options, setOptions] = useState(() => createOptions(worksheet));
+  const { plan, error, isCurrent, progress } = useImportPlan(worksheet.table, options);
+  const isImporting = operation.runningName === 'import';
+  const hasColumns = hasRequiredColumns(options.columnIndexes);
+
+  const changeOptions = (changedOptions: Partial<ImportOptions>): void => {
+    if (!isImporting) setOptions({ ...options, ...changedOptions });
+  };
+  const selectWorksheet = (index: number): void => {
+    const selectedWorksheet = worksheets[index];
+    if (!selectedWorksheet || isImporting) return;
+    setWorksheet(selectedWorksheet);
+    setOptions(createOptions(selectedWorksheet));
+  };
+
+  return (
+    <>
+      <ListGroup>
+        <FileRow {...fileProps} />
+        {worksheets.length > 1 && (
+          <SelectRow
+            label={t('worksheet')}
+            options={worksheets.map(({ name }, index) => ({ value: index, label: name }))}
+            value={worksheets.indexOf(worksheet)}
+            onChange={selectWorksheet}
+          />
+        )}
+      </ListGroup>
+      {!hasColumns && <Notice tone="warning" message={t('columnsMissing')} />}
+      {hasColumns && !plan && <OperationStatus progress={isCurrent ? null : progress} error={error} />}
+      {hasColumns && plan && (
+        <>
+          <ImportQuestions plan={plan} options={options} onChange={changeOptions} />
+          <PlanSummary plan={plan} includesDuplicates={options.includesDuplicates}>
+            <OperationStatus progress={isCurrent ? operation.progress : progress} error={operation.error} />
+            {plan.newMovements.length > 0 && (
+              <Button
+                label={hasOpenQuestion(plan, options) ? t('answerFirst') : t('importCount', toCountValues(plan.newMovements.length))}
+                disabled={!isCurrent || hasOpenQuestion(plan, options)}
+                isBusy={isImporting}
+                onPress={() => onImport(plan)}
+              />
+            )}
+          </PlanSummary>
+          <RowErrors errors={plan.errors} table={worksheet.table} />
+          <PlannedMovements plan={plan} />
+        </>
+      )}
+      <FormatSettings table={worksheet.table} plan={plan} options={options} onChange={changeOptions} />
+    </>
+  );
+}

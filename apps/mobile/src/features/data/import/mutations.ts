@@ -1,0 +1,68 @@
+import { RECORD_COLORS } from '@libreta/domain';
+import { getImportedCategoryId } from '@libreta/domain/import';
+import { and, eq, gt } from 'drizzle-orm';
+import { budgets, categories, isLive, movements, movementTotals, selectRecords, type Reader } from '../../../database';
+import { writeRecords, type Replica } from '../../../sync';
+import { processInChunks, type ProgressListener } from '../event-loop';
+import { findLiveMovementIds, type ImportPlan, type PlannedMovement } from './plan-import';
+
+const CATEGORY_COLORS = Object.values(RECORD_COLORS);
+
+/** Writes `plan` in one transaction and returns the number of movements added. */
+export function commitImport(replica: Replica, plan: ImportPlan, onProgress?: ProgressListener): Promise<number> {
+  const { importId, newMovements, newCategories } = plan;
+  const lastRowNumber = newMovements.at(-1)?.rowNumber ?? 0;
+  const isNewestFirst = (newMovements[0]?.date ?? '') > (newMovements.at(-1)?.date ?? '');
+
+  return writeRecords(replica, async (writer) => {
+    const nowMs = Date.parse(writer.now);
+    let addedCount = 0;
+    const saveChunk = async (chunk: PlannedMovement[]): Promise<void> => {
+      // Another tab or device may have imported the same rows since the plan was made.
+      const liveIds = new Set(await findLiveMovementIds(writer.transaction, chunk));
+      const inputs = chunk
+        .filter(({ id }) => !liveIds.has(id))
+        .map((movement) => {
+          // A millisecond per row keeps the file's order within a day.
+          const ageMs = isNewestFirst ? movement.rowNumber : lastRowNumber - movement.rowNumber;
+          return { ...movement, importId, createdAt: new Date(nowMs - ageMs).toISOString() };
+        });
+      addedCount += (await writer.saveRecords('movements', inputs)).length;
+    };
+    await processInChunks(newMovements, saveChunk, onProgress);
+    const categoryInputs = newCategories.map((category, index) => ({
+      ...category,
+      color: (CATEGORY_COLORS[index % CATEGORY_COLORS.length] ?? RECORD_COLORS.gray).light,
+    }));
+    if (addedCount > 0) await writer.saveRecords('categories', categoryInputs);
+    return addedCount;
+  });
+}
+
+async function listUsedCategoryIds(reader: Reader): Promise<Set<string | null>> {
+  const { categoryId, movementCount } = movementTotals;
+  const rules = await selectRecords(reader, 'recurringRules');
+  const references = [
+    ...(await reader.selectDistinct({ categoryId }).from(movementTotals).where(gt(movementCount, 0))),
+    ...(await selectRecords(reader, 'budgets', isLive(budgets))),
+    ...rules.flatMap((rule) => [rule, ...rule.templateChanges]).map(({ template }) => template),
+  ];
+  return new Set(references.map((reference) => reference.categoryId));
+}
+
+/** Deletes the movements of the import `importId`, and the categories that it created and nothing else uses. */
+export function undoImport(replica: Replica, importId: string, onProgress?: ProgressListener): Promise<void> {
+  return writeRecords(replica, async (writer) => {
+    const { transaction } = writer;
+    const idRows = await transaction.values<[string]>(
+      transaction.select({ id: movements.id }).from(movements).where(and(eq(movements.importId, importId), isLive(movements))),
+    );
+    await processInChunks(idRows, (chunk) => writer.deleteRecords('movements', chunk.flat()), onProgress);
+
+    const usedIds = await listUsedCategoryIds(transaction);
+    const unusedIds = (await selectRecords(transaction, 'categories', isLive(categories)))
+      .filter((category) => category.id === getImportedCategoryId(category, importId) && !usedIds.has(category.id))
+      .map(({ id }) => id);
+    await writer.deleteRecords('categories', unusedIds);
+  });
+}

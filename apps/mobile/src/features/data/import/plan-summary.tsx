@@ -1,0 +1,82 @@
+import { indexById } from '@libreta/domain';
+import { EXPORTED_TYPE_LABELS } from '@libreta/domain/import';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useDateFormatter, useLanguage } from '../../../i18n';
+import { AmountText, Card, ListRow, Row, Text } from '../../../ui';
+import { CategoryTile, useCategories } from '../../categories';
+import { ExpandableSection } from '../expandable-section';
+import { toCountValues, useTranslate as useDataTranslate } from '../translations';
+import type { ImportPlan } from './plan-import';
+import { useTranslate } from './translations';
+
+function TypedAmount({ type, amountMinor, currency }: ImportPlan['totals'][number]): ReactNode {
+  const color = type === 'income' ? 'success' : type === 'expense' ? 'textPrimary' : 'savings';
+  return <AmountText amountMinor={amountMinor} currency={currency} hasPlusSign={type === 'income'} color={color} />;
+}
+
+interface PlanSummaryProps extends PropsWithChildren {
+  plan: ImportPlan;
+  includesDuplicates: boolean | undefined;
+}
+
+export function PlanSummary({ plan, includesDuplicates, children }: PlanSummaryProps): ReactNode {
+  const t = useTranslate();
+  const tData = useDataTranslate();
+  const language = useLanguage();
+  const { newMovements, newCategories, duplicateCount, errors, totals } = plan;
+  const categoryNames = [...new Set(newCategories.map(({ name }) => name))];
+  const remarks = [
+    duplicateCount > 0 && !includesDuplicates && t('duplicates', toCountValues(duplicateCount)),
+    errors.length > 0 && `${tData('skippedRows', toCountValues(errors.length))}.`,
+    categoryNames.length > 0 && t('newCategories', { count: categoryNames.length, names: categoryNames.join(', ') }),
+  ].filter(Boolean);
+
+  return (
+    <Card testID="import-summary">
+      <Text variant="cardTitle" headingLevel={2} aria-live="polite">
+        {newMovements.length > 0 ? t('newCount', toCountValues(newMovements.length)) : t('nothingNew')}
+      </Text>
+      {totals.map((total) => (
+        <Row key={total.type + total.currency} isSpread isWrapping gap="sm">
+          <Text color="textSecondary">
+            {total.type === 'income' || total.type === 'expense' ? t(total.type) : EXPORTED_TYPE_LABELS[total.type][language]}
+          </Text>
+          <TypedAmount {...total} />
+        </Row>
+      ))}
+      {remarks.length > 0 && (
+        <Text variant="secondary" color="textSecondary">
+          {remarks.join(' ')}
+        </Text>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+export function PlannedMovements({ plan }: { plan: ImportPlan }): ReactNode {
+  const t = useTranslate();
+  const language = useLanguage();
+  const { formatDate } = useDateFormatter();
+  const storedCategories = indexById(useCategories().data ?? []);
+  const newCategories = indexById(plan.newCategories);
+  return (
+    <ExpandableSection
+      title={t('preview')}
+      items={plan.newMovements}
+      renderRow={(movement) => {
+        const category = storedCategories.get(movement.categoryId ?? '');
+        const categoryName = (category ?? newCategories.get(movement.categoryId ?? ''))?.name;
+        return (
+          <ListRow
+            key={movement.id}
+            title={movement.note || EXPORTED_TYPE_LABELS[movement.type][language]}
+            subtitle={[categoryName, formatDate(movement.date, 'dayMonthYear')].filter(Boolean).join(' · ')}
+            leading={<CategoryTile category={category} fallbackIcon={movement.type === 'income' ? 'arrow-down-outline' : 'arrow-up-outline'} />}
+            value={<TypedAmount {...movement} />}
+          />
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { DataScreen, useDataSummary } from './data-screen';
+export { ExportableMovementsScreen } from './export/export-controls';
+export { ImportScreen } from './import/import-screen';

@@ -1,0 +1,40 @@
+import { useRef, useState } from 'react';
+import type { ProgressListener } from './event-loop';
+
+export interface Operation<Name extends string = string> {
+  /** The name of the operation in progress. */
+  runningName: Name | null;
+  /** Null until the running operation reports progress. */
+  progress: number | null;
+  error: unknown;
+  /** It does nothing while another operation runs. */
+  startOperation: (name: Name, work: (onProgress: ProgressListener) => Promise<unknown>) => void;
+}
+
+/** Tracks a screen's long operations, of which one runs at a time. */
+export function useOperation<Name extends string>(): Operation<Name> {
+  const [runningName, setRunningName] = useState<Name | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  const [error, setError] = useState<unknown>(null);
+  // A ref, because the second tap of a double tap arrives before a state update renders.
+  const isRunningRef = useRef(false);
+
+  return {
+    runningName,
+    progress,
+    error,
+    startOperation(name, work) {
+      if (isRunningRef.current) return;
+      isRunningRef.current = true;
+      setRunningName(name);
+      setError(null);
+      void work((fraction) => setProgress(Math.floor(fraction * 100) / 100))
+        .catch(setError)
+        .finally(() => {
+          isRunningRef.current = false;
+          setRunningName(null);
+          setProgress(null);
+        });
+    },
+  };
+}
