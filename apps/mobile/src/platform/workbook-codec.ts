@@ -34,14 +34,17 @@ export const readWorkbook: ReadWorkbook = async (bytes) => {
     const sheets = await readXlsxFile(decompressArchive(bytes));
     return sheets.map(({ sheet, data }) => ({ name: sheet, table: data.map((cells) => cells.map(formatCell)) }));
   } catch (cause) {
-    throw cause instanceof CodedError ? cause : new CodedError('file_unreadable', 'bytes is not an XLSX file', { cause });
+    throw cause instanceof CodedError
+      ? cause
+      : new CodedError('file_unreadable', 'bytes is not an XLSX file', { cause });
   }
 };
 
 /** A string is written as a text cell, which a spreadsheet never evaluates. */
 function toWorkbookCell(cell: ExportCell, isHeader: boolean): Cell {
   if (cell === '') return null;
-  if (typeof cell === 'string') return { type: String, value: cell, format: '@', ...(isHeader && { fontWeight: 'bold' }) };
+  if (typeof cell === 'string')
+    return { type: String, value: cell, format: '@', ...(isHeader && { fontWeight: 'bold' }) };
   return 'date' in cell
     ? { type: Date, value: new Date(cell.date), format: 'dd/mm/yyyy' }
     : { type: Number, value: cell.amountMinor / 100, format: '#,##0.00' };
@@ -49,9 +52,14 @@ function toWorkbookCell(cell: ExportCell, isHeader: boolean): Cell {
 
 export const writeWorkbook: WriteWorkbook = async (rows) => {
   const columns = rows[0]?.map((_, columnIndex) => {
-    const maxLength = rows.reduce((length, { [columnIndex]: cell }) => Math.max(length, typeof cell === 'string' ? cell.length : 0), COLUMN_WIDTHS.min);
+    const maxLength = rows.reduce(
+      (length, { [columnIndex]: cell }) => Math.max(length, typeof cell === 'string' ? cell.length : 0),
+      COLUMN_WIDTHS.min,
+    );
     return { width: Math.min(maxLength + 2, COLUMN_WIDTHS.max) };
   });
   const sheetData = rows.map((cells, rowIndex) => cells.map((cell) => toWorkbookCell(cell, rowIndex === 0)));
-  return new Uint8Array(await writeXlsxFile(sheetData, { sheet: 'Libreta', columns, stickyRowsCount: 1 }).toArrayBuffer());
+  return new Uint8Array(
+    await writeXlsxFile(sheetData, { sheet: 'Libreta', columns, stickyRowsCount: 1 }).toArrayBuffer(),
+  );
 };

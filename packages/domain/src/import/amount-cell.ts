@@ -21,6 +21,10 @@ export function parseAmountCell(cell: string): number | AmountCellError {
   return amount.code === 'amount_not_positive' ? 0 : amount.code;
 }
 
+export function isAmountCell(cell: string): boolean {
+  return /\d/.test(cell) && parseAmountCell(cell) !== 'amount_invalid';
+}
+
 export function hasUsdMark(text: string): boolean {
   return /[a-z]/i.test(text) && USD_MARK.test(normalizeLabel(text));
 }

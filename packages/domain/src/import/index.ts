@@ -1,8 +1,9 @@
 export * from './category-assignment';
 export * from './category-suggestions';
 export * from './csv';
-export { DATE_ORDERS } from './date-cell';
+export { DATE_ORDERS, type AmbiguousDate, type DateOrder } from './date-cell';
 export * from './duplicates';
+export * from './group-import';
 export * from './incremental-task';
 export * from './movement-export';
 export * from './splitwise';

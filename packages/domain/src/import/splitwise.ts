@@ -1,29 +1,27 @@
 import type { CalendarDate } from '../dates/calendar-date';
 import { CodedError } from '../errors';
-import { parseAmountCell, type AmountCellError } from './amount-cell';
+import { isAmountCell, parseAmountCell, type AmountCellError } from './amount-cell';
 import { detectDateOrder, parseDateCell, type AmbiguousDate } from './date-cell';
+import { findBalanceError, type BalanceError, type ImportedGroupRow } from './group-import';
 import { visitIncrementally, type IncrementalTask } from './incremental-task';
 import type { StatementOptions } from './statement';
-import { isBlankRow, MAX_PREAMBLE_ROW_COUNT, normalizeLabel, parseTextCell, type RowError, type Table } from './table';
+import {
+  isBlankRow,
+  isSummaryRow,
+  listColumnValues,
+  MAX_PREAMBLE_ROW_COUNT,
+  normalizeLabel,
+  parseTextCell,
+  type RowError,
+  type Table,
+} from './table';
 
 export type SplitwiseRowError =
-  | AmountCellError
-  | 'date_invalid'
-  | 'currency_unsupported'
-  | 'too_many_cells'
-  | 'balances_uneven'
-  | 'balances_exceed_cost'
-  | 'balances_unchanged';
+  AmountCellError | 'date_invalid' | 'currency_unsupported' | 'too_many_cells' | BalanceError;
 
-export interface SplitwiseRow {
-  date: CalendarDate;
-  description: string;
-  isPayment: boolean;
-  costMinor: number;
+interface SplitwiseRow extends ImportedGroupRow {
   /** Any ISO 4217 code. */
   currency: string;
-  /** What each member paid minus their share, in the order of `memberNames`. */
-  netsMinor: number[];
 }
 
 export interface SplitwiseExport {
@@ -42,6 +40,8 @@ const HEADER_LABELS = [
   ['cost', 'coste', 'costo'],
   ['currency', 'moneda'],
 ];
+const MAX_NAME_LENGTH = 60;
+const MAX_DESCRIPTION_LENGTH = 200;
 const PAYMENT_LABELS = ['payment', 'pago'];
 const TOTAL_LABELS = ['total balance', 'saldo total', 'balance total'];
 
@@ -50,11 +50,14 @@ function findFixedColumns(headers: string[]): number[] {
   return HEADER_LABELS.map((names) => labels.findIndex((label) => names.includes(label)));
 }
 
-function findBalanceError(costMinor: number, netsMinor: number[]): SplitwiseRowError | null {
-  if (netsMinor.reduce((sum, netMinor) => sum + netMinor, 0) !== 0) return 'balances_uneven';
-  const lentMinor = netsMinor.reduce((sum, netMinor) => sum + Math.max(netMinor, 0), 0);
-  if (lentMinor === 0) return 'balances_unchanged';
-  return lentMinor > Math.abs(costMinor) ? 'balances_exceed_cost' : null;
+/** Every other named column is a member, unless it holds only text. */
+function findMemberColumns(headers: string[], sampleRows: Table): number[] {
+  const fixedIndexes = findFixedColumns(headers);
+  return [...headers.keys()].filter((index) => {
+    const values = listColumnValues(sampleRows, index);
+    const holdsOnlyText = values.length > 0 && !values.some(isAmountCell);
+    return headers[index]?.trim() && !fixedIndexes.includes(index) && !holdsOnlyText;
+  });
 }
 
 export function* readSplitwiseExport(
@@ -66,19 +69,19 @@ export function* readSplitwiseExport(
     .findIndex((cells) => !findFixedColumns(cells).includes(-1));
   const headers = table[headerIndex] ?? [];
   const fixedIndexes = findFixedColumns(headers);
-  const memberIndexes = [...headers.keys()].filter((index) => headers[index]?.trim() && !fixedIndexes.includes(index));
+  const dataRows = table.slice(headerIndex + 1);
+  const memberIndexes = findMemberColumns(headers, dataRows.slice(0, MAX_PREAMBLE_ROW_COUNT));
   if (memberIndexes.length < 2)
     throw new CodedError('splitwise_invalid', 'table has no Splitwise header with two members');
 
-  const dataRows = table.slice(headerIndex + 1);
   const { ambiguousDate, dateOrder: detectedOrder } = yield* detectDateOrder(dataRows, fixedIndexes[0] ?? 0);
   const dateOrder = (ambiguousDate && options.dateOrder) ?? detectedOrder;
-  const memberNames = memberIndexes.map((index) => parseTextCell(headers[index] ?? '', Infinity));
+  const memberNames = memberIndexes.map((index) => parseTextCell(headers[index] ?? '', MAX_NAME_LENGTH));
   const result: SplitwiseExport = { memberNames, rows: [], statedNetsByCurrency: new Map(), errors: [], ambiguousDate };
 
   function readRow(cells: string[]): SplitwiseRowError | null {
     const [dateCell = '', description = '', category = '', costCell = '', currencyCell = ''] = fixedIndexes.map(
-      (index) => parseTextCell(cells[index] ?? '', Infinity),
+      (index) => parseTextCell(cells[index] ?? '', MAX_DESCRIPTION_LENGTH),
     );
     if (!isBlankRow(cells.slice(headers.length))) return 'too_many_cells';
     const amounts = [costCell, ...memberIndexes.map((index) => cells[index] ?? '')].map(parseAmountCell);
@@ -91,9 +94,9 @@ export function* readSplitwiseExport(
       return null;
     }
     const date = parseDateCell(dateCell, dateOrder, options.timeZone);
-    if (!date) return 'date_invalid';
+    if (!date) return isSummaryRow(cells) ? null : 'date_invalid';
     if (!/^[A-Z]{3}$/.test(currency)) return 'currency_unsupported';
-    const balanceError = findBalanceError(costMinor, netsMinor);
+    const balanceError = findBalanceError({ costMinor, netsMinor });
     if (balanceError) return balanceError;
     const isPayment = PAYMENT_LABELS.includes(normalizeLabel(category));
     result.rows.push({

@@ -1,6 +1,6 @@
-import { hasUsdMark, parseAmountCell } from './amount-cell';
+import { hasUsdMark, isAmountCell, parseAmountCell } from './amount-cell';
 import { isDateCell } from './date-cell';
-import { isBlankRow, MAX_PREAMBLE_ROW_COUNT, normalizeLabel, type Table } from './table';
+import { isBlankRow, listColumnValues, MAX_PREAMBLE_ROW_COUNT, normalizeLabel, type Table } from './table';
 import { parseTypeCell } from './type-cell';
 
 /** Patterns over normalized headers. A header takes the first role that matches. */
@@ -42,16 +42,8 @@ export function hasRequiredColumns(columnIndexes: ColumnIndexes): boolean {
   return columnIndexes.date !== undefined && AMOUNT_ROLES.some((role) => columnIndexes[role] !== undefined);
 }
 
-function isAmountCell(cell: string): boolean {
-  return /\d/.test(cell) && parseAmountCell(cell) !== 'amount_invalid';
-}
-
 function isTextCell(cell: string): boolean {
   return /[a-z]{2}/i.test(cell) && !isAmountCell(cell) && !isDateCell(cell);
-}
-
-function listColumnValues(rows: Table, columnIndex: number): string[] {
-  return rows.map((cells) => cells[columnIndex]?.trim() ?? '').filter(Boolean);
 }
 
 function isMajority(values: string[], predicate: (value: string) => unknown): boolean {

@@ -14,7 +14,7 @@ import {
   type StatementColumns,
 } from './statement-columns';
 import { parseStatementRow, type StatementFormat, type StatementRow, type StatementRowError } from './statement-row';
-import { assertRowCount, isBlankRow, normalizeLabel, type RowError, type Table } from './table';
+import { assertRowCount, isBlankRow, isSummaryRow, type RowError, type Table } from './table';
 
 export interface StatementOptions extends StatementColumns {
   /** Applies to rows that name no currency. */
@@ -35,12 +35,7 @@ export interface Statement {
   hasNegativeAmounts: boolean;
 }
 
-const SUMMARY_LABEL = /^(?:sub ?|grand )?total(?:es|s)?\b|^(?:saldo|balance|suma?)\b/;
-
-/** A totals line, or the header repeated on another page. */
-function isStructuralRow(cells: string[], { headers, columnIndexes: { date = 0 } }: StatementColumns): boolean {
-  const firstLabel = normalizeLabel(cells.find((cell) => cell.trim() !== '') ?? '');
-  if (SUMMARY_LABEL.test(firstLabel)) return true;
+function isRepeatedHeader(cells: string[], { headers, columnIndexes: { date = 0 } }: StatementColumns): boolean {
   return Boolean(headers[date]) && cells[date] === headers[date];
 }
 
@@ -86,7 +81,7 @@ export function* readStatement(table: Table, options: StatementOptions): Increme
   yield* visitIncrementally(dataRows, (cells, index) => {
     const rowNumber = firstRowIndex + index + 1;
     const date = parseDateCell(cells[dateIndex] ?? '', dateOrder, timeZone);
-    if (!date && (isBlankRow(cells) || isStructuralRow(cells, options))) return;
+    if (!date && (isBlankRow(cells) || isSummaryRow(cells) || isRepeatedHeader(cells, options))) return;
     const result = date ? parseStatementRow(cells, rowNumber, date, format) : 'date_invalid';
     if (typeof result === 'string') errors.push({ rowNumber, code: result });
     else rows.push(result);

@@ -29,6 +29,15 @@ export function normalizeLabel(text: string): string {
     .trim();
 }
 
+export function isSummaryRow(cells: readonly string[]): boolean {
+  const firstLabel = normalizeLabel(cells.find((cell) => cell.trim() !== '') ?? '');
+  return /^(?:sub ?|grand )?total(?:es|s)?\b|^(?:saldo|balance|suma?)\b/.test(firstLabel);
+}
+
+export function listColumnValues(rows: Table, columnIndex: number): string[] {
+  return rows.map((cells) => cells[columnIndex]?.trim() ?? '').filter(Boolean);
+}
+
 /** A spreadsheet evaluates a CSV cell that starts like this, unless an apostrophe precedes it. */
 const FORMULA_PREFIX = /^['\s]*[=+\-@]/;
 

@@ -30,4 +30,3 @@ export function ExpandableSection<Item>({ title, items, renderRow }: ExpandableS
     </Section>
   );
 }
-

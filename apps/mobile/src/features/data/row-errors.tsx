@@ -12,13 +12,20 @@ export function RowErrors({ errors, table }: { errors: RowError<RowErrorCode>[];
   const t = useTranslate();
   const tRowError = useRowErrorTranslate();
   const formatCells = (rowNumber: number): string =>
-    (table[rowNumber - 1] ?? []).filter((cell) => cell.trim()).join(' · ').slice(0, MAX_EXCERPT_LENGTH);
+    (table[rowNumber - 1] ?? [])
+      .filter((cell) => cell.trim())
+      .join(' · ')
+      .slice(0, MAX_EXCERPT_LENGTH);
   return (
     <ExpandableSection
       title={t('skippedRows', toCountValues(errors.length))}
       items={errors}
       renderRow={({ rowNumber, code }) => (
-        <ListRow key={rowNumber} title={t('rowError', { rowNumber, reason: tRowError(code) })} subtitle={formatCells(rowNumber)} />
+        <ListRow
+          key={rowNumber}
+          title={t('rowError', { rowNumber, reason: tRowError(code) })}
+          subtitle={formatCells(rowNumber)}
+        />
       )}
     />
   );

@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { createBudgetId, ENTITY_NAMES } from '@libreta/domain';
 import { parseBackup } from '@libreta/domain/backup';
 import { expect, it } from 'vitest';
-import { buildCategory, buildDebt, buildMovement, buildNote, buildRule, buildTask, buildTemplate } from '../../../../../../test/support/records';
+import {
+  buildCategory,
+  buildDebt,
+  buildMovement,
+  buildNote,
+  buildRule,
+  buildTask,
+  buildTemplate,
+} from '../../../../../../test/support/records';
 import { createTestDevice } from '../../../../../../test/support/test-device';
 import { createTestServer } from '../../../../../../test/support/test-server';
 import { createRecordRepository } from '../../../database';
@@ -21,7 +29,8 @@ async function createDevice(language = 'en') {
 
 const readBackupText = (device) => createBackup(device, device.user.id);
 const restoreText = async (device, text) => restoreBackup(device, device.user.id, parseBackup(text));
-const findCategory = async (device, name) => (await device.listLiveRecords('categories')).find((category) => category.name === name);
+const findCategory = async (device, name) =>
+  (await device.listLiveRecords('categories')).find((category) => category.name === name);
 
 async function createPopulatedDevice() {
   const device = await createDevice();
@@ -61,7 +70,8 @@ async function readComparableData(device, omittedFields = []) {
   const names = new Map((await device.listRecords('categories')).map(({ id, name }) => [id, name]));
   for (const entity of ENTITY_NAMES) {
     const accountFields = ['preferences', 'categories', 'budgets'].includes(entity) ? ['id', 'updatedAt'] : [];
-    const replaceValue = (field, value) => ([...accountFields, ...omittedFields].includes(field) ? undefined : (names.get(value) ?? value));
+    const replaceValue = (field, value) =>
+      [...accountFields, ...omittedFields].includes(field) ? undefined : (names.get(value) ?? value);
     const records = JSON.parse(JSON.stringify(await device.listLiveRecords(entity), replaceValue));
     data[entity] = new Map(records.map((record, index) => [record.id ?? record.name ?? index, record]));
   }
@@ -110,17 +120,24 @@ it('keeps what was added or edited since', async () => {
 it('merges into an account in use without deleting or repeating its categories', async () => {
   const [sourceDevice, targetDevice] = [await createPopulatedDevice(), await createDevice()];
   const category = await targetDevice.saveRecord('categories', buildCategory());
-  await targetDevice.saveRecord('movements', buildMovement({ categoryId: (await findCategory(targetDevice, 'Health')).id }));
+  await targetDevice.saveRecord(
+    'movements',
+    buildMovement({ categoryId: (await findCategory(targetDevice, 'Health')).id }),
+  );
   await restoreText(targetDevice, await readBackupText(sourceDevice));
   expect(await targetDevice.listLiveRecords('categories')).toHaveLength(16);
-  expect(await sumMovements(targetDevice.database.reader, { categoryId: category.id })).toMatchObject([{ movementCount: 1 }]);
+  expect(await sumMovements(targetDevice.database.reader, { categoryId: category.id })).toMatchObject([
+    { movementCount: 1 },
+  ]);
 });
 
 it('leaves a group share to the server, and restores it elsewhere as an ordinary movement', async () => {
   const [sourceDevice, targetDevice] = [await createDevice(), await createDevice()];
   const share = { ...(await sourceDevice.saveRecord('movements', buildMovement())), groupId: randomUUID() };
   const storeAsPulled = (movement) =>
-    sourceDevice.database.runTransaction((transaction) => createRecordRepository(transaction).upsertRecords('movements', [movement]));
+    sourceDevice.database.runTransaction((transaction) =>
+      createRecordRepository(transaction).upsertRecords('movements', [movement]),
+    );
   await storeAsPulled(share);
   const text = (await readBackupText(sourceDevice)).replace('"calendarLinked":false', '"calendarLinked":true');
   await storeAsPulled({ ...share, deleted: true });

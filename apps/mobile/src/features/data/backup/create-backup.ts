@@ -22,7 +22,7 @@ export function createBackup(replica: Replica, userId: string, onProgress?: Prog
       const pageSize = READ_CHUNK_SIZES[entity] ?? DEFAULT_PAGE_SIZE;
       const lines: string[] = [];
       serializedRecords.set(entity, lines);
-      for (let lastId: string | undefined = ''; lastId !== undefined; ) {
+      for (let lastId: string | undefined = ''; lastId !== undefined;) {
         const pageIds = sql`select id from ${table} where id > ${lastId} order by id limit ${pageSize}`;
         const records = await selectRecords(transaction, entity, sql`${table.id} in (${pageIds})`);
         const pageLines = records
@@ -30,7 +30,8 @@ export function createBackup(replica: Replica, userId: string, onProgress?: Prog
           .map((record) => JSON.stringify(record));
         lines.push(...pageLines);
         byteCount += countUtf8Bytes(pageLines.join(',\n'));
-        if (byteCount > MAX_BACKUP_BYTES) throw new CodedError('backup_too_large', `byteCount exceeds ${MAX_BACKUP_BYTES}`);
+        if (byteCount > MAX_BACKUP_BYTES)
+          throw new CodedError('backup_too_large', `byteCount exceeds ${MAX_BACKUP_BYTES}`);
         const ids: string[] = records.map(({ id }) => id);
         lastId = ids.sort().at(-1);
         readCount += records.length;

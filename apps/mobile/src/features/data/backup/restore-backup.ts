@@ -1,6 +1,19 @@
 import { CodedError, ENTITY_NAMES, indexById, InvalidValueError, type EntityRecord } from '@libreta/domain';
-import { createRestoreRules, MAX_BACKUP_BYTES, parseBackup, type Backup, type RestoreTarget } from '@libreta/domain/backup';
-import { createRecordRepository, ENTITY_TABLES, isLive, movements, selectRecords, type Reader } from '../../../database';
+import {
+  createRestoreRules,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+  type Backup,
+  type RestoreTarget,
+} from '@libreta/domain/backup';
+import {
+  createRecordRepository,
+  ENTITY_TABLES,
+  isLive,
+  movements,
+  selectRecords,
+  type Reader,
+} from '../../../database';
 import type { PickedFile } from '../../../platform/files.types';
 import { READ_CHUNK_SIZES, writeRecords, type RecordWriter, type Replica } from '../../../sync';
 import { processInChunks, type ProgressListener } from '../event-loop';
@@ -24,7 +37,12 @@ async function readRestoreTarget(reader: Reader, userId: string): Promise<Restor
   };
 }
 
-async function writeBackupRecords(writer: RecordWriter, userId: string, backup: Backup, onProgress?: ProgressListener): Promise<number> {
+async function writeBackupRecords(
+  writer: RecordWriter,
+  userId: string,
+  backup: Backup,
+  onProgress?: ProgressListener,
+): Promise<number> {
   const repository = createRecordRepository(writer.transaction);
   const rules = createRestoreRules(backup, await readRestoreTarget(writer.transaction, userId));
   const totalCount = Object.values(backup.records).reduce((count, records) => count + records.length, 0);
@@ -35,19 +53,31 @@ async function writeBackupRecords(writer: RecordWriter, userId: string, backup: 
     const restoreChunk = async (chunk: EntityRecord[]): Promise<void> => {
       const records = indexById(chunk.flatMap((record) => rules.adaptRecord(entity, record) ?? []));
       const storedRecords = indexById(await repository.findRecords(entity, 'id', [...records.keys()]));
-      const writes = [...records].flatMap(([id, record]) => rules.resolveRecord(entity, record, storedRecords.get(id)) ?? []);
+      const writes = [...records].flatMap(
+        ([id, record]) => rules.resolveRecord(entity, record, storedRecords.get(id)) ?? [],
+      );
       await writer.saveRecords(entity, writes, { preservesUpdatedAt: true });
       restoredCount += writes.length;
       processedCount += chunk.length;
       onProgress?.(processedCount / totalCount);
     };
-    await processInChunks<EntityRecord>(backup.records[entity] ?? [], restoreChunk, undefined, READ_CHUNK_SIZES[entity]);
+    await processInChunks<EntityRecord>(
+      backup.records[entity] ?? [],
+      restoreChunk,
+      undefined,
+      READ_CHUNK_SIZES[entity],
+    );
   }
   return restoredCount;
 }
 
 /** Merges `backup` into the account `userId` in one transaction, and returns the number of records written. */
-export async function restoreBackup(replica: Replica, userId: string, backup: Backup, onProgress?: ProgressListener): Promise<number> {
+export async function restoreBackup(
+  replica: Replica,
+  userId: string,
+  backup: Backup,
+  onProgress?: ProgressListener,
+): Promise<number> {
   try {
     return await writeRecords(replica, (writer) => writeBackupRecords(writer, userId, backup, onProgress));
   } catch (cause) {

@@ -31,7 +31,11 @@ function useMovementExport(filter: MovementFilter): { isExporting: boolean; star
     await shareFile({
       name: `libreta-${t('movements').toLowerCase()}-${today}.${format}`,
       mimeType: EXPORT_MIME_TYPES[format],
-      content: await exportMovements((limit, cursor) => listMovements(reader, filter, limit, cursor), format, getLanguage()),
+      content: await exportMovements(
+        (limit, cursor) => listMovements(reader, filter, limit, cursor),
+        format,
+        getLanguage(),
+      ),
     });
   }
 

@@ -6,7 +6,18 @@ import { isSignAmbiguous, POSITIVE_TYPES, type ImportOptionsProps } from './impo
 import type { ImportPlan } from './plan-import';
 import { useTranslate } from './translations';
 
-const EDITABLE_ROLES = ['date', 'amount', 'debit', 'credit', 'usdAmount', 'type', 'note', 'detail', 'category', 'currency'] as const;
+const EDITABLE_ROLES = [
+  'date',
+  'amount',
+  'debit',
+  'credit',
+  'usdAmount',
+  'type',
+  'note',
+  'detail',
+  'category',
+  'currency',
+] as const;
 const MAX_LISTED_COLUMN_COUNT = 100;
 const MAX_LABEL_LENGTH = 60;
 
@@ -20,7 +31,10 @@ export function FormatSettings({ table, plan, options, onChange }: FormatSetting
   const t = useTranslate();
   const { firstRowIndex, headers, columnIndexes } = options;
   const sampleRows = table.slice(firstRowIndex, firstRowIndex + MAX_PREAMBLE_ROW_COUNT);
-  const columnCount = Math.min(Math.max(headers.length, ...sampleRows.map(({ length }) => length)), MAX_LISTED_COLUMN_COUNT);
+  const columnCount = Math.min(
+    Math.max(headers.length, ...sampleRows.map(({ length }) => length)),
+    MAX_LISTED_COLUMN_COUNT,
+  );
   const columnOptions: Option<number | undefined>[] = [
     { value: undefined, label: t('noColumn') },
     ...Array.from({ length: columnCount }, (_, index) => ({
@@ -38,12 +52,12 @@ export function FormatSettings({ table, plan, options, onChange }: FormatSetting
     <>
       <Section title={t('options')}>
         <ListGroup>
-                      <SelectRow
-              label={t('defaultCurrency')}
-              options={CURRENCIES.map((value) => ({ value, label: value }))}
-              value={options.currency}
-              onChange={(currency) => onChange({ currency })}
-            />
+          <SelectRow
+            label={t('defaultCurrency')}
+            options={CURRENCIES.map((value) => ({ value, label: value }))}
+            value={options.currency}
+            onChange={(currency) => onChange({ currency })}
+          />
           {plan?.isTypedBySign && !isSignAmbiguous(plan) && (
             <SelectRow
               label={t('positiveAmounts')}

@@ -6,7 +6,7 @@ import { Button, ListGroup, Notice, SelectRow } from '../../../ui';
 import { FileRow, type FileRowProps } from '../file-row';
 import { OperationStatus } from '../operation-status';
 import { RowErrors } from '../row-errors';
-import { toCountValues } from '../translations';
+import { toCountValues, useTranslate as useDataTranslate } from '../translations';
 import type { Operation } from '../use-operation';
 import { FormatSettings } from './format-settings';
 import { hasOpenQuestion, ImportQuestions } from './import-questions';
@@ -26,10 +26,22 @@ interface ImportPreviewProps extends ImportSource, FileRowProps {
   onImport: (plan: ImportPlan) => void;
 }
 
-export function ImportPreview({ importId, worksheets, operation, onImport, ...fileProps }: ImportPreviewProps): ReactNode {
+export function ImportPreview({
+  importId,
+  worksheets,
+  operation,
+  onImport,
+  ...fileProps
+}: ImportPreviewProps): ReactNode {
   const t = useTranslate();
+  const tData = useDataTranslate();
   const { defaultCurrency: currency, timeZone } = usePreferences();
-  const createOptions = ({ table }: Worksheet): ImportOptions => ({ ...detectColumns(table), importId, currency, timeZone });
+  const createOptions = ({ table }: Worksheet): ImportOptions => ({
+    ...detectColumns(table),
+    importId,
+    currency,
+    timeZone,
+  });
   const [worksheet, setWorksheet] = useState(
     () => worksheets.find((candidate) => hasRequiredColumns(createOptions(candidate).columnIndexes)) ?? worksheets[0],
   );
@@ -70,7 +82,11 @@ export function ImportPreview({ importId, worksheets, operation, onImport, ...fi
             <OperationStatus progress={isCurrent ? operation.progress : progress} error={operation.error} />
             {plan.newMovements.length > 0 && (
               <Button
-                label={hasOpenQuestion(plan, options) ? t('answerFirst') : t('importCount', toCountValues(plan.newMovements.length))}
+                label={
+                  hasOpenQuestion(plan, options)
+                    ? tData('answerFirst')
+                    : t('importCount', toCountValues(plan.newMovements.length))
+                }
                 disabled={!isCurrent || hasOpenQuestion(plan, options)}
                 isBusy={isImporting}
                 onPress={() => onImport(plan)}

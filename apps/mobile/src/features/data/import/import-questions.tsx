@@ -1,7 +1,5 @@
-import { DATE_ORDERS } from '@libreta/domain/import';
 import type { ReactNode } from 'react';
-import { useDateFormatter } from '../../../i18n';
-import { Card, SegmentedControl, Text, type ChoiceProps } from '../../../ui';
+import { DateOrderQuestion, Question } from '../questions';
 import type { ImportOptions, ImportPlan } from './plan-import';
 import { useTranslate } from './translations';
 
@@ -21,32 +19,16 @@ export function hasOpenQuestion(plan: ImportPlan, { dateOrder, positiveType }: I
   return (plan.ambiguousDate !== null && !dateOrder) || (isSignAmbiguous(plan) && !positiveType);
 }
 
-function Question<Value>({ label, ...choiceProps }: ChoiceProps<Value> & { label: string }): ReactNode {
-  return (
-    <Card>
-      <Text variant="heading" headingLevel={2}>
-        {label}
-      </Text>
-      <SegmentedControl label={label} {...choiceProps} />
-    </Card>
-  );
-}
-
 /** Asks what the file itself leaves open. */
 export function ImportQuestions({ plan, options, onChange }: ImportOptionsProps & { plan: ImportPlan }): ReactNode {
   const t = useTranslate();
-  const { formatDate } = useDateFormatter();
-  const { ambiguousDate } = plan;
   return (
     <>
-      {ambiguousDate && (
-        <Question
-          label={t('dateQuestion', { text: ambiguousDate.text })}
-          options={DATE_ORDERS.map((value) => ({ value, label: formatDate(ambiguousDate[value], 'dayMonthYear') }))}
-          value={options.dateOrder}
-          onChange={(dateOrder) => onChange({ dateOrder })}
-        />
-      )}
+      <DateOrderQuestion
+        ambiguousDate={plan.ambiguousDate}
+        value={options.dateOrder}
+        onChange={(dateOrder) => onChange({ dateOrder })}
+      />
       {isSignAmbiguous(plan) && (
         <Question
           label={t('signQuestion')}

@@ -54,7 +54,11 @@ export function ImportScreen(): ReactNode {
           <Button label={tData('chooseFile')} isBusy={isReading} onPress={chooseFile} />
         </EmptyState>
       ) : (
-        <EmptyState icon="checkmark-outline" title={t('imported', toCountValues(importedCount))} message={t('importedMessage')}>
+        <EmptyState
+          icon="checkmark-outline"
+          title={t('imported', toCountValues(importedCount))}
+          message={t('importedMessage')}
+        >
           <Button label={t('seeMovements')} onPress={() => router.push('/movements')} />
           <Button label={t('importAnother')} variant="secondary" isBusy={isReading} onPress={chooseFile} />
         </EmptyState>

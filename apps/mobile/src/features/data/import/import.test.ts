@@ -42,7 +42,11 @@ async function importFile(device, content, options) {
 }
 
 function exportFile(device, format, language = 'es', filter = {}) {
-  return exportMovements((limit, cursor) => listMovements(device.database.reader, filter, limit, cursor), format, language);
+  return exportMovements(
+    (limit, cursor) => listMovements(device.database.reader, filter, limit, cursor),
+    format,
+    language,
+  );
 }
 
 describe('duplicates', () => {
@@ -99,7 +103,9 @@ it('suggests categories from the descriptions in the history', async () => {
   const device = await createDevice();
   const { id } = await device.saveRecord('categories', buildCategory());
   await device.saveRecord('movements', buildMovement({ note: 'Compra Veterinaria Sur', categoryId: id }));
-  const lines = ['COMPRA VETERINARIA 0042;-1', 'Compra Farmacia;-1', 'Veterinaria;1'].map((line) => `15/01/2027;${line}`);
+  const lines = ['COMPRA VETERINARIA 0042;-1', 'Compra Farmacia;-1', 'Veterinaria;1'].map(
+    (line) => `15/01/2027;${line}`,
+  );
   const { newMovements } = await planFile(device, buildCsv(...lines));
   expect(newMovements.map(({ categoryId }) => categoryId)).toEqual([id, null, null]);
 });
@@ -141,7 +147,13 @@ describe('export', () => {
 
     const readLedger = async ({ database: { reader } }) => ({
       sums: await sumMovements(reader, {}),
-      rows: (await listMovements(reader, {}, 100)).map((row) => [row.date, row.type, row.note, row.category?.name, row.installmentLabel]),
+      rows: (await listMovements(reader, {}, 100)).map((row) => [
+        row.date,
+        row.type,
+        row.note,
+        row.category?.name,
+        row.installmentLabel,
+      ]),
     });
     expect(await readLedger(targetDevice)).toEqual(await readLedger(sourceDevice));
 
@@ -163,6 +175,9 @@ describe('export', () => {
   it('exports and matches more movements than one page holds', async () => {
     const device = await createDevice();
     await importFile(device, buildCsv(...Array(2_100).fill(COFFEE)));
-    expect(await planFile(device, await exportFile(device, 'xlsx'))).toMatchObject({ duplicateCount: 2_100, newMovements: [] });
+    expect(await planFile(device, await exportFile(device, 'xlsx'))).toMatchObject({
+      duplicateCount: 2_100,
+      newMovements: [],
+    });
   });
 });

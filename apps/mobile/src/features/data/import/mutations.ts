@@ -55,7 +55,10 @@ export function undoImport(replica: Replica, importId: string, onProgress?: Prog
   return writeRecords(replica, async (writer) => {
     const { transaction } = writer;
     const idRows = await transaction.values<[string]>(
-      transaction.select({ id: movements.id }).from(movements).where(and(eq(movements.importId, importId), isLive(movements))),
+      transaction
+        .select({ id: movements.id })
+        .from(movements)
+        .where(and(eq(movements.importId, importId), isLive(movements))),
     );
     await processInChunks(idRows, (chunk) => writer.deleteRecords('movements', chunk.flat()), onProgress);
 

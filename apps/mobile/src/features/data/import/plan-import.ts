@@ -41,13 +41,22 @@ export interface ImportPlan extends Omit<Statement, 'rows'> {
 }
 
 export async function findLiveMovementIds(reader: Reader, candidates: readonly { id: string }[]): Promise<string[]> {
-  const hasCandidateId = isAnyOf(movements.id, candidates.map(({ id }) => id));
-  const rows = await reader.select({ id: movements.id }).from(movements).where(and(hasCandidateId, isLive(movements)));
+  const hasCandidateId = isAnyOf(
+    movements.id,
+    candidates.map(({ id }) => id),
+  );
+  const rows = await reader
+    .select({ id: movements.id })
+    .from(movements)
+    .where(and(hasCandidateId, isLive(movements)));
   return rows.map(({ id }) => id);
 }
 
 /** Reads, in pages, the live movements within the dates of `rows` and those that `rows` were exported from. */
-async function listComparableMovements(reader: Reader, rows: StatementRow[]): Promise<(MovementContent & { id: string })[]> {
+async function listComparableMovements(
+  reader: Reader,
+  rows: StatementRow[],
+): Promise<(MovementContent & { id: string })[]> {
   const dates = [...new Set(rows.map(({ date }) => date))].sort();
   const { id, date, createdAt, type, amountMinor, currency, note, counterAmountMinor, installmentLabel } = movements;
   const columns = { id, date, createdAt, type, amountMinor, currency, note, counterAmountMinor, installmentLabel };
@@ -66,9 +75,14 @@ async function listComparableMovements(reader: Reader, rows: StatementRow[]): Pr
     await yieldToEventLoop();
   }
 
-  const redatedIds = rows.map(({ sourceId }) => sourceId).filter((sourceId) => sourceId && !movementsById.has(sourceId));
+  const redatedIds = rows
+    .map(({ sourceId }) => sourceId)
+    .filter((sourceId) => sourceId && !movementsById.has(sourceId));
   await processInChunks(redatedIds, async (ids) => {
-    const page = await reader.select(columns).from(movements).where(and(isAnyOf(id, ids), isLive(movements)));
+    const page = await reader
+      .select(columns)
+      .from(movements)
+      .where(and(isAnyOf(id, ids), isLive(movements)));
     for (const movement of page) movementsById.set(movement.id, movement);
   });
   return [...movementsById.values()];
@@ -104,7 +118,10 @@ export async function planImport(
     PAGE_SIZE,
   );
 
-  const suggestCategory = await runInTimeSlices(createCategorySuggester(await listCategorizedMovements(reader)), signal);
+  const suggestCategory = await runInTimeSlices(
+    createCategorySuggester(await listCategorizedMovements(reader)),
+    signal,
+  );
   const liveCategories = await selectRecords(reader, 'categories', isLive(categories));
   const { assignCategory, newCategories } = createCategoryAssigner(liveCategories, suggestCategory, importId);
   const newMovements: PlannedMovement[] = [];
@@ -112,11 +129,22 @@ export async function planImport(
   const planningTask = visitIncrementally(matches, ({ row, id }) => {
     const isDuplicate = liveIds.has(id);
     if (isDuplicate && !includesDuplicates) return;
-    newMovements.push({ ...row, id: isDuplicate ? getRepeatedRowId(row, importId) : id, categoryId: assignCategory(row) });
+    newMovements.push({
+      ...row,
+      id: isDuplicate ? getRepeatedRowId(row, importId) : id,
+      categoryId: assignCategory(row),
+    });
     const { type, currency } = row;
     const amountMinor = (totals.get(type + currency)?.amountMinor ?? 0) + row.amountMinor;
     totals.set(type + currency, { type, currency, amountMinor });
   });
   await runInTimeSlices(planningTask, signal);
-  return { ...statement, importId, newMovements, newCategories, totals: [...totals.values()], duplicateCount: liveIds.size };
+  return {
+    ...statement,
+    importId,
+    newMovements,
+    newCategories,
+    totals: [...totals.values()],
+    duplicateCount: liveIds.size,
+  };
 }

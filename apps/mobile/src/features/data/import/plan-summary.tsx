@@ -39,7 +39,9 @@ export function PlanSummary({ plan, includesDuplicates, children }: PlanSummaryP
       {totals.map((total) => (
         <Row key={total.type + total.currency} isSpread isWrapping gap="sm">
           <Text color="textSecondary">
-            {total.type === 'income' || total.type === 'expense' ? t(total.type) : EXPORTED_TYPE_LABELS[total.type][language]}
+            {total.type === 'income' || total.type === 'expense'
+              ? t(total.type)
+              : EXPORTED_TYPE_LABELS[total.type][language]}
           </Text>
           <TypedAmount {...total} />
         </Row>
@@ -72,7 +74,12 @@ export function PlannedMovements({ plan }: { plan: ImportPlan }): ReactNode {
             key={movement.id}
             title={movement.note || EXPORTED_TYPE_LABELS[movement.type][language]}
             subtitle={[categoryName, formatDate(movement.date, 'dayMonthYear')].filter(Boolean).join(' · ')}
-            leading={<CategoryTile category={category} fallbackIcon={movement.type === 'income' ? 'arrow-down-outline' : 'arrow-up-outline'} />}
+            leading={
+              <CategoryTile
+                category={category}
+                fallbackIcon={movement.type === 'income' ? 'arrow-down-outline' : 'arrow-up-outline'}
+              />
+            }
             value={<TypedAmount {...movement} />}
           />
         );

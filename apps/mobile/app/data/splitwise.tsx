@@ -1,0 +1,1 @@
+export { SplitwiseScreen as default } from '../../src/features/data';

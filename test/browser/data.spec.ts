@@ -1,0 +1,85 @@
+import { SPLITWISE_CSV, STATEMENT_CSV } from '../support/import-files';
+import { buildMovement } from '../support/records';
+import { chooseOption, pressDialogButton } from './support/actions';
+import { createApiUser, expect, signIn, test } from './support/fixtures';
+
+function buildCsvFile(name, text, encoding = 'utf8') {
+  return { name, mimeType: 'text/csv', buffer: Buffer.from(text, encoding) };
+}
+
+async function chooseFile(page, buttonName, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: buttonName }).click(),
+  ]);
+  await chooser.setFiles(file);
+}
+
+async function downloadFile(page, startDownload) {
+  const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);
+  return download.path();
+}
+
+async function listLiveNotes(user) {
+  return (await user.pullRecords('movements'))
+    .filter(({ deleted }) => !deleted)
+    .map(({ note }) => note)
+    .sort();
+}
+
+test('a statement is previewed, corrected, imported once and undone', async ({ page, user }) => {
+  await signIn(page, user, '/data/import');
+  await chooseFile(page, 'Choose a file', buildCsvFile('resumen.csv', STATEMENT_CSV, 'latin1'));
+  await expect(page.getByRole('alert')).toContainText('CSV UTF-8');
+
+  const file = buildCsvFile('resumen.csv', STATEMENT_CSV.replace('Descripción', 'Dónde'));
+  await chooseFile(page, 'Choose a file', file);
+  await expect(page.getByText('Row 7: the amount cannot be read')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Answer above to import' })).toBeDisabled();
+  await page.getByRole('radio', { name: 'Dec 1, 2026' }).click();
+  await chooseOption(page, /^Description/, 'Dónde Acreditación de haberes');
+  await page.getByRole('button', { name: 'Import 3 movements' }).click();
+  await expect.poll(() => listLiveNotes(user)).toEqual(['Acreditación de haberes', 'Café Martínez', 'Café Martínez']);
+
+  await chooseFile(page, 'Import another file', buildCsvFile('resumen.csv', STATEMENT_CSV));
+  await expect(page.getByTestId('import-summary')).toContainText('Nothing new to import3 are already in your account.');
+  await page.reload();
+  await page.getByRole('button', { name: 'Undo: 3 movements' }).click();
+  await pressDialogButton(page, 'Undo this import?', 'Undo');
+  await expect.poll(() => listLiveNotes(user)).toEqual([]);
+});
+
+test('a filtered XLSX export and a backup open in another account', async ({ page, user, openDevice }) => {
+  await user.seedRecords({
+    movements: [buildMovement({ note: '=1+1' }), buildMovement({ type: 'income', note: 'Salary' })],
+  });
+  await signIn(page, user, '/movements?type=expense');
+  await page.getByRole('button', { name: 'Export movements' }).click();
+  const workbookPath = await downloadFile(page, () => pressDialogButton(page, 'Export 1 movement', 'Excel'));
+  await page.goto('/data');
+  const backupPath = await downloadFile(page, () => page.getByRole('button', { name: 'Save a backup' }).click());
+
+  const [otherPage, otherUser] = await Promise.all([openDevice(), createApiUser()]);
+  await signIn(otherPage, otherUser, '/data');
+  await chooseFile(otherPage, 'Restore a backup', backupPath);
+  await pressDialogButton(otherPage, /^Restore the backup/, 'Restore');
+  await expect.poll(() => listLiveNotes(otherUser)).toEqual(['=1+1', 'Salary']);
+  await otherPage.getByRole('link', { name: 'From Mercado Pago' }).click();
+  await chooseFile(otherPage, 'Choose a file', workbookPath);
+  await expect(otherPage.getByTestId('import-summary')).toHaveText(
+    'Nothing new to import1 is already in your account.',
+  );
+});
+
+test('a Splitwise export becomes a group in one currency', async ({ page, user }) => {
+  await signIn(page, user, '/data/splitwise');
+  await chooseFile(page, 'Choose a file', buildCsvFile('europa.csv', SPLITWISE_CSV.replaceAll('ARS', 'EUR')));
+  await expect(page.getByText('This file is in EUR, CLP.')).toBeVisible();
+  await chooseFile(page, 'Change file', buildCsvFile('bariloche_2027-01-05_export.csv', SPLITWISE_CSV));
+  await expect(page.getByText('1 row in CLP is left out')).toBeVisible();
+  await page.getByRole('button', { name: 'Create group' }).click();
+  await chooseOption(page, 'Choose who you are in this group.', 'Ana');
+  await page.getByRole('button', { name: 'Create group' }).click();
+  await expect(page).toHaveURL(/\/groups/);
+  expect((await user.requestBody('GET', '/groups')).groups).toMatchObject([{ name: 'Bariloche', netMinor: 550_000 }]);
+});
