@@ -9,6 +9,7 @@ import type { CalendarDependencies } from './calendar/calendar-client';
 import { registerCalendarRoutes } from './calendar/routes';
 import { registerConnectionDraining } from './http/connection-draining';
 import { registerFoodRoutes } from './foods/routes';
+import { registerGroupImportRoute } from './group-import/routes';
 import { registerGroupRoutes } from './groups/routes';
 import { registerErrorHandlers } from './http/error-handlers';
 import { registerHealthRoute } from './http/health-route';
@@ -58,6 +59,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
       registerCalendarRoutes(userApi, dependencies);
       registerFoodRoutes(userApi);
       registerGroupRoutes(userApi, dependencies);
+      registerGroupImportRoute(userApi, dependencies);
       registerAccountRoutes(userApi, dependencies);
       await registerSyncRoutes(userApi, dependencies);
     });

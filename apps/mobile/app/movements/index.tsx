@@ -1,1 +1,1 @@
-export { MovementsScreen as default } from '../../src/features/movements';
+export { ExportableMovementsScreen as default } from '../../src/features/data';

@@ -18,7 +18,12 @@ function getEntryDate({ date }: LedgerEntry): string {
   return date;
 }
 
-export function MovementsScreen(): ReactNode {
+interface MovementsScreenProps {
+  /** A header action that applies to the movements on screen. */
+  renderFilterAction: (filter: MovementFilter) => ReactNode;
+}
+
+export function MovementsScreen({ renderFilterAction }: MovementsScreenProps): ReactNode {
   const t = useTranslate();
   const today = useToday();
   const { formatDay } = useDateFormatter();
@@ -36,7 +41,12 @@ export function MovementsScreen(): ReactNode {
       title={t('title')}
       level="section"
       isScrollable={false}
-      actions={<IconButton icon="add" label={t('newMovement')} onPress={() => router.push('/movements/new')} />}
+      actions={
+        <>
+          {renderFilterAction(filter)}
+          <IconButton icon="add" label={t('newMovement')} onPress={() => router.push('/movements/new')} />
+        </>
+      }
     >
       <PagedList
         query={useLedgerEntries(filter)}

@@ -3,6 +3,7 @@ import type { IconName } from '../../ui';
 import { useSyncStatusLabel } from '../account';
 import { useBudgetsSummary } from '../budgets';
 import { useCategoriesSummary } from '../categories';
+import { useDataSummary } from '../data';
 import { useDebtsSummary } from '../debts';
 import { useMetricsSummary } from '../metrics';
 import { useMealsSummary } from '../meals';
@@ -166,6 +167,14 @@ const MEALS: ListedScreen = {
   useSummary: useMealsSummary,
 };
 
+const DATA: ListedScreen = {
+  path: '/data',
+  icon: 'file-tray-full',
+  label: { en: 'Import and export', es: 'Importar y exportar' },
+  color: RECORD_COLORS.sky.light,
+  useSummary: useDataSummary,
+};
+
 const SETTINGS: ListedScreen = {
   path: '/settings',
   icon: 'settings',
@@ -193,7 +202,7 @@ export const SIDEBAR_DESTINATIONS: Destination[] = [
 export const MORE_GROUPS: ListedScreen[][] = [
   [MOVEMENTS, METRICS, DEBTS, RECURRING, INSTALLMENTS, BUDGETS, TRANSFERS, CATEGORIES],
   [WALKS, MEALS],
-  [SETTINGS],
+  [DATA, SETTINGS],
 ];
 
 /** The menu of "+": every kind of record. */
