@@ -37,8 +37,10 @@ export const RULE_EDITS = {
     endDate ? updateRule(writer, id, { endDate: null }) : endRule(writer, id),
   ),
   rescheduleRule: defineRuleEdit(
-    ({ writer }, { id }) =>
-      updateRule(writer, id, { schedule: { frequency: 'weekly', startDate: addDaysToDate(writer.today, 1) } }),
+    ({ writer }, { id, lastPostedDate }) =>
+      updateRule(writer, id, {
+        schedule: { frequency: 'weekly', startDate: addDaysToDate(getLaterDate(writer.today, lastPostedDate), 1) },
+      }),
     isOpenEnded,
   ),
   changeFuturePostings: defineRuleEdit(({ writer, choice }, { id, startDate }) =>

@@ -1,10 +1,10 @@
 import { v5 as createUuidV5 } from 'uuid';
-import { getEarlierDate, type CalendarDate } from '../dates/calendar-date';
+import { addDaysToDate, getEarlierDate, type CalendarDate } from '../dates/calendar-date';
 import { MAX_DATE } from '../limits';
 import { getNextTimestamp } from '../sync/entity-definition';
 import type { Movement } from './movement';
 import type { MovementTemplate, RecurringRule } from './recurring-rule';
-import { createTemplateResolver, getPostedThroughDate, mergeTemplateChanges } from './rule-postings';
+import { createTemplateResolver, getPostedThroughDate, listRulePostings, mergeTemplateChanges } from './rule-postings';
 
 /** The fields that an edit changes in each posting. `amountMinor` is that of one posting, also for installments. */
 export type PostingChange = Partial<MovementTemplate>;
@@ -46,6 +46,11 @@ export function applyPostingChange(
 /** The `endDate` that stops `rule` on `today`. It keeps what is posted and never moves an end later. */
 export function getStopDate(rule: RecurringRule, today: CalendarDate): CalendarDate {
   return getEarlierDate(getPostedThroughDate(rule, today), rule.endDate);
+}
+
+/** True when `rule` has posted on or after `startDate`, so that a new schedule from that date would post twice. */
+export function hasPostedSince(rule: RecurringRule, startDate: CalendarDate, today: CalendarDate): boolean {
+  return listRulePostings(rule, getPostedThroughDate(rule, today), addDaysToDate(startDate, -1)).length > 0;
 }
 
 /** Derived from the schedule, so that two devices that reschedule `ruleId` alike create one rule. */

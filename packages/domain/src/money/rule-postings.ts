@@ -55,13 +55,15 @@ export function listRulePostings(
   const { installmentCount } = rule;
   const schedule = getRuleSchedule(rule);
   const resolveTemplate = createTemplateResolver(rule);
+  const sharesByTotal: Record<number, number[]> = {};
   const startIndex = afterDate ? countOccurrences(schedule, afterDate) : 0;
   return Array.from({ length: countOccurrences(schedule, lastDate) - startIndex }, (_, offset) => {
     const index = startIndex + offset;
     const date = getOccurrenceDate(schedule, index);
     const template = resolveTemplate(date);
     if (!installmentCount) return { ...template, date, installmentLabel: null };
-    const amountMinor = splitAmountEqually(template.amountMinor, installmentCount)[index] as number;
+    const shares = (sharesByTotal[template.amountMinor] ??= splitAmountEqually(template.amountMinor, installmentCount));
+    const amountMinor = shares[index] as number;
     return { ...template, amountMinor, date, installmentLabel: `${index + 1}/${installmentCount}` };
   });
 }

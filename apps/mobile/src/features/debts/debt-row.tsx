@@ -35,7 +35,7 @@ export function DebtRow({ debt, hasDirection, trailingControl }: DebtRowProps): 
   const { id, counterpart, direction, amountMinor, currency, note } = debt;
   const isPaid = debt.status === 'paid';
   const directionText = isPaid ? t(`${direction}_paid`) : hasDirection && t(direction);
-  const detail = [directionText, note].filter(Boolean).join(' · ');
+  const detail = (statusText && directionText) || [directionText, note].filter(Boolean).join(' · ');
   return (
     <ListRow
       testID="debt-row"
@@ -43,10 +43,10 @@ export function DebtRow({ debt, hasDirection, trailingControl }: DebtRowProps): 
       subtitle={
         statusText ? (
           <>
+            {detail && `${detail} · `}
             <Text variant="footnote" color={statusText.color}>
               {statusText.text}
             </Text>
-            {detail && ` · ${detail}`}
           </>
         ) : (
           detail

@@ -35,7 +35,7 @@ function MarkPaidButton({ debt }: { debt: Debt }): ReactNode {
   return useIsWideLayout() ? (
     <TextButton {...buttonProps} />
   ) : (
-    <IconButton {...buttonProps} icon="checkmark-circle-outline" color="brandText" />
+    <IconButton {...buttonProps} icon="checkmark-circle-outline" color="textSecondary" />
   );
 }
 

@@ -107,6 +107,15 @@ it('starts one new rule when two devices make the same change of schedule', asyn
   await expectPostingsOn('2027-04-10', [...INITIAL_POSTINGS, '04-01 1000', '04-08 1000']);
 });
 
+it('refuses a new schedule that overlaps what is posted', async () => {
+  const { phone, ruleId, expectPostingsOn } = await createScenario();
+  const schedule = { frequency: 'weekly', startDate: '2027-03-10' };
+  await expect(phone.writeRecords((writer) => updateRule(writer, ruleId, { schedule }))).rejects.toMatchObject({
+    code: 'date_already_posted',
+  });
+  await expectPostingsOn('2027-04-10', [...INITIAL_POSTINGS, '04-10 1000']);
+});
+
 it('refuses a rule past the limits and stores nothing', async () => {
   const { phone } = await createScenario();
   const expectRefusal = (fields, code) =>

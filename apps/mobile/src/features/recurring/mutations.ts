@@ -8,6 +8,7 @@ import {
   getRescheduledRuleId,
   getRuleSchedule,
   getStopDate,
+  hasPostedSince,
   MAX_DATE,
   type CalendarDate,
   type Movement,
@@ -78,6 +79,9 @@ export async function updateRule(writer: RecordWriter, id: string, change: RuleC
   const rule = applyPostingChange(await getLiveRule(writer, id), change.posting ?? {}, writer);
   const { schedule, endDate = rule.endDate } = change;
   if (schedule) {
+    if (hasPostedSince(rule, schedule.startDate, writer.today)) {
+      throw new CodedError('date_already_posted', `The rule id=${id} has posted since startDate=${schedule.startDate}`);
+    }
     await deleteRule(writer, id);
     return createRule(writer, {
       ...schedule,

@@ -166,6 +166,7 @@ defineErrorTexts({
     rule_too_old: 'It can start at most 20 years ago. Choose a later date.',
     schedule_changed:
       'Its frequency, start or number of installments cannot change. Discard this change and add a new one.',
+    date_already_posted: 'Choose a next date after the last movement that was posted.',
     end_before_start: 'The end cannot be before the first date.',
     installment_too_small: 'Each installment must be at least one cent. Raise the amount or use fewer installments.',
   },
@@ -174,6 +175,7 @@ defineErrorTexts({
     rule_too_old: 'Puede empezar hace 20 años como máximo. Elegí una fecha más reciente.',
     schedule_changed:
       'No se puede cambiar su frecuencia, inicio ni cantidad de cuotas. Descartá este cambio y cargá uno nuevo.',
+    date_already_posted: 'Elegí una próxima fecha posterior al último movimiento registrado.',
     end_before_start: 'El fin no puede ser anterior a la primera fecha.',
     installment_too_small: 'Cada cuota tiene que ser de al menos un centavo. Subí el monto o usá menos cuotas.',
   },
