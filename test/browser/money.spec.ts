@@ -16,6 +16,7 @@ async function submitField(page, label, text) {
 async function openTransferForm(page, name) {
   await page.getByRole('button', { name: 'Move or adjust money' }).click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
+  await expect(page.getByRole('dialog').getByRole('textbox').first()).toBeFocused();
 }
 
 test("a quarter's metrics rank Rent above Food, and a category opens its movements", async ({ page, user }) => {
