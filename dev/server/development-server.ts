@@ -2,7 +2,7 @@ import { createLogger } from '@libreta/server/logger';
 import { exitWithMessage, startServer, type StartOptions } from '@libreta/server/start-server';
 import { seedDemoUser } from './demo/seed-demo-user';
 import { FAKE_CALENDAR_PATH, registerFakeCalendarPage } from './fake-calendar-page';
-import { createDatabaseIfMissing, getDatabaseUrl } from './local-postgres';
+import { createDatabaseIfMissing, getDatabaseUrl } from '@libreta/server/database/local-postgres';
 import { createStandIns } from './stand-ins';
 
 /** Starts the real server with the stand-ins for Google. `createWebApp` runs once PostgreSQL has answered. */

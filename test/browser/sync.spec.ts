@@ -1,4 +1,4 @@
-import { runStatement } from '../../dev/server/local-postgres';
+import { runStatement } from '@libreta/server/database/local-postgres';
 import { addExpense, chooseOption, getMovementRows, pressDialogButton } from './support/actions';
 import { createApiUser, DESKTOP_VIEWPORT, expect, signIn, submitSignIn, test } from './support/fixtures';
 

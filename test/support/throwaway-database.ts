@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { getDatabaseUrl, runStatement } from '../../dev/server/local-postgres';
+import { getDatabaseUrl, runStatement } from '@libreta/server/database/local-postgres';
 
 export async function createThrowawayDatabase() {
   const name = `libreta_test_${randomBytes(6).toString('hex')}`;

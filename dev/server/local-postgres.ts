@@ -1,1 +1,0 @@
-export * from '@libreta/server/database/local-postgres';
