@@ -11,6 +11,7 @@ import {
   ErrorNotice,
   IconButton,
   LoadingIndicator,
+  MIN_TARGET_SIZE,
   Row,
   runAction,
   Screen,
@@ -26,6 +27,9 @@ import { useNoteSession } from '../session/use-note-session';
 import { useTranslate } from '../translations';
 import { ConflictNotice } from './conflict-notice';
 import { NoteFields } from './note-fields';
+
+/** Fits the longest save status, so that the folder's name stays still while it changes. */
+const HEADER_SIDE_WIDTH = 132;
 
 interface NoteEditorProps {
   /** Must also be the element's `key`. */
@@ -111,9 +115,8 @@ export function NoteEditor({ noteId, isNew, onOpenNote, onClose }: NoteEditorPro
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: SPACING.sm },
-  // Equal sides keep the folder's name still while the save status changes.
-  headerSide: { minWidth: 124 },
-  headerActions: { justifyContent: 'flex-end' },
-  folderName: { flex: 1, textAlign: 'center' },
+  headerSide: { flexBasis: HEADER_SIDE_WIDTH, flexGrow: 1, flexShrink: 1_000, minWidth: MIN_TARGET_SIZE },
+  headerActions: { minWidth: HEADER_SIDE_WIDTH, justifyContent: 'flex-end' },
+  folderName: { flexShrink: 1 },
   notices: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
 });

@@ -1,13 +1,13 @@
-import { MAX_NOTE_TITLE_LENGTH } from '@libreta/domain';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, PlainInput, QueryView, SPACING, TEXT_VARIANTS } from '../../../ui';
+import { Column, QueryView, SPACING } from '../../../ui';
 import type { FormatState, RichTextEditorHandle } from '../rich-text/rich-text-editor.types';
 import { useEditorModule } from '../rich-text/use-editor-module';
 import type { NoteSession, NoteSessionState } from '../session/note-session';
 import { useTranslate } from '../translations';
 import { FormatToolbar } from './format-toolbar';
 import { LinkSheet } from './link-sheet';
+import { TitleInput } from './title-input';
 
 interface NoteFieldsProps {
   session: NoteSession;
@@ -26,13 +26,8 @@ export function NoteFields({ session, state, isNew }: NoteFieldsProps): ReactNod
 
   return (
     <>
-      <PlainInput
-        label={t('noteTitle')}
-        placeholder={t('noteTitle')}
+      <TitleInput
         autoFocus={isNew}
-        maxLength={MAX_NOTE_TITLE_LENGTH}
-        enterKeyHint="next"
-        style={styles.title}
         value={state.title}
         onChange={session.changeTitle}
         onSubmitEditing={() => editorRef.current?.focus()}
@@ -70,13 +65,4 @@ export function NoteFields({ session, state, isNew }: NoteFieldsProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
-  // The caret shows the focus, as it does in the body.
-  title: {
-    ...TEXT_VARIANTS.largeTitle,
-    marginBottom: SPACING.xs,
-    paddingHorizontal: SPACING.xl,
-    outlineWidth: 0,
-  },
-  loadState: { paddingHorizontal: SPACING.xl },
-});
+const styles = StyleSheet.create({ loadState: { paddingHorizontal: SPACING.xl } });

@@ -32,7 +32,9 @@ export function useNoteSession(noteId: string, isNew: boolean, folderId: string 
         removeDraft: () => removeDraft(account.user.id, draftId),
       });
       const unsubscribe = subscribeToSuspension(() => void autosave.flushEdits());
-      void recoverDrafts(account).then(() => session.reloadNote());
+      void recoverDrafts(account)
+        .then(() => session.saveText())
+        .then(() => session.reloadNote());
       return () => {
         unsubscribe();
         void autosave.flushEdits();
@@ -40,5 +42,7 @@ export function useNoteSession(noteId: string, isNew: boolean, folderId: string 
       };
     }, [account, session, draftId]),
   );
+  // The WebView's last message can arrive during the exit transition, after the screen has lost the focus.
+  useEffect(() => () => void session.saveText(), [session]);
   return session;
 }
