@@ -1,12 +1,23 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { PickFile, ShareFile } from './files.types';
+import type { DeleteCachedFiles, PickFile, ShareFile } from './files.types';
+
+const OUTPUT_DIRECTORY_NAME = 'shared-files';
+/** Where expo-document-picker copies each picked file. */
+const INPUT_DIRECTORY_NAME = 'DocumentPicker';
+
+export const deleteCachedFiles: DeleteCachedFiles = async () => {
+  for (const name of [OUTPUT_DIRECTORY_NAME, INPUT_DIRECTORY_NAME]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+};
 
 export const shareFile: ShareFile = async ({ name, mimeType, content }) => {
-  // The receiving app may read the file after `shareAsync` resolves, so only the next call deletes it.
-  const outputDirectory = new Directory(Paths.cache, 'shared-files');
-  if (outputDirectory.exists) outputDirectory.delete();
+  // The receiving app may read the file after `shareAsync` resolves, so it stays until the next call or sign-out.
+  await deleteCachedFiles();
+  const outputDirectory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
   outputDirectory.create();
   const file = new File(outputDirectory, name);
   file.create();

@@ -17,3 +17,6 @@ export type ShareFile = (file: OutgoingFile) => Promise<void>;
 
 /** Opens the system's file picker; resolves to null when the user cancels. `extensions` are written as `.csv`. */
 export type PickFile = (extensions: readonly string[]) => Promise<PickedFile | null>;
+
+/** Deletes the copies that sharing and picking leave in the app's cache. */
+export type DeleteCachedFiles = () => Promise<void>;

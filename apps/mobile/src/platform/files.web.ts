@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickFile, ShareFile } from './files.types';
+import type { DeleteCachedFiles, PickFile, ShareFile } from './files.types';
 
 /** The browser reads an object URL after the click, and reports no completion. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
@@ -20,3 +20,6 @@ export const pickFile: PickFile = async (extensions) => {
   URL.revokeObjectURL(uri);
   return { name: file.name, byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
 };
+
+// A browser reads a picked file in place and keeps no copy of a download.
+export const deleteCachedFiles: DeleteCachedFiles = async () => undefined;

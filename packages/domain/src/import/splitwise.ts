@@ -1,4 +1,3 @@
-import type { CalendarDate } from '../dates/calendar-date';
 import { CodedError } from '../errors';
 import { isAmountCell, parseAmountCell, type AmountCellError } from './amount-cell';
 import { detectDateOrder, parseDateCell, type AmbiguousDate } from './date-cell';

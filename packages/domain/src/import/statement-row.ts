@@ -5,7 +5,7 @@ import { MOVEMENT_EFFECTS } from '../money/movement-effects';
 import { hasUsdMark, parseAmountCell, parseCurrencyCell, type AmountCellError } from './amount-cell';
 import { AMOUNT_ROLES, type AmountRole, type ColumnRole, type StatementColumns } from './statement-columns';
 import { isBlankRow, parseTextCell } from './table';
-import { parseTypeCell } from './type-cell';
+import { isPurchaseLabel, parseTypeCell } from './type-cell';
 
 export type MovementContent = Pick<
   Movement,
@@ -37,6 +37,7 @@ export interface StatementFormat extends StatementColumns {
   /** The sign that an expense has in each amount column; 0 when the column's sign carries no meaning. */
   expenseSigns: Record<AmountRole, number>;
   hasNegativeAmounts: boolean;
+  isMostlyPositive: boolean;
 }
 
 const MAX_NOTE_LENGTH = 200;
@@ -80,7 +81,9 @@ export function parseStatementRow(
 
   const isDirectional = role === 'debit' || role === 'credit';
   const canInferType = isDirectional || format.hasNegativeAmounts || columnIndexes.type === undefined;
-  let statedType = isDirectional ? undefined : parseTypeCell(getCell('type'));
+  // Among negative purchases, a positive one is a refund.
+  const isRefund = signedMinor > 0 && !format.isMostlyPositive && isPurchaseLabel(getCell('type'));
+  let statedType = isDirectional || isRefund ? undefined : parseTypeCell(getCell('type'));
   let counterAmountMinor: number | null = null;
   if (statedType && MOVEMENT_EFFECTS[statedType].counterBalance !== 0) {
     const counterMinor = parseAmountCell(getCell('counterAmount'));

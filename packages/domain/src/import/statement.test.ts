@@ -75,6 +75,16 @@ describe('layouts', () => {
     ]);
   });
 
+  it('treats a positive purchase in a signed statement as a refund', () => {
+    const lines = ['Fecha;Tipo;Importe', '15/1/27;Compra;-1', '15/1/27;Compra;-2', '16/1/27;Compra;2'];
+    expect(listSignedAmounts(lines)).toEqual([-100, -200, 200]);
+  });
+
+  it('reports that a card statement with one payment is mostly positive', () => {
+    const lines = ['Fecha;Importe', '15/1/27;1', '15/1/27;2', '16/1/27;-3'];
+    expect(readLines(lines)).toMatchObject({ isTypedBySign: true, isMostlyPositive: true });
+  });
+
   it('reads a card statement with one column per currency', () => {
     const lines = ['Fecha;Comercio;Cuota;Pesos;Dólares', '15/1/27;Heladera;02/06;900;', '16/1/27;Música;;;4,99'];
     expect(readLines(lines, { positiveType: 'expense', currency: 'USD' }).rows).toMatchObject([

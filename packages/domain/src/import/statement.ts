@@ -32,7 +32,8 @@ export interface Statement {
   ambiguousDate: AmbiguousDate | null;
   /** Whether `positiveType` decides the types: there is an amount column and no type column. */
   isTypedBySign: boolean;
-  hasNegativeAmounts: boolean;
+  /** True of a card statement and of a list of expenses, where positive amounts are not incomes. */
+  isMostlyPositive: boolean;
 }
 
 function isRepeatedHeader(cells: string[], { headers, columnIndexes: { date = 0 } }: StatementColumns): boolean {
@@ -62,11 +63,13 @@ export function* readStatement(table: Table, options: StatementOptions): Increme
   const { ambiguousDate, dateOrder: detectedOrder } = yield* detectDateOrder(dataRows, dateIndex);
   const dateOrder = (ambiguousDate && options.dateOrder) ?? detectedOrder;
   const { positive, negative } = yield* countSigns(dataRows, options);
-  const hasNegativeAmounts = negative.amount + negative.usdAmount > 0;
+  const negativeCount = negative.amount + negative.usdAmount;
+  const isMostlyPositive = positive.amount + positive.usdAmount > negativeCount;
   const expenseSign = options.positiveType === 'expense' ? 1 : -1;
   const format: StatementFormat = {
     ...options,
-    hasNegativeAmounts,
+    hasNegativeAmounts: negativeCount > 0,
+    isMostlyPositive,
     // Banks write debits with either sign; the less frequent one marks a reversal.
     expenseSigns: {
       amount: expenseSign,
@@ -89,7 +92,7 @@ export function* readStatement(table: Table, options: StatementOptions): Increme
   assertRowCount(rows.length + errors.length);
   const isTypedBySign =
     columnIndexes.type === undefined && (columnIndexes.amount ?? columnIndexes.usdAmount) !== undefined;
-  return { rows, errors, ambiguousDate, isTypedBySign, hasNegativeAmounts };
+  return { rows, errors, ambiguousDate, isTypedBySign, isMostlyPositive };
 }
 
 interface ParsedStatement {

@@ -36,3 +36,7 @@ const TYPES_BY_LABEL = new Map(
 export function parseTypeCell(cell: string): MovementType | undefined {
   return cell === '' ? undefined : TYPES_BY_LABEL.get(normalizeLabel(cell));
 }
+
+export function isPurchaseLabel(cell: string): boolean {
+  return /^(?:compra|pago)$/i.test(cell);
+}

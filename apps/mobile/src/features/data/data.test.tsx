@@ -5,7 +5,7 @@ import { buildMovement } from '../../../../../test/support/records';
 import { pickFile, shareFile } from '../../platform/files';
 import { readWorkbook, writeWorkbook } from '../../platform/workbook-codec';
 
-jest.mock('../../platform/files', () => ({ pickFile: jest.fn(), shareFile: jest.fn() }));
+jest.mock('../../platform/files', () => ({ pickFile: jest.fn(), shareFile: jest.fn(), deleteCachedFiles: jest.fn() }));
 
 function offerFile(name, text) {
   const bytes = new TextEncoder().encode(text);
@@ -16,8 +16,9 @@ it('imports a statement after asking for the date order', async () => {
   offerFile('resumen.csv', STATEMENT_CSV);
   renderApp(await createApiUser(), '/data/import');
   fireEvent.press(await screen.findByText('Choose a file'));
-  fireEvent.press(await screen.findByText('Dec 1, 2026'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Import 3 movements', disabled: false }));
+  fireEvent.press(await screen.findByText('Jan 12, 2026'));
+  await screen.findAllByText('Feb 12, 2026');
+  fireEvent.press(screen.getByText('Import 3 movements'));
   expect(await screen.findByText('3 movements imported')).toBeOnTheScreen();
 });
 

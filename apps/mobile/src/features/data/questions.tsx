@@ -1,17 +1,30 @@
 import { DATE_ORDERS, type AmbiguousDate, type DateOrder } from '@libreta/domain/import';
 import type { ReactNode } from 'react';
 import { useDateFormatter } from '../../i18n';
-import { Column, SegmentedControl, Text, type ChoiceProps } from '../../ui';
+import { Icon, ListGroup, ListRow, Section, type ChoiceProps } from '../../ui';
 import { useTranslate } from './translations';
 
-export function Question<Value>({ label, ...choiceProps }: ChoiceProps<Value> & { label: string }): ReactNode {
+export function Question<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value> & { label: string }): ReactNode {
   return (
-    <Column gap="sm">
-      <Text variant="heading" headingLevel={2}>
-        {label}
-      </Text>
-      <SegmentedControl label={label} {...choiceProps} />
-    </Column>
+    <Section title={label}>
+      <ListGroup role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <ListRow
+            key={option.label}
+            role="radio"
+            aria-checked={option.value === value}
+            title={option.label}
+            leading={<Icon name={option.value === value ? 'radio-button-on' : 'radio-button-off'} color="brandText" />}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
   );
 }
 

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { browserPage } from '../../platform/browser-page';
 import type { ProgressListener } from './event-loop';
 
 export interface Operation<Name extends string = string> {
@@ -18,6 +19,8 @@ export function useOperation<Name extends string>(): Operation<Name> {
   const [error, setError] = useState<unknown>(null);
   // A ref, because the second tap of a double tap arrives before a state update renders.
   const isRunningRef = useRef(false);
+  const hasProgress = progress !== null;
+  useEffect(() => (hasProgress ? browserPage?.guardUnload() : undefined), [hasProgress]);
 
   return {
     runningName,

@@ -17,7 +17,13 @@ const SYNC_TIMEOUT_MS = 5_000;
 
 /** Brings in other devices' changes when the network allows it; without a connection the local data is used. */
 function attemptSync({ syncEngine }: Account): Promise<unknown> {
-  return Promise.race([syncEngine.syncNow(), new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS))]);
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, SYNC_TIMEOUT_MS);
+    void syncEngine
+      .syncNow()
+      .then(resolve)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 export function BackupSection(): ReactNode {

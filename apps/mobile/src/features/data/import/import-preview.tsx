@@ -79,7 +79,6 @@ export function ImportPreview({
         <>
           <ImportQuestions plan={plan} options={options} onChange={changeOptions} />
           <PlanSummary plan={plan} includesDuplicates={options.includesDuplicates}>
-            <OperationStatus progress={isCurrent ? operation.progress : progress} error={operation.error} />
             {plan.newMovements.length > 0 && (
               <Button
                 label={
@@ -88,10 +87,11 @@ export function ImportPreview({
                     : t('importCount', toCountValues(plan.newMovements.length))
                 }
                 disabled={!isCurrent || hasOpenQuestion(plan, options)}
-                isBusy={isImporting}
+                isBusy={isImporting || !isCurrent}
                 onPress={() => onImport(plan)}
               />
             )}
+            <OperationStatus {...operation} />
           </PlanSummary>
           <RowErrors errors={plan.errors} table={worksheet.table} />
           <PlannedMovements plan={plan} />

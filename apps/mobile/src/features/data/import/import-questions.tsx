@@ -10,9 +10,8 @@ export interface ImportOptionsProps {
   onChange: (changedOptions: Partial<ImportOptions>) => void;
 }
 
-/** A list of expenses and a list of incomes look the same when no amount has a sign. */
 export function isSignAmbiguous(plan: ImportPlan): boolean {
-  return plan.isTypedBySign && !plan.hasNegativeAmounts && plan.newMovements.length + plan.duplicateCount > 0;
+  return plan.isTypedBySign && plan.isMostlyPositive;
 }
 
 export function hasOpenQuestion(plan: ImportPlan, { dateOrder, positiveType }: ImportOptions): boolean {
