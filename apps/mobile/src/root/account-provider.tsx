@@ -9,7 +9,8 @@ import { useNoteDraftRecovery } from '../features/notes';
 import { useReminders } from '../features/reminders';
 import { useWalkRecorder } from '../features/walks';
 import { useTasksWidget } from '../features/widget';
-import { useHasCompletedPull, usePreferences } from '../state';
+import { deleteCachedFiles } from '../platform/files';
+import { useDataRemover, useHasCompletedPull, usePreferences } from '../state';
 import { AccountContext } from '../state/account';
 import { openAccount, type EndSession, type OpenAccount } from '../state/open-account';
 import type { AppServices } from '../state/services';
@@ -28,6 +29,7 @@ function AccountEffects(): null {
   const { theme, language } = usePreferences();
   const applyAppearance = use(ApplyAppearanceContext);
   useEffect(() => applyAppearance({ theme, language }), [applyAppearance, theme, language]);
+  useDataRemover(deleteCachedFiles);
   useDeviceTimeZone();
   useRateRefresh();
   useGroupCacheRefresh();

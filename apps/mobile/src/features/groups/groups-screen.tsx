@@ -30,6 +30,7 @@ function GroupListPane({ query, selectedId }: { query: ServerQuery<GroupSummary[
           <EmptyState icon="people-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
             <Button label={t('createGroup')} onPress={openNewGroup} />
             <Button label={t('joinWithCode')} variant="secondary" onPress={openJoin} />
+            <TextButton label={t('importFromSplitwise')} onPress={() => router.push('/data/splitwise')} />
           </EmptyState>
         }
       />

@@ -110,6 +110,7 @@ export const ENGLISH_TEXTS = {
   replaceCodeMessage: 'The current code and link stop working. Members stay in the group.',
   join: 'Join',
   joinGroup: 'Join group',
+  importFromSplitwise: 'Import from Splitwise',
   joinWithCode: 'Join with a code',
   codeField: 'Invitation code or link',
   continue: 'Continue',

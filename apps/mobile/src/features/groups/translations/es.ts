@@ -110,6 +110,7 @@ export const SPANISH_TEXTS = {
   replaceCodeMessage: 'El código y el enlace actuales dejan de funcionar. Los integrantes siguen en el grupo.',
   join: 'Unirme',
   joinGroup: 'Unirme al grupo',
+  importFromSplitwise: 'Importar de Splitwise',
   joinWithCode: 'Unirme con un código',
   codeField: 'Código o enlace de invitación',
   continue: 'Continuar',
