@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { GOOGLE_CLIENT_ID, startLoopbackGoogle } from '../support/loopback-google';
+import { startLoopbackGoogle } from '../support/loopback-google';
 import { REPOSITORY_DIRECTORY, startThrowawayServer } from '../support/server-process';
 import { addExpense, pressDialogButton } from '../browser/support/actions';
 import { expect, test } from '../browser/support/fixtures';

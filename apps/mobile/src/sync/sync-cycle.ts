@@ -1,6 +1,6 @@
 import { getErrorCode, groupByKey, MAX_SYNC_RECORD_COUNT, type PushResponse } from '@libreta/domain';
 import { and, isNull } from 'drizzle-orm';
-import { outbox, syncState, type Transaction } from '../database';
+import { outbox, type Transaction } from '../database';
 import { holdsVersions, type OutboxVersion } from './outbox';
 import { pullChanges, SYNC_TIMEOUT_MS } from './pull-changes';
 import { readPushBatch } from './push-batch';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { askChoice, confirmDestructiveAction, Icon, ListRow, Text } from '../../ui';
+import { LinkError } from './link-error';
 import { useTranslate } from './translations';
 import { useCalendarLink } from './use-calendar-link';
 
@@ -27,22 +28,24 @@ export function CalendarSettingsRow(): ReactNode {
     linked: { label: t('disconnect'), handlePress: confirmDisconnection },
     revoked: { label: t('reconnect'), handlePress: resolveRevocation },
   }[status];
-  const statusColor = status === 'revoked' ? 'warning' : undefined;
 
   return (
-    <ListRow
-      title={t('title')}
-      subtitle={errorText ?? t(pendingAction ?? status)}
-      subtitleColor={errorText ? 'danger' : statusColor}
-      leading={<Icon name="calendar-outline" />}
-      value={
-        <Text variant="secondary" weight="semibold" color="brandText">
-          {label}
-        </Text>
-      }
-      aria-busy={Boolean(pendingAction)}
-      aria-live="polite"
-      onPress={() => void handlePress()}
-    />
+    <>
+      <ListRow
+        title={t('title')}
+        subtitle={t(pendingAction ?? status)}
+        subtitleColor={status === 'revoked' ? 'warning' : undefined}
+        leading={<Icon name="calendar-outline" />}
+        value={
+          <Text variant="secondary" weight="semibold" color="brandText">
+            {label}
+          </Text>
+        }
+        aria-busy={Boolean(pendingAction)}
+        aria-live="polite"
+        onPress={() => void handlePress()}
+      />
+      <LinkError errorText={errorText} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { askChoice, SwitchRow, type FieldProps } from '../../ui';
+import { LinkError } from './link-error';
 import { useTranslate } from './translations';
 import { useCalendarLink } from './use-calendar-link';
 
@@ -22,13 +23,16 @@ export function CalendarSyncRow({ value, onChange, error }: FieldProps<boolean>)
   };
 
   return (
-    <SwitchRow
-      icon="sync-outline"
-      label={t('syncTask')}
-      subtitle={subtitleKey && t(subtitleKey)}
-      value={value}
-      error={error ?? (value ? errorText : undefined)}
-      onChange={(isEnabled) => void changeValue(isEnabled)}
-    />
+    <>
+      <SwitchRow
+        icon="sync-outline"
+        label={t('syncTask')}
+        subtitle={subtitleKey && t(subtitleKey)}
+        value={value}
+        error={error}
+        onChange={(isEnabled) => void changeValue(isEnabled)}
+      />
+      {value && <LinkError errorText={errorText} />}
+    </>
   );
 }
