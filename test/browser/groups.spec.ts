@@ -1,0 +1,133 @@
+import { createApiGroup } from '../support/groups';
+import { buildMovement } from '../support/records';
+import { getMovementRows, pressDialogButton } from './support/actions';
+import { createApiUser, DESKTOP_VIEWPORT, expect, signIn, submitSignIn, test } from './support/fixtures';
+
+const getVisibleElements = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const selectSegment = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+
+async function fillExpense(page, amount, description) {
+  await page.getByLabel('Amount', { exact: true }).fill(amount);
+  await page.getByLabel('Description').fill(description);
+}
+
+test('three users join, split an expense and settle it', async ({ page, user, openDevice }) => {
+  const [bruno, carla] = await Promise.all([createApiUser('Bruno'), createApiUser('Carla')]);
+  const [brunoPage, carlaPage] = await Promise.all([openDevice(), openDevice()]);
+  await Promise.all([signIn(page, user, '/groups'), signIn(carlaPage, carla, '/groups')]);
+  await pressButton(page, 'Create group');
+  await page.getByLabel('Name').fill('Mendoza');
+  await page.keyboard.press('Enter');
+  await page.getByLabel('Invite people').click();
+  const link = await page.getByTestId('join-link').textContent();
+  const code = await page.getByTestId('join-code').textContent();
+  await pressButton(page, 'Close');
+
+  await signIn(brunoPage, bruno, link);
+  await pressButton(brunoPage, 'Join group');
+  await expect(brunoPage.getByTestId('group-net')).toHaveText('$ 0');
+  await pressButton(carlaPage, 'Join with a code');
+  await carlaPage.getByLabel('Invitation code or link').fill(code.toLowerCase());
+  await pressButton(carlaPage, 'Continue');
+  await pressButton(carlaPage, 'Join group');
+
+  await selectSegment(page, 'Balances');
+  await expect(page.getByTestId('balance-row')).toHaveCount(3);
+  await pressButton(page, 'Add expense');
+  await fillExpense(page, '90', 'Dinner');
+  await pressButton(page, /^Save expense/);
+  await expect(page.getByTestId('balance-row')).toHaveText([/You.*\+\$\s60$/, /Bruno.*−\$\s30$/, /Carla.*−\$\s30$/]);
+  await expect(page.getByTestId('transfer-row')).toHaveText([
+    `${bruno.name} pays you$ 30`,
+    `${carla.name} pays you$ 30`,
+  ]);
+  await expect(carlaPage.getByTestId('entry-row')).toContainText('You owe$ 30');
+
+  await pressButton(page, 'Group settings');
+  await pressButton(page, /^Payment alias/);
+  await page.getByLabel('Alias, CBU or CVU').fill('ana.mate.mp');
+  await pressButton(page, 'Save');
+  await pressButton(brunoPage, 'Settle up');
+  await brunoPage.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await pressButton(brunoPage, 'Copy alias: ana.mate.mp');
+  await expect.poll(() => brunoPage.evaluate('navigator.clipboard.readText()')).toBe('ana.mate.mp');
+  await pressButton(brunoPage, /^Record payment: You pay/);
+  await brunoPage.getByLabel('Amount', { exact: true }).fill('10');
+  await pressButton(brunoPage, /^Record payment ·/);
+  await expect(brunoPage.getByTestId('transfer-row')).toHaveText([/\$\s20$/, /\$\s30$/]);
+  await pressButton(brunoPage, 'Undo');
+  await expect(brunoPage.getByTestId('transfer-row')).toHaveText([/\$\s30$/, /\$\s30$/]);
+});
+
+test('a group stays readable offline, a draft survives, and a concurrent edit is reported', async ({
+  page,
+  user,
+  context,
+}) => {
+  const owner = await createApiUser('Ana');
+  const group = await createApiGroup(owner, ['Bruno', 'Carla']);
+  const expense = await group.addExpense(group.memberIds[0], 9_000);
+  await signIn(page, user, `/join/${group.joinCode}`);
+  await selectSegment(page, 'Bruno');
+  await pressButton(page, 'Join group');
+  await expect(page.getByTestId('entry-row')).toContainText('You owe$ 30');
+
+  await context.route('**/groups{,/**}', (route) =>
+    route.request().isNavigationRequest() ? route.fallback() : route.abort(),
+  );
+  await page.reload();
+  await expect(page.getByText('Offline. This is the last known state.')).toBeVisible();
+  await expect(page.getByTestId('entry-row')).toContainText('Dinner');
+  await pressButton(page, 'Add expense');
+  await fillExpense(page, '100', 'Taxi');
+  await selectSegment(page, 'Exact amounts');
+  for (const name of [owner.name, 'You', 'Carla']) await page.getByLabel(`Share: ${name}`).fill('33,33');
+  await expect(page.getByText('$ 0.01 left')).toBeVisible();
+  await page.getByLabel('Share: You').fill('33,34');
+  await pressButton(page, /^Save expense/);
+  await expect(page.getByText('Connect to add shared expenses')).toBeVisible();
+  await context.unrouteAll();
+  await pressButton(page, /^Save expense/);
+  await expect(page.getByTestId('entry-row').filter({ hasText: 'Taxi' })).toContainText('You lent$ 66.66');
+
+  await pressButton(page, /^Dinner/);
+  await fillExpense(page, '120', 'Dinner');
+  await owner.requestBody('PUT', `${group.path}/expenses/${expense.id}`, {
+    ...expense,
+    amountMinor: 6_000,
+    version: 1,
+  });
+  await pressButton(page, /^Save expense/);
+  await pressDialogButton(page, 'Someone else changed this expense', 'Save my version');
+  await expect(page.getByTestId('entry-row').filter({ hasText: 'Dinner' })).toContainText('You owe$ 40');
+});
+
+test('a share counts as spending while the rest shows as owed on the Dashboard', async ({ page, user }) => {
+  const group = await createApiGroup(user, ['Bruno'], 'Flat');
+  await group.addExpense(group.memberIds[0], 60_000_000, group.memberIds, { description: 'Rent' });
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await signIn(page, user, '/groups');
+  await pressButton(page, 'Group settings');
+  await page.getByRole('switch', { name: /My share counts/ }).click();
+  await page.getByRole('link', { name: 'Home' }).click();
+  await expect(getVisibleElements(page, 'balance')).toHaveText('−$ 300,000');
+  await expect(getVisibleElements(page, 'group-row')).toContainText('+$ 300,000');
+
+  await getMovementRows(page).click();
+  await pressButton(page, 'Group settings');
+  await pressButton(page, 'Delete group');
+  await pressDialogButton(page, 'Delete “Flat”?', 'Delete group');
+  await expect(page.getByRole('heading', { name: 'No groups yet' })).toBeVisible();
+  await expect(page).toHaveURL('/groups');
+});
+
+test('deleting the account signs out and leaves nothing', async ({ page, user }) => {
+  await user.seedRecords({ movements: [buildMovement()] });
+  await signIn(page, user, '/settings');
+  await pressButton(page, 'Delete account');
+  await pressDialogButton(page, 'Delete your account?', 'Delete everything');
+  await submitSignIn(page, user);
+  await expect(page.getByText('No movements yet')).toBeVisible();
+  expect((await user.sendRequest('GET', '/sync/pull')).status).toBe(401);
+});
