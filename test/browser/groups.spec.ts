@@ -122,6 +122,20 @@ test('a share counts as spending while the rest shows as owed on the Dashboard',
   await expect(page).toHaveURL('/groups');
 });
 
+test('a group chosen beside the list loads its older entries while scrolling', async ({ page, user }) => {
+  const group = await createApiGroup(user, ['Bruno'], 'Flat');
+  await group.addExpense(group.memberIds[0], 100, group.memberIds, { description: 'Oldest' });
+  await Promise.all(Array.from({ length: 55 }, () => group.addExpense(group.memberIds[0], 100)));
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await signIn(page, user, (await createApiGroup(user)).path);
+  await pressButton(page, /^Flat/);
+  await getVisibleElements(page, 'entry-row').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3_000);
+    await expect(page.getByText('Oldest')).toBeVisible({ timeout: 300 });
+  }).toPass();
+});
+
 test('deleting the account signs out and leaves nothing', async ({ page, user }) => {
   await user.seedRecords({ movements: [buildMovement()] });
   await signIn(page, user, '/settings');

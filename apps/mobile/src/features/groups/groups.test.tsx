@@ -64,3 +64,27 @@ it('removes a guest and shows the replaced invitation link', async () => {
   expect(joinCode).not.toBe(group.joinCode);
   await waitFor(() => expect(screen.getByTestId('join-link')).toHaveTextContent(new RegExp(`/join/${joinCode}$`)));
 });
+
+it('chooses the group of a new expense', async () => {
+  const user = await createApiUser();
+  await Promise.all([createApiGroup(user, ['Carla'], 'Flat'), createApiGroup(user)]);
+  renderApp(user, '/groups/add-expense');
+  await pressText('Flat');
+  expect(await screen.findByText('Among 2 people')).toBeOnTheScreen();
+});
+
+it('deletes an expense and stores a payment alias', async () => {
+  const user = await createApiUser();
+  const group = await createApiGroup(user, ['Carla']);
+  await group.addExpense(group.memberIds[0], 100);
+  renderApp(user, group.path);
+  await pressText('Dinner');
+  await pressText('Delete');
+  await pressAlertButton('Delete');
+  await screen.findByText('No expenses yet');
+  await pressLabel('Group settings');
+  await pressText('Payment alias');
+  await fillField('Alias, CBU or CVU', 'ana.mate.mp');
+  await pressText('Save');
+  expect(await screen.findByText('ana.mate.mp')).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import {
   type GroupDetail,
 } from '@libreta/domain';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { formatMoney, useCommonTranslate } from '../../../i18n';
 import { useAccount, useRecordId, useToday } from '../../../state';
 import {
@@ -38,6 +38,7 @@ function PaymentForm({ group }: { group: GroupDetail }): ReactNode {
   const account = useAccount();
   const today = useToday();
   const id = useRecordId();
+  const [isRecorded, setIsRecorded] = useState(false);
   const { members, membership, settlement, currency } = group;
   const parameters = useLocalSearchParams<{ from?: string; to?: string }>();
   const fromMemberId = parameters.from ?? membership.memberId;
@@ -53,6 +54,7 @@ function PaymentForm({ group }: { group: GroupDetail }): ReactNode {
     initialValues: { fromMemberId, toMemberId, amount: initialAmount, date: today },
     async onSubmit({ amount, ...values }) {
       await sendGroupWrite(account, 'POST', paymentsPath, { ...values, id, amountMinor: parseAmountOrZero(amount) });
+      setIsRecorded(true);
       showToast(t('paymentRecorded'), { label: tCommon('undo'), onPress: undoPayment });
     },
   });
@@ -60,6 +62,7 @@ function PaymentForm({ group }: { group: GroupDetail }): ReactNode {
   const amountMinor = parseAmountOrZero(form.values.amount);
   const remainingMinor = (findTransfer(settlement, form.values)?.amountMinor ?? 0) - amountMinor;
   const memberOptions = members.map((member) => toMemberOption(group, member));
+  const isTransferOutdated = Boolean(parameters.to) && !requestedTransfer && !form.isSubmitting && !isRecorded;
   const title = t('recordPayment');
   return (
     <FormScreen
@@ -85,9 +88,7 @@ function PaymentForm({ group }: { group: GroupDetail }): ReactNode {
         <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />
       </ListGroup>
       {remainingMinor > 0 && <Notice message={t('stillOwed', { amount: formatMoney(remainingMinor, currency) })} />}
-      {Boolean(parameters.to) && !requestedTransfer && !form.isSubmitting && (
-        <Notice tone="warning" message={t('transferGone')} />
-      )}
+      {isTransferOutdated && <Notice tone="warning" message={t('transferGone')} />}
     </FormScreen>
   );
 }

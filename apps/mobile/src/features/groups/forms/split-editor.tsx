@@ -157,7 +157,7 @@ export function SplitEditor({ group, members, split, value: draft, onChange }: S
 }
 
 const useStyles = defineStyles((colors) => ({
-  status: { minHeight: MIN_TARGET_SIZE },
+  status: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' },
   input: {
     width: 128,
     paddingHorizontal: SPACING.md,
