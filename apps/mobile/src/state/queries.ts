@@ -65,7 +65,8 @@ async function runQuery<Data>(
     return { data: await read(extra as Account) };
   } catch (error) {
     const code = getErrorCode(error);
-    if (code === 'unexpected') console.error(error);
+    // A query that is still running when the session ends can find its database deleted.
+    if (code === 'unexpected' && !(extra as Account).syncEngine.isStopped()) console.error(error);
     return { error: { code } };
   }
 }

@@ -79,7 +79,7 @@ export class SyncEngine {
     return this.groupChangeChannel.subscribe(listener);
   }
 
-  private isStopped(): boolean {
+  isStopped(): boolean {
     return this.abortController.signal.aborted;
   }
 
