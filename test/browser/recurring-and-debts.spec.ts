@@ -105,7 +105,7 @@ test('a loan is listed under type debt, marked paid and undone through its movem
   await form.getByRole('switch', { name: 'Money moves now' }).click();
   await form.getByRole('button', { name: /^Save debt/ }).click();
   await expect(page.getByTestId('balance')).toHaveText('−$ 50,000');
-  await expect(page.getByTestId('upcoming-section')).toContainText('CarlaOverdue since yesterday');
+  await expect(page.getByTestId('upcoming-section')).toContainText('CarlaI owe · Overdue since yesterday');
 
   await page.getByRole('link', { name: 'Debts' }).click();
   await expect(getVisible(page, 'currency-totals')).toHaveText('I owe$ 5,000Owed to me$ 50,000');
