@@ -38,9 +38,9 @@ function PhoneContent(): ReactNode {
       <TodayTasks />
       <BudgetAlerts />
       <UpdateNotice />
-      <UpcomingSection />
       <OpenGroupBalances />
       <RecentMovements />
+      <UpcomingSection />
     </>
   );
 }
