@@ -108,3 +108,38 @@ test('deleting a repeating task skips one occurrence or stops the series', async
   await expect(page.getByText('No tasks for this day')).toBeVisible();
   await expect.poll(() => user.pullRecords('tasks')).toMatchObject([{ deleted: true }, { deleted: true }]);
 });
+
+test('long lists load in pages and in reading order, and overdue tasks can be hidden', async ({ page, user }) => {
+  const indexes = [...Array(70).keys()];
+  const getPastDate = (dayCount) => addDaysToDate(getToday(), -dayCount);
+  await user.seedRecords({
+    tasks: [
+      buildTask({ title: 'Pay rent', date: getToday() }),
+      ...indexes.map((index) => buildTask({ title: `Task ${index}.`, date: getPastDate(100 - index) })),
+      ...indexes.map((index) => {
+        const date = getPastDate(index + 1);
+        return buildTask({ title: `Task ${index}.`, date, status: 'done', completedAt: `${date}T15:00:00.000Z` });
+      }),
+    ],
+  });
+  async function expectLastPageInOrder() {
+    await getTaskRows(page).filter({ hasText: 'Task 0.' }).hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 1_500);
+      const rowIndexes = (await getTaskRows(page).allTextContents())
+        .join()
+        .match(/(?<=Task )\d+/g)
+        .map(Number);
+      expect(rowIndexes.slice(-5)).toEqual(indexes.slice(-5));
+      expect(rowIndexes).toEqual(indexes.filter((index) => rowIndexes.includes(index)));
+    }).toPass({ intervals: [100], timeout: 20_000 });
+  }
+
+  await signIn(page, user, '/tasks');
+  await page.getByRole('button', { name: 'Hide overdue' }).click();
+  await expect(getTaskRows(page)).toHaveText([/Pay rent/]);
+  await page.getByRole('button', { name: 'Show overdue' }).click();
+  await expectLastPageInOrder();
+  await page.getByRole('radio', { name: 'History' }).click();
+  await expectLastPageInOrder();
+});
