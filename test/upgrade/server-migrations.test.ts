@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { openDatabase, runOnConnection } from '@libreta/server/database/connection';
+import { openDatabase } from '@libreta/server/database/connection';
 import { migrateDatabase } from '@libreta/server/database/migrate';
 import { createLogger } from '@libreta/server/logger';
 import { SERVER_DIRECTORY } from '@libreta/server/server-directory';
@@ -17,7 +17,7 @@ async function applyFirstMigration(database) {
   const journalPath = path.join(migrationsFolder, 'meta/_journal.json');
   const journal = JSON.parse(readFileSync(journalPath, 'utf8'));
   writeFileSync(journalPath, JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }));
-  await runOnConnection(database, (connection) => migrate(connection, { migrationsFolder }));
+  await migrate(database, { migrationsFolder });
   rmSync(migrationsFolder, { recursive: true });
 }
 

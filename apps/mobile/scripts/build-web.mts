@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
@@ -9,6 +9,9 @@ import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expo-command.mjs';
 
 // Builds the Expo project in the working directory, `apps/mobile` or `dev`, into its `dist` directory.
 const OUTPUT_DIRECTORY = 'dist';
+
+/** Metro moves what two on-demand bundles share into a common one, which the sign-in screen has to download. */
+const MAX_COMMON_BUNDLE_BYTES = 50_000;
 
 /** Writes the `.br` and `.gz` files that the server sends in place of the original. */
 async function precompressFile(filePath: string): Promise<void> {
@@ -34,6 +37,11 @@ await build({
 });
 
 const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+const commonBundleName = fileNames.find((name) => path.basename(name).startsWith('__common-'));
+const commonBundleBytes = commonBundleName ? (await stat(path.join(OUTPUT_DIRECTORY, commonBundleName))).size : 0;
+if (commonBundleBytes > MAX_COMMON_BUNDLE_BYTES) {
+  throw new Error(`${commonBundleName} has ${commonBundleBytes} bytes; an on-demand module imports an index file`);
+}
 await Promise.all(
   fileNames
     .filter((name) => /\.(js|css|wasm|ttf)$/.test(name))

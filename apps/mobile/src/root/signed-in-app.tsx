@@ -1,5 +1,8 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
+// Evaluated with this bundle, so that it is ready while the user signs in or SQLite opens.
+import '../features/dashboard';
+import '../features/shell';
 import { browserPage } from '../platform/browser-page';
 import { AccountProvider, type AccountProviderProps } from './account-provider';
 

@@ -1,4 +1,4 @@
-import { FONT_FAMILIES, MIN_TARGET_SIZE, SPACING, TEXT_VARIANTS, type Colors } from '../../../ui';
+import { FONT_FAMILIES, MIN_TARGET_SIZE, SPACING, TEXT_VARIANTS, type Colors } from '../../../ui/theme/tokens';
 
 const SYSTEM_FONTS = 'system-ui, -apple-system, Roboto, sans-serif';
 const CHECKBOX_SIZE = 20;

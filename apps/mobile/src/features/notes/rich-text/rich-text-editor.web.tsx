@@ -7,7 +7,8 @@ import { EditorContent, useEditor, useEditorState, type UseEditorOptions } from 
 import StarterKit from '@tiptap/starter-kit';
 import { clsx } from 'clsx';
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { SPACING, useColors, useIsWideLayout } from '../../../ui';
+import { useColors, useIsWideLayout } from '../../../ui/theme/theme';
+import { SPACING } from '../../../ui/theme/tokens';
 import { convertPastedHtml } from './convert-pasted-html';
 import { createEditorCss } from './editor-css';
 import { preserveSpaces } from './preserve-spaces';
