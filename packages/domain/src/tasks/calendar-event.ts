@@ -1,6 +1,6 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { RECORD_COLORS } from '../colors';
 import { addDaysToDate, type CalendarDate } from '../dates/calendar-date';
+import { getEpochMsInTimeZone } from '../dates/time-zone';
 import type { Task } from './task';
 
 const TIMED_EVENT_DURATION_MS = 30 * 60_000;
@@ -35,7 +35,7 @@ export interface CalendarEvent {
 
 function computeEventTimes({ date, time }: Task, timeZone: string): Pick<CalendarEvent, 'start' | 'end'> {
   if (!time) return { start: { date }, end: { date: addDaysToDate(date, 1) } };
-  const startMs = fromZonedTime(`${date}T${time}:00`, timeZone).getTime();
+  const startMs = getEpochMsInTimeZone(date, time, timeZone);
   return {
     start: { dateTime: new Date(startMs).toISOString(), timeZone },
     end: { dateTime: new Date(startMs + TIMED_EVENT_DURATION_MS).toISOString(), timeZone },

@@ -1,4 +1,4 @@
-import { isTimeZone } from '@libreta/domain';
+import { findCanonicalTimeZone, isTimeZone } from '@libreta/domain';
 import { useCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 import { defineLocalValue } from '../../database';
@@ -7,18 +7,13 @@ import { writeRecords } from '../../sync';
 
 const reportedTimeZone = defineLocalValue<string>('reportedTimeZone');
 
-/** One zone has several names: Chromium reports America/Argentina/Buenos_Aires as America/Buenos_Aires. */
-function getCanonicalName(timeZone: string): string {
-  return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
-}
-
 /** A device reports its zone only when that changes, so two devices in different zones do not alternate. */
 function reportTimeZone(account: Account, timeZone: string): Promise<void> {
   return writeRecords(account, async (writer) => {
     if ((await reportedTimeZone.read(writer.transaction)) === timeZone) return;
     await reportedTimeZone.write(writer.transaction, timeZone);
     const preferences = await writer.findRecord('preferences', account.user.id);
-    if (preferences && getCanonicalName(preferences.timeZone) === getCanonicalName(timeZone)) return;
+    if (preferences && findCanonicalTimeZone(preferences.timeZone) === findCanonicalTimeZone(timeZone)) return;
     await writer.updateRecord('preferences', account.user.id, { timeZone });
   });
 }
