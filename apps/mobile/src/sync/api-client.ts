@@ -34,6 +34,16 @@ function parseBody(status: number, text: string): unknown {
   }
 }
 
+/** On Android `response.text()` never settles once the connection breaks, and ignores `signal`. */
+function readBodyText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = (): void => reject(new Error('signal was aborted before the end of the body'));
+    if (signal.aborted) rejectAsAborted();
+    signal.addEventListener('abort', rejectAsAborted);
+    response.text().then(resolve, reject);
+  });
+}
+
 export function createApiClient({ serverUrl, fetch, token, onUnauthorized }: ApiClientOptions): ApiClient {
   async function sendRequest(method: HttpMethod, path: string, options: RequestOptions): Promise<[number, string]> {
     const { body, query = {}, timeoutMs = DEFAULT_TIMEOUT_MS, signal } = options;
@@ -56,7 +66,7 @@ export function createApiClient({ serverUrl, fetch, token, onUnauthorized }: Api
           ...(token && { authorization: `Bearer ${token}` }),
         },
       });
-      return [response.status, await response.text()];
+      return [response.status, await readBodyText(response, controller.signal)];
     } catch (cause) {
       throw new CodedError('offline', `${method} ${path} got no response within timeoutMs=${timeoutMs}`, { cause });
     } finally {
