@@ -22,6 +22,7 @@ export function createServices(overrides) {
   return {
     serverUrl,
     fetch: fetchOverHttp,
+    sessionStorage: { readInstallationId: async () => 'test-installation' },
     sqliteStorage: createNodeSqliteStorage(),
     calendarGrantProvider: fakeCalendarGrantProvider,
     ...overrides,

@@ -4,7 +4,14 @@ import { getTableName } from 'drizzle-orm';
 import { findLiveRecord, openLocalDatabase, preferences, syncState } from '../database';
 import { getDatabaseName } from '../database/sql-connection';
 import { subscribeToForeground, subscribeToNetworkChange } from '../platform/app-lifecycle';
-import { createApiClient, postDueOccurrences, readSyncState, SyncEngine, type Replica } from '../sync';
+import {
+  createApiClient,
+  postDueOccurrences,
+  readSyncState,
+  renewCopiedDeviceId,
+  SyncEngine,
+  type Replica,
+} from '../sync';
 import type { Account } from './account';
 import { removeExternalCopies } from './external-copy';
 import { queryApi } from './queries';
@@ -81,6 +88,8 @@ export async function openAccount(
     }),
     getDeviceNowMs: () => Date.now(),
   };
+  const installationId = await services.sessionStorage.readInstallationId?.();
+  if (installationId) await renewCopiedDeviceId(client.database, installationId);
   const account: Account = {
     ...client,
     user,

@@ -1,4 +1,5 @@
 export * from './api-client';
+export * from './device-id';
 export { countOutboxEntries, readBaseVersions } from './outbox';
 export { READ_CHUNK_SIZES } from './push-batch';
 export * from './record-writer';
