@@ -41,7 +41,8 @@ export function RootLayout(): ReactNode {
             unstable_screenErrorBoundary={ScreenErrorBoundary}
             screenOptions={({ route }) => ({
               headerShown: false,
-              presentation: isFormRoute(route) ? FORM_PRESENTATION : 'card',
+              // With an explicit `card`, iOS would draw a screen that a link opens behind an open form.
+              presentation: isFormRoute(route) ? FORM_PRESENTATION : undefined,
             })}
             screenLayout={({ route, children }) =>
               Platform.OS === 'web' && !isFormRoute(route) ? (
