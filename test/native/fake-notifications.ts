@@ -2,6 +2,7 @@
 export const notificationState = {
   isGranted: false,
   grantsOnRequest: true,
+  canAskAgain: true,
   scheduledRequests: new Map(),
   lastResponse: null,
 };
@@ -13,9 +14,14 @@ export const fakeNotifications = {
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
-  getPermissionsAsync: async () => ({ granted: notificationState.isGranted, canAskAgain: true }),
+  getPermissionsAsync: async () => ({
+    granted: notificationState.isGranted,
+    canAskAgain: notificationState.canAskAgain,
+  }),
   requestPermissionsAsync: jest.fn(async () => {
     notificationState.isGranted = notificationState.grantsOnRequest;
+    // iOS prompts once, and Android once more after a refusal.
+    notificationState.canAskAgain = process.env.EXPO_OS === 'android';
   }),
   getAllScheduledNotificationsAsync: async () => [...notificationState.scheduledRequests.values()],
   scheduleNotificationAsync: async (request) => notificationState.scheduledRequests.set(request.identifier, request),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import type { LocalNotification, NotificationScheduler } from './notifications.types';
 
+const IS_ANDROID = process.env.EXPO_OS === 'android';
 const CHANNEL_ID = 'reminders';
 
 /** Android reports `denied` with `canAskAgain` both before the first prompt and after the first refusal. */
@@ -26,7 +27,9 @@ export const notificationScheduler: NotificationScheduler | null = {
   async getPermission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return 'granted';
-    return canAskAgain && !(await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) ? 'undetermined' : 'denied';
+    // An iOS backup carries the key to a phone that has never asked, where the settings offer no switch yet.
+    const wasRefused = IS_ANDROID && (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) !== null;
+    return canAskAgain && !wasRefused ? 'undetermined' : 'denied';
   },
 
   async requestPermission() {
@@ -35,7 +38,7 @@ export const notificationScheduler: NotificationScheduler | null = {
   },
 
   async configureChannel(name) {
-    if (process.env.EXPO_OS !== 'android') return;
+    if (!IS_ANDROID) return;
     const importance = Notifications.AndroidImportance.HIGH;
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
   },

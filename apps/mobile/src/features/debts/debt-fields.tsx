@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
 import { useToday } from '../../state';
 import { DateRow, ListGroup, SegmentedControl, SwitchRow, TextField, TextRow, type FormFields } from '../../ui';
+import { ReminderPermissionNotice } from '../reminders';
 import type { DebtValues } from './debt-values';
 import { useTranslate } from './translations';
 
@@ -45,6 +46,7 @@ export function DebtFields({ fields, isNew, children }: DebtFieldsProps): ReactN
         )}
         {children}
       </ListGroup>
+      {dueDate.value !== null && <ReminderPermissionNotice />}
     </>
   );
 }

@@ -21,7 +21,12 @@ async function renderWithRecords(changes, location) {
 }
 
 beforeEach(async () => {
-  Object.assign(notificationState, { isGranted: false, grantsOnRequest: true, scheduledRequests: new Map() });
+  Object.assign(notificationState, {
+    isGranted: false,
+    grantsOnRequest: true,
+    canAskAgain: true,
+    scheduledRequests: new Map(),
+  });
   fakeNotifications.requestPermissionsAsync.mockClear();
   fakeNotifications.dismissAllNotificationsAsync.mockClear();
   await AsyncStorage.clear();
@@ -88,6 +93,13 @@ describe('reminders', () => {
     await screen.findByText('Prune');
     expect(fakeNotifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
     expect(listScheduledRequests()).toEqual([]);
+  });
+
+  it('says in the form of a due debt that notifications are off', async () => {
+    notificationState.canAskAgain = false;
+    const debt = buildDebt({ dueDate: getDate(3) });
+    await renderWithRecords({ debts: [debt] }, `/debts/${debt.id}`);
+    expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
   });
 });
 
