@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 const BRAND_FILL = '#C6F12E';
 
@@ -22,14 +23,37 @@ const LOCATION_PERMISSION_TEXTS = {
   es: 'Libreta usa tu ubicación durante una caminata para dibujar el recorrido y medir la distancia.',
 };
 
+/** Permissions that Expo's template and libraries declare for features that Libreta does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+/** expo-notifications always adds the push entitlement, and expo-task-manager the `fetch` background mode. */
+function removeUnusedIosCapabilities(config: ExpoConfig): ExpoConfig {
+  const configWithoutPush = withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+  return withInfoPlist(configWithoutPush, (infoPlist) => {
+    infoPlist.modResults.UIBackgroundModes = ['location'];
+    return infoPlist;
+  });
+}
+
 /** `appDirectory` is the path of this directory from the Expo project that uses the configuration. */
 export function createAppConfig(appDirectory: string, applicationId: string): ExpoConfig {
-  const serverUrl = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost');
-  const linkHosts = serverUrl.protocol === 'https:' ? [serverUrl.hostname] : [];
+  const { protocol, hostname: host } = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost');
+  const hasAppLinks = protocol === 'https:';
   const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   const assetsDirectory = `${appDirectory}/assets`;
 
-  return {
+  return removeUnusedIosCapabilities({
     name: 'Libreta',
     slug: 'libreta',
     scheme: 'libreta',
@@ -48,7 +72,9 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
       // The first version whose ASWebAuthenticationSession accepts an https callback.
       deploymentTarget: '17.4',
       supportsTablet: true,
-      associatedDomains: linkHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
+      // Even an empty list adds the entitlement, which a free Apple account cannot sign.
+      associatedDomains: hasAppLinks ? [`applinks:${host}`, `webcredentials:${host}`] : undefined,
+      config: { usesNonExemptEncryption: false },
     },
     android: {
       package: applicationId,
@@ -59,18 +85,23 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
         // expo-task-manager delivers locations through persisted jobs, which Android schedules only with this permission.
         'android.permission.RECEIVE_BOOT_COMPLETED',
       ],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       config: { googleMaps: { apiKey: googleMapsApiKey } },
       adaptiveIcon: {
         foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetsDirectory}/adaptive-icon.png`,
         backgroundColor: BRAND_FILL,
       },
-      intentFilters: linkHosts.map((host) => ({
-        action: 'VIEW',
-        autoVerify: true,
-        category: ['BROWSABLE', 'DEFAULT'],
-        data: APP_LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
-      })),
+      intentFilters: hasAppLinks
+        ? [
+            {
+              action: 'VIEW',
+              autoVerify: true,
+              category: ['BROWSABLE', 'DEFAULT'],
+              data: APP_LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+            },
+          ]
+        : [],
     },
     web: { output: 'single', favicon: `${assetsDirectory}/favicon.png` },
     plugins: [
@@ -104,7 +135,7 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
       'expo-web-browser',
       '@react-native-community/datetimepicker',
     ],
-  };
+  });
 }
 
 export default createAppConfig('.', process.env.APPLICATION_ID ?? 'ar.libreta.app');
