@@ -7,6 +7,7 @@ const TRANSPILED_PACKAGES = [
   '@?expo',
   'standard-navigation',
   '@shopify/flash-list',
+  '@10play',
   '@reduxjs',
   'react-redux',
   'immer',
@@ -22,7 +23,11 @@ function createProject(platform) {
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+          caller: { name: 'metro', bundler: 'metro', platform },
+        },
       ],
     },
     transformIgnorePatterns: [

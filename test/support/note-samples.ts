@@ -12,7 +12,7 @@ function buildTaskItemHtml(isChecked, contentHtml) {
 /** Every format, as both editors write it. */
 export const FORMATTED_NOTE_HTML = [
   '<h1>Mendoza</h1><h2>Antes de salir</h2>',
-  '<p><strong>bold</strong> <em>italic</em> <u>underline</u> <s>strike</s> </p>',
+  '<p><strong>bold</strong> <em>italic</em> <u>underline</u> <s>strike</s></p>',
   '<p>&lt;b&gt; &amp; "ñ"  two spaces<br>line</p>',
   '<ul><li><p>yerba</p><ul><li><p>suave</p></li></ul></li></ul>',
   '<ol><li><p>first</p></li></ol>',
