@@ -7,6 +7,8 @@ const MAX_RESULT_COUNT = 25;
 /** Bounds the work of one query. */
 const MAX_WORD_COUNT = 12;
 const MIN_FUZZY_LENGTH = 4;
+/** As in "2 empanadas". */
+const LEADING_QUANTITY = /^\s*\d+\s/;
 
 export type SearchFoods = (query: string, language: Language) => FoodRow[];
 
@@ -107,7 +109,7 @@ export async function createFoodSearch(rows: FoodRow[]): Promise<SearchFoods> {
   }
 
   return (query, language) => {
-    const words = [...new Set(listWords(query))].slice(0, MAX_WORD_COUNT);
+    const words = [...new Set(listWords(query.replace(LEADING_QUANTITY, '')))].slice(0, MAX_WORD_COUNT);
     return listMatches(words, language).slice(0, MAX_RESULT_COUNT);
   };
 }

@@ -46,13 +46,16 @@ function stopWatch(): void {
 
 function startWatch(onFixes: FixHandler): void {
   stopWatch();
+  const startedAtMs = Date.now();
   let hasPosition = false;
   const releaseWakeLock = holdWakeLock();
   const watchId = navigator.geolocation.watchPosition(
     (position) => {
       hasPosition = true;
       lastProblem = null;
-      void onFixes([toLocationFix(position)]);
+      const fix = toLocationFix(position);
+      // A position that has not changed keeps its earlier timestamp, and is still the current one.
+      void onFixes([fix.t < startedAtMs ? { ...fix, t: Date.now() } : fix]);
     },
     (error) => {
       // After a first position, POSITION_UNAVAILABLE is a lost signal, and the watch goes on.

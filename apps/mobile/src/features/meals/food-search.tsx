@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useCommonTranslate, useLanguage } from '../../i18n';
 import {
   Button,
+  Column,
   ListGroup,
   ListRow,
   LoadingIndicator,
@@ -13,6 +14,7 @@ import {
   Section,
   Text,
   useDebouncedValue,
+  useIsWideLayout,
 } from '../../ui';
 import { EntryRow } from './entry-row';
 import { createFoodSelection, createManualSelection, type FoodSelection } from './food-selection';
@@ -25,6 +27,8 @@ const SEARCH_DELAY_MS = 200;
 const MAX_RECENT_COUNT = 20;
 /** Leaves the first search results above the keyboard. */
 const MAX_MATCHING_RECENT_COUNT = 3;
+/** Limits how far the search field of a centered dialog moves as the results change. */
+const DIALOG_LIST_MIN_HEIGHT = 520;
 
 interface FoodListProps {
   searchText: string;
@@ -96,6 +100,7 @@ interface FoodSearchProps extends FoodListProps {
 
 export function FoodSearch({ searchText, onSearchTextChange, onSelect }: FoodSearchProps): ReactNode {
   const t = useTranslate();
+  const isWide = useIsWideLayout();
   const listProps = { searchText: searchText.trim(), onSelect };
   return (
     <ModalScreen
@@ -116,11 +121,13 @@ export function FoodSearch({ searchText, onSearchTextChange, onSelect }: FoodSea
         value={searchText}
         onChange={onSearchTextChange}
       />
-      <RecentFoods {...listProps} />
-      {listProps.searchText !== '' && <SearchResults {...listProps} />}
-      <Text variant="footnote" color="textSecondary">
-        {t(listProps.searchText ? 'dataCredit' : 'searchHint')}
-      </Text>
+      <Column gap="lg" style={isWide && { minHeight: DIALOG_LIST_MIN_HEIGHT }}>
+        <RecentFoods {...listProps} />
+        {listProps.searchText !== '' && <SearchResults {...listProps} />}
+        <Text variant="footnote" color="textSecondary">
+          {t(listProps.searchText ? 'dataCredit' : 'searchHint')}
+        </Text>
+      </Column>
     </ModalScreen>
   );
 }

@@ -16,7 +16,7 @@ import { formatNumber, useCommonTranslate } from '../../i18n';
 import type { LocationProblem } from '../../platform/location.types';
 import { useAccount } from '../../state';
 import { askChoice, Button, Notice, Row, runAction, type ColorToken } from '../../ui';
-import { discardWalk, finishWalk, updateActiveWalk } from './active-walk-store';
+import { discardWalk, finishWalk, readActiveWalk, updateActiveWalk } from './active-walk-store';
 import { LocationProblemCard } from './location-problem-card';
 import { RouteMap } from './map/route-map';
 import { useLiveRoute } from './queries';
@@ -73,7 +73,9 @@ function WalkControls({ walk, location }: LiveWalkProps): ReactNode {
       ],
     });
   const stopRecording = async (): Promise<void> => {
-    const choice = walk.pointCount > 0 ? 'save' : await askToSaveEmptyWalk();
+    // Read again, because fixes can be queued behind the `walk` that was rendered.
+    const storedWalk = await readActiveWalk(account.database.reader);
+    const choice = storedWalk?.pointCount === 0 ? await askToSaveEmptyWalk() : 'save';
     if (choice === 'discard') await discardWalk(account);
     const walkId = choice === 'save' && (await finishWalk(account));
     if (walkId) router.push(`/walks/${walkId}`);

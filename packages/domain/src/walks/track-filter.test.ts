@@ -1,0 +1,75 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { buildFixes, offsetCoordinates } from '../../../../test/support/tracks';
+import { computeDistanceM } from './route';
+import { computeTrackDistance } from './track-filter';
+
+it('measures one degree of latitude, and a step across the antimeridian', () => {
+  expect(computeDistanceM({ lat: -34, lng: -58 }, { lat: -35, lng: -58 })).toBeCloseTo(111_195, 0);
+  expect(computeDistanceM({ lat: 0, lng: 179.9999 }, { lat: 0, lng: -179.9999 })).toBeCloseTo(22.2, 1);
+});
+
+it('adds up steps that are each below the minimum displacement', () => {
+  expect(computeTrackDistance(buildFixes(600, { stepM: 1.5, stepMs: 1_000 }))).toBeCloseTo(900);
+  expect(computeTrackDistance([])).toBe(0);
+});
+
+it.each([
+  [30, 200],
+  [30.1, 0],
+  [0, 0],
+  [-1, 0],
+  [NaN, 0],
+])('with accuracyM=%d counts %d m', (accuracyM, expectedDistanceM) => {
+  const fixes = buildFixes(5, { stepM: 40, stepMs: 30_000 }).map((fix) => ({ ...fix, accuracyM }));
+  expect(computeTrackDistance(fixes)).toBeCloseTo(expectedDistanceM);
+});
+
+it('counts 14.8 km/h and ignores 15.1 km/h', () => {
+  expect(computeTrackDistance(buildFixes(10, { stepM: 41 }))).toBeCloseTo(410);
+  expect(computeTrackDistance(buildFixes(10, { stepM: 42 }))).toBe(0);
+});
+
+it('neither adds nor loses distance for a single outlier at any index', () => {
+  const fixes = buildFixes(20, { startMs: 10_000 });
+  const property = fc.property(fc.nat(21), fc.integer({ min: 100, max: 100_000 }), (index, eastM) => {
+    const outlier = { ...offsetCoordinates(0, eastM), t: index * 10_000 + 5_000, accuracyM: 5 };
+    expect(computeTrackDistance(fixes.toSpliced(index, 0, outlier))).toBeCloseTo(200);
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+it('bridges a short run of scattered outliers', () => {
+  const fixes = buildFixes(60, { stepM: 1.5, stepMs: 1_000 }).map((fix, index) =>
+    index >= 20 && index < 23 ? { ...fix, ...offsetCoordinates(0, index * 50) } : fix,
+  );
+  expect(computeTrackDistance(fixes)).toBeCloseTo(90);
+});
+
+it('skips a bus ride with a stop, and resumes counting after it', () => {
+  const fixes = [
+    ...buildFixes(30),
+    ...buildFixes(10, { startM: 300, startMs: 300_000, stepM: 100 }),
+    ...buildFixes(30, { startM: 1_300, startMs: 400_000, stepM: 0 }),
+    ...buildFixes(10, { startM: 1_300, startMs: 700_000, stepM: 100 }),
+    ...buildFixes(20, { startM: 2_300, startMs: 800_000 }),
+  ];
+  expect(computeTrackDistance(fixes)).toBeCloseTo(500);
+});
+
+it('counts 300 m across a four-minute signal gap', () => {
+  expect(computeTrackDistance(buildFixes(1, { stepM: 300, stepMs: 240_000 }))).toBeCloseTo(300);
+});
+
+it('gains no distance from the drift of a stationary phone', () => {
+  const fixes = buildFixes(600, { stepMs: 1_000 }).map((fix, index) => ({
+    ...fix,
+    ...offsetCoordinates(3 * Math.sin(index / 7), 3 * Math.cos(index / 11)),
+  }));
+  expect(computeTrackDistance(fixes)).toBe(0);
+});
+
+it('ignores repeated and out-of-order fixes', () => {
+  const fixes = buildFixes(10);
+  expect(computeTrackDistance([...fixes.slice(0, 6), fixes[5], fixes[1], ...fixes.slice(6)])).toBeCloseTo(100);
+});

@@ -1,0 +1,73 @@
+import { addDaysToDate } from '@libreta/domain';
+import { buildMealEntry } from '../support/records';
+import { pressDialogButton } from './support/actions';
+import { expect, getToday, signIn, test } from './support/fixtures';
+
+test('a day is logged by copying, editing, searching and deleting', async ({ page, user }) => {
+  const yesterdayEntry = { date: addDaysToDate(getToday(), -1), source: 'search', grams: 100, kcalPer100g: 250 };
+  await user.seedRecords({ mealEntries: [buildMealEntry(yesterdayEntry)] });
+  await signIn(page, user, '/meals');
+  const dayTotal = page.getByTestId('day-calories');
+  await expect(dayTotal).toHaveText('0 kcal');
+  await page.getByRole('button', { name: /Copy from yesterday/ }).click();
+  await page.getByRole('button', { name: /^Tarta/ }).click();
+  await page.getByLabel('Grams').fill('150');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: /^Tarta/ })).toContainText('375 kcal');
+  await expect(dayTotal).toHaveText('375 kcal');
+
+  await page.getByRole('button', { name: 'Add food: Breakfast' }).click();
+  await page.getByRole('searchbox', { name: 'Search foods' }).fill('manzanas');
+  await page.getByTestId('food-row').first().click();
+  await page.getByRole('radio', { name: /1 small/ }).click();
+  await page.getByRole('button', { name: 'Increase quantity' }).click();
+  await page.getByRole('button', { name: /^Save · 135/ }).click();
+  await expect(page.getByTestId('meal-breakfast')).toContainText(/135\skcal.*Apple260\sg/);
+  await expect(dayTotal).toHaveText('510 kcal');
+
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(dayTotal).toHaveText('250 kcal');
+  await page.getByRole('radio', { name: /510/ }).click();
+  await page.getByRole('button', { name: /^Tarta 150/ }).click();
+  await pressDialogButton(page, 'Edit food', 'Delete');
+  await pressDialogButton(page, 'Delete “Tarta”?', 'Delete');
+  await expect(dayTotal).toHaveText('135 kcal');
+  await expect
+    .poll(() => user.pullRecords('mealEntries'))
+    .toContainEqual(expect.objectContaining({ foodId: '09003', grams: 260, kcal: 135, source: 'search' }));
+});
+
+test('a slow, failing or offline search offers manual entry and the recent foods', async ({ page, context, user }) => {
+  await context.route('**/foods?q=slow*', () => undefined);
+  await context.route('**/foods?q=Guiso*', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
+  await signIn(page, user, '/meals');
+  const searchBox = page.getByRole('searchbox', { name: 'Search foods' });
+  const failureNotice = page.getByText(/Search is not available/);
+  await page.getByRole('button', { name: 'Add food: Lunch' }).click();
+  await searchBox.fill('slow');
+  await expect(failureNotice).toBeVisible();
+  await searchBox.fill('milanesa');
+  await expect(page.getByTestId('food-row').first()).toContainText(/approximate.*≈/);
+  await searchBox.fill('Guiso de la abuela');
+  await expect(failureNotice).toBeVisible();
+
+  await page.getByRole('button', { name: 'Enter manually' }).click();
+  await expect(page.getByLabel('Name')).toHaveValue('Guiso de la abuela');
+  await expect(page.getByLabel('Calories (kcal)')).toBeFocused();
+  await page.keyboard.type('480');
+  await page.getByLabel('Grams (optional)').fill('400');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('day-calories')).toHaveText('480 kcal');
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Add food: Dinner' }).click();
+  await searchBox.fill('abuela');
+  await expect(failureNotice).toBeVisible();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Guiso de la abuela/ })
+    .click();
+  await page.getByLabel('Grams (optional)').fill('200');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('day-calories')).toHaveText('720 kcal');
+});
