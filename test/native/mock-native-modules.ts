@@ -1,6 +1,4 @@
-import { configure } from '@testing-library/react-native';
-
-configure({ asyncUtilTimeout: 20_000 });
+import './configure-environment';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
