@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { translateError } from '../../i18n';
 import { playHaptic } from '../../platform/haptics';
@@ -49,7 +49,13 @@ export function ToastHost(): ReactNode {
     toast?.action?.onPress();
   };
   return (
-    <View role="status" style={[styles.host, { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.xxxl }]}>
+    <KeyboardAvoidingView
+      role="status"
+      behavior="position"
+      keyboardVerticalOffset={SPACING.sm}
+      contentContainerStyle={styles.content}
+      style={[styles.host, { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.xxxl }]}
+    >
       {toast && (
         <Row style={styles.toast}>
           <Text variant="secondary" color="tabBarIconSelected" style={styles.message}>
@@ -58,12 +64,13 @@ export function ToastHost(): ReactNode {
           {toast.action && <TextButton label={toast.action.label} color="brandFill" onPress={pressAction} />}
         </Row>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
   host: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  content: { width: '100%', alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     width: '100%',
     maxWidth: 480,

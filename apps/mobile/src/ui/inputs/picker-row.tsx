@@ -12,6 +12,9 @@ import { ColorSchemeContext, useColors } from '../theme/theme';
 import type { PickerRowProps } from './picker-row.types';
 
 const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+/** Locales with a 24-hour clock, as the app shows times. */
+const PICKER_LOCALES = { en: 'en-GB', es: 'es-ES' };
+const MONDAY = 1;
 const DATE_BOUNDS = { minimumDate: toLocalDate(MIN_DATE), maximumDate: toLocalDate(MAX_DATE) };
 
 export function PickerRow({
@@ -34,7 +37,8 @@ export function PickerRow({
   };
   const openPicker = (): void => {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true });
+    if (Platform.OS === 'android')
+      DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true, firstDayOfWeek: MONDAY });
     else setIsSheetOpen(true);
   };
   // The picker reports only changes, so accepting the value that it started on is handled here.
@@ -58,7 +62,7 @@ export function PickerRow({
         <DateTimePicker
           {...pickerProps}
           display={mode === 'date' ? 'inline' : 'spinner'}
-          locale={useLanguage()}
+          locale={PICKER_LOCALES[useLanguage()]}
           themeVariant={use(ColorSchemeContext)}
           accentColor={useColors().brandText}
         />
