@@ -1,10 +1,5 @@
 import { validateValue } from '@libreta/domain';
-import {
-  createImportedEntries,
-  groupImportSchema,
-  groupImportSizeSchema,
-  type GroupImport,
-} from '@libreta/domain/import';
+import { createImportedEntries, groupImportSchema, type GroupImport } from '@libreta/domain/import';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { runTransaction } from '../database/connection';
@@ -30,7 +25,6 @@ async function populateGroup(writer: GroupWriter, input: GroupImport): Promise<v
 /** Creates a group with its guests and history in one transaction. A repeated request returns the existing group. */
 export function registerGroupImportRoute(server: FastifyInstance, { database, getNowMs }: ServerContext): void {
   server.post('/groups/import', ROUTE_OPTIONS, ({ userId, body }) => {
-    validateValue(groupImportSizeSchema, body);
     const input = validateValue(groupImportSchema, body);
     return runTransaction(database, (transaction) =>
       createGroup(transaction, userId, input, getNowMs(), async (writer, isNewGroup) => {

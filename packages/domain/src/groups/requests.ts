@@ -1,10 +1,11 @@
-import { array, object, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { MAX_AMOUNT_MINOR, MAX_GROUP_MEMBER_COUNT } from '../limits';
 import {
   amountMinorField,
   booleanField,
   createEnumField,
   createIntegerField,
+  createListField,
   createRequiredTextField,
   createStringField,
   currencyField,
@@ -57,15 +58,15 @@ export const sharedExpenseSchema = object({
   payerMemberId: idField,
   splitMode: createEnumField(SPLIT_MODES),
   date: dateField,
-  participants: array(
+  participants: createListField(
     object({
       memberId: idField,
       shareMinor: createIntegerField(0, MAX_AMOUNT_MINOR).optional(),
       basisPoints: createIntegerField(0, TOTAL_BASIS_POINTS).optional(),
     }),
-  )
-    .defined()
-    .max(MAX_GROUP_MEMBER_COUNT, 'too_many_members'),
+    MAX_GROUP_MEMBER_COUNT,
+    'too_many_members',
+  ),
 });
 export type SharedExpenseInput = InferType<typeof sharedExpenseSchema>;
 

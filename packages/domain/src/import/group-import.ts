@@ -1,12 +1,12 @@
 import { v5 as createUuidV5 } from 'uuid';
-import { array, mixed, object, type InferType } from 'yup';
+import { mixed, ref, type InferType } from 'yup';
 import { groupByKey } from '../collections';
 import { createExpenseEntry, createPaymentEntry, type EntryContent } from '../groups/entries';
 import { guestSchema, newGroupSchema, sharedExpenseSchema } from '../groups/requests';
 import { computeSettlement } from '../groups/settlement';
 import { splitAmountEqually } from '../groups/splits';
 import { MAX_AMOUNT_MINOR, MAX_GROUP_MEMBER_COUNT } from '../limits';
-import { booleanField, createIntegerField } from '../validation/fields';
+import { booleanField, createIntegerField, createListField } from '../validation/fields';
 import { InvalidValueError } from '../validation/validate';
 
 const MAX_ROW_COUNT = 20_000;
@@ -25,18 +25,14 @@ const importedRowSchema = sharedExpenseSchema.pick(['date', 'description']).shap
 export type ImportedGroupRow = InferType<typeof importedRowSchema>;
 
 export const groupImportSchema = newGroupSchema.shape({
-  members: array(guestSchema).defined().min(2).max(MAX_GROUP_MEMBER_COUNT, 'too_many_members'),
+  members: createListField(guestSchema, MAX_GROUP_MEMBER_COUNT, 'too_many_members'),
   /** The member who is the importing user, or null when they are none. Every other member becomes a guest. */
-  ownMemberIndex: createIntegerField(0, MAX_GROUP_MEMBER_COUNT - 1).nullable(),
-  rows: array(importedRowSchema).defined().min(1).max(MAX_ROW_COUNT, 'too_many_entries'),
+  ownMemberIndex: createIntegerField(0, MAX_GROUP_MEMBER_COUNT - 1)
+    .nullable()
+    .lessThan(ref('members.length')),
+  rows: createListField(importedRowSchema, MAX_ROW_COUNT, 'too_many_entries').test((rows) => rows.length > 0),
 });
 export type GroupImport = InferType<typeof groupImportSchema>;
-
-/** Checks only the list lengths, so that an oversized request is refused before each item is validated. */
-export const groupImportSizeSchema = object({
-  members: array().max(MAX_GROUP_MEMBER_COUNT, 'too_many_members'),
-  rows: array().max(MAX_ROW_COUNT, 'too_many_entries'),
-});
 
 function sumPositiveNets(netsMinor: readonly number[]): number {
   return netsMinor.reduce((sum, netMinor) => sum + Math.max(netMinor, 0), 0);

@@ -1,9 +1,10 @@
 import type { CalendarDate } from '../dates/calendar-date';
-import type { Currency } from '../money/currency';
 import type { Movement, MovementType } from '../money/movement';
 import { MOVEMENT_EFFECTS } from '../money/movement-effects';
-import { hasUsdMark, parseAmountCell, parseCurrencyCell, type AmountCellError } from './amount-cell';
-import { AMOUNT_ROLES, type AmountRole, type ColumnRole, type StatementColumns } from './statement-columns';
+import { parseAmountCell, type AmountCellError } from './amount-cell';
+import { findNamedCurrency, parseCurrencyCell } from './currency-labels';
+import { AMOUNT_ROLES, type AmountRole, type ColumnRole } from './statement-columns';
+import type { StatementFormat } from './statement-format';
 import { isBlankRow, parseTextCell } from './table';
 import { isPurchaseLabel, parseTypeCell } from './type-cell';
 
@@ -28,29 +29,39 @@ export type StatementRowError =
   | 'type_unknown'
   | 'sign_conflict'
   | 'exchange_invalid'
-  | 'too_many_cells';
-
-/** What is decided once for the whole file. */
-export interface StatementFormat extends StatementColumns {
-  /** Applies to rows that name no currency. */
-  currency: Currency;
-  /** The sign that an expense has in each amount column; 0 when the column's sign carries no meaning. */
-  expenseSigns: Record<AmountRole, number>;
-  hasNegativeAmounts: boolean;
-  isMostlyPositive: boolean;
-}
+  | 'too_many_cells'
+  | 'not_completed'
+  | 'balance_row'
+  | 'card_payment';
 
 const MAX_NOTE_LENGTH = 200;
 const MAX_CATEGORY_NAME_LENGTH = 30;
+const FAILED_STATUS = /rechaz|anulad|cancel|fallid|expir|rejected|declined|failed|void/i;
+const BALANCE_NOTE =
+  /^(?:saldo (?:anterior|inicial|final|actual|al \d.*)|(?:sub ?)?total(?:es)?(?: (?:del? |a pagar|general|consumos|gastos|ingresos).*)?|initial_available_balance):?$/i;
+const CARD_PAYMENT_NOTE = /^su pago\b/i;
+const REVERSED_TYPES: Partial<Record<MovementType, MovementType>> = { expense: 'income', saving: 'withdrawal' };
 
 function parseInstallmentCell(cell: string): string | null {
   const match = /^(?:c\.?\s?)?(\d{1,3})\s?(?:\/|de|of)\s?(\d{1,3})$/i.exec(cell);
   return match && `${Number(match[1])}/${Number(match[2])}`;
 }
 
-function inferType(role: AmountRole, signedMinor: number, { expenseSigns }: StatementFormat): MovementType {
-  if (expenseSigns[role] === 0) return role === 'credit' ? 'income' : 'expense';
-  return Math.sign(signedMinor) === expenseSigns[role] ? 'expense' : 'income';
+/** A row with the less frequent sign of its type is a refund, or a withdrawal from savings. */
+function readStatedType(cell: string, signedMinor: number, format: StatementFormat): MovementType | undefined {
+  if (signedMinor > 0 && !format.isMostlyPositive && isPurchaseLabel(cell)) return 'income';
+  const type = parseTypeCell(cell);
+  return type && signedMinor * (format.signSumsByType[type] ?? 0) < 0 ? (REVERSED_TYPES[type] ?? type) : type;
+}
+
+/** Returns undefined when the file has a type column and its signs do not tell expenses from incomes. */
+function inferType(role: AmountRole, signedMinor: number, format: StatementFormat): MovementType | undefined {
+  const { expenseSigns, columnIndexes, hasNegativeAmounts, signSumsByType, sectionType } = format;
+  if (role === 'amount' || role === 'usdAmount') {
+    if (columnIndexes.type !== undefined && (!hasNegativeAmounts || (signSumsByType.expense ?? 0) > 0)) return undefined;
+    if (sectionType && signedMinor > 0) return sectionType;
+  }
+  return signedMinor * expenseSigns[role] >= 0 ? 'expense' : 'income';
 }
 
 export function parseStatementRow(
@@ -60,9 +71,10 @@ export function parseStatementRow(
   format: StatementFormat,
 ): StatementRow | StatementRowError {
   const { columnIndexes, headers } = format;
-  const getCell = (role: ColumnRole, row = cells): string => row[columnIndexes[role] ?? row.length]?.trim() ?? '';
+  const getCell = (role: ColumnRole): string => cells[columnIndexes[role] ?? cells.length]?.trim() ?? '';
   // An unquoted delimiter inside a value, such as a decimal comma, shifts every later cell.
   if (headers.length > 0 && !isBlankRow(cells.slice(headers.length))) return 'too_many_cells';
+  if (FAILED_STATUS.test(getCell('status'))) return 'not_completed';
 
   const amounts = AMOUNT_ROLES.filter((role) => getCell(role) !== '')
     .map((role) => ({ role, signedMinor: parseAmountCell(getCell(role)) }))
@@ -72,18 +84,15 @@ export function parseStatementRow(
   if (typeof signedMinor === 'string') return signedMinor;
   if (amounts.length > 1) return 'amount_conflict';
 
-  const isUsd = role === 'usdAmount' || hasUsdMark(getCell(role)) || hasUsdMark(getCell(role, headers));
-  const defaultCurrency = /\bar[s$]|pesos/i.test(`${getCell(role)} ${getCell(role, headers)}`)
-    ? 'ARS'
-    : format.currency;
-  const currency = isUsd ? 'USD' : getCell('currency') ? parseCurrencyCell(getCell('currency')) : defaultCurrency;
-  if (!currency) return 'currency_unsupported';
+  const columnCurrency = role === 'usdAmount' ? 'USD' : columnIndexes.usdAmount === undefined ? format.currency : 'ARS';
+  const currency =
+    findNamedCurrency(getCell(role)) ??
+    format.headerCurrencies[columnIndexes[role] ?? 0] ??
+    (getCell('currency') ? parseCurrencyCell(getCell('currency')) : columnCurrency);
+  if (currency === 'unsupported') return 'currency_unsupported';
 
   const isDirectional = role === 'debit' || role === 'credit';
-  const canInferType = isDirectional || format.hasNegativeAmounts || columnIndexes.type === undefined;
-  // Among negative purchases, a positive one is a refund.
-  const isRefund = signedMinor > 0 && !format.isMostlyPositive && isPurchaseLabel(getCell('type'));
-  let statedType = isDirectional || isRefund ? undefined : parseTypeCell(getCell('type'));
+  let statedType = isDirectional ? undefined : readStatedType(getCell('type'), signedMinor, format);
   let counterAmountMinor: number | null = null;
   if (statedType && MOVEMENT_EFFECTS[statedType].counterBalance !== 0) {
     const counterMinor = parseAmountCell(getCell('counterAmount'));
@@ -92,15 +101,18 @@ export function parseStatementRow(
     } else if (columnIndexes.counterAmount === undefined) statedType = undefined;
     else return 'exchange_invalid';
   }
-  if (!statedType && !canInferType) return 'type_unknown';
-  if (statedType === 'income' && signedMinor < 0) return 'sign_conflict';
 
   const noteParts = [getCell('note'), getCell('detail')].map((cell) => parseTextCell(cell, MAX_NOTE_LENGTH));
   const [note = '', detail] = new Set(noteParts.filter(Boolean));
+  const type = statedType ?? inferType(role, signedMinor, format);
+  if (!statedType && (note ? [note] : cells).some((cell) => BALANCE_NOTE.test(cell))) return 'balance_row';
+  if (signedMinor < 0 && type === 'income' && CARD_PAYMENT_NOTE.test(note)) return 'card_payment';
+  if (signedMinor < 0 && statedType && parseTypeCell(getCell('type')) === 'income') return 'sign_conflict';
+  if (!type) return 'type_unknown';
   return {
     rowNumber,
     date,
-    type: statedType ?? inferType(role, signedMinor, format),
+    type,
     amountMinor: Math.abs(signedMinor),
     currency,
     note: detail ? parseTextCell(`${note} · ${detail}`, MAX_NOTE_LENGTH) : note,

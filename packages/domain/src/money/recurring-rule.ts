@@ -1,6 +1,6 @@
-import { array, object, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { syncRecordFields, type EntityDefinition } from '../sync/entity-definition';
-import { createEnumField, createIntegerField, dateField, timestampField } from '../validation/fields';
+import { createEnumField, createIntegerField, createListField, dateField, timestampField } from '../validation/fields';
 import { movementSchema } from './movement';
 
 export const RULE_FREQUENCIES = ['weekly', 'monthly', 'yearly'] as const;
@@ -43,7 +43,7 @@ function coversInstallments(
 export const recurringRuleSchema = object({
   ...syncRecordFields,
   template: movementTemplateSchema,
-  templateChanges: array(templateChangeSchema).defined().max(2_000),
+  templateChanges: createListField(templateChangeSchema, 2_000),
   frequency: createEnumField(RULE_FREQUENCIES),
   startDate: dateField,
   endDate: dateField.nullable(),

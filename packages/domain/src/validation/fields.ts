@@ -1,11 +1,25 @@
-import { boolean, number, string, type NumberSchema, type StringSchema } from 'yup';
+import {
+  boolean,
+  mixed,
+  number,
+  setLocale,
+  string,
+  type MixedSchema,
+  type NumberSchema,
+  type Schema,
+  type StringSchema,
+} from 'yup';
 import { isCalendarDate } from '../dates/calendar-date';
 import { MAX_AMOUNT_MINOR, MAX_DATE, MIN_DATE } from '../limits';
 import { CURRENCIES } from '../money/currency';
 import { parseAmount } from '../money/parse-amount';
 import { removeUnstorableCharacters } from '../text';
+import { listValidationIssues } from './validate';
 
 // Validation messages are error codes. A failure that keeps yup's own message is reported as `invalid_value`.
+
+// yup's own message serializes the value, which overflows the stack or the heap when it is deep or large.
+setLocale({ mixed: { notType: 'invalid_value' } });
 
 const UUID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-[1-8][0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
 
@@ -42,6 +56,26 @@ export function createEnumField<Value extends string>(values: readonly Value[]):
 
 export function createIntegerField(minValue: number, maxValue: number): NumberSchema<number> {
   return number().defined().integer().min(minValue, 'number_too_small').max(maxValue, 'number_too_large');
+}
+
+/** Checks the length first and stops at the first invalid item; yup's `array` builds an error for every item. */
+export function createListField<Item>(
+  itemSchema: Schema<Item>,
+  maxLength: number,
+  lengthCode = 'invalid_value',
+): MixedSchema<Item[]> {
+  return mixed((value): value is Item[] => Array.isArray(value))
+    .defined()
+    .test('items', (items, { path, createError }) => {
+      if (items.length > maxLength) return createError({ message: lengthCode, params: { max: maxLength } });
+      for (const [index, item] of items.entries()) {
+        const [issue] = listValidationIssues(itemSchema, item);
+        if (!issue) continue;
+        const issuePath = `${path}[${index}]${issue.path && `.${issue.path}`}`;
+        return createError({ path: issuePath, message: issue.code, params: { max: issue.limit } });
+      }
+      return true;
+    });
 }
 
 export const idField = createStringField('id_invalid', isRecordId);

@@ -1,6 +1,6 @@
 import { groupNameSchema, validateValue, type Currency } from '@libreta/domain';
 import {
-  groupImportSizeSchema,
+  groupImportSchema,
   sumMemberNets,
   type DateOrder,
   type GroupImport,
@@ -70,7 +70,7 @@ export function SplitwiseForm({ source, currencies }: { source: SplitwiseSource;
     async onSubmit({ name, currency, ownMemberIndex = null }) {
       const members = memberNames.map((guestName) => ({ id: randomUUID(), guestName }));
       const body: GroupImport = { id: groupId, name, currency, ownMemberIndex, members, rows: listRows(currency) };
-      validateValue(groupImportSizeSchema, body);
+      validateValue(groupImportSchema, body);
       await api.request('POST', '/groups/import', { body, timeoutMs: IMPORT_TIMEOUT_MS });
     },
     onComplete: () => router.replace(`/groups/${groupId}`),
