@@ -25,9 +25,12 @@ export interface ReceivedPush {
   changes: Record<string, unknown[]>;
 }
 
+/** Bounds the unvalidated text that each rejection repeats. */
+const MAX_ECHO_LENGTH = 64;
+
 function getInputId(input: unknown): string | null {
   const id = (input as { id?: unknown } | null)?.id;
-  return typeof id === 'string' ? id.slice(0, 64) : null;
+  return typeof id === 'string' ? id.slice(0, MAX_ECHO_LENGTH) : null;
 }
 
 /** Returns the newest valid version of each id, and appends the invalid ones to `rejectedRecords`. */
@@ -92,7 +95,11 @@ export function applyPush(context: ServerContext, userId: string, push: Received
     const rejectedRecords = Object.entries(push.changes)
       .filter(([entity]) => !Object.hasOwn(ENTITY_DEFINITIONS, entity))
       .flatMap(([entity, inputs]) =>
-        inputs.map((input) => ({ entity, id: getInputId(input), code: 'entity_unknown' })),
+        inputs.map((input) => ({
+          entity: entity.slice(0, MAX_ECHO_LENGTH),
+          id: getInputId(input),
+          code: 'entity_unknown',
+        })),
       );
     const response: PushResponse = { supersededRecords: {}, rejectedRecords, serverTime: '' };
     for (const entity of ENTITY_NAMES) await pushEntity(writer, entity, push, response);
