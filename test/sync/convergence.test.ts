@@ -7,6 +7,7 @@ import { EDITS, INVARIANTS } from './models';
 import { createSimulation, NETWORK_FAULTS } from './simulation';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 30);
+const MAX_STEP_COUNT = Number(process.env.SYNC_STEP_COUNT ?? 90);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 
 const testServer = await createTestServer({ pullPageSize: 9 });
@@ -26,7 +27,7 @@ function checkHistories(deviceCount, historyCount) {
     minLength: deviceCount,
     maxLength: deviceCount,
   });
-  const historyArbitrary = fc.array(stepArbitrary, { maxLength: 90, size: 'max' });
+  const historyArbitrary = fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: 'max' });
   const property = fc.asyncProperty(clockErrorsArbitrary, historyArbitrary, async (clockErrorsHours, steps) => {
     const simulation = await createSimulation(testServer, clockErrorsHours);
     for (const step of steps) await simulation.runStep(step);
