@@ -60,9 +60,15 @@ export function computeAdjustment(
   return { type: ADJUSTMENT_TYPES_BY_FUND[fund][targetMinor > currentMinor ? 'increase' : 'decrease'], amountMinor };
 }
 
-/** Two offline devices that correct the same total derive one id, so the difference is applied once. */
-export function createAdjustmentId(userId: string, fund: Fund, currency: Currency, sequenceNumber: number): string {
-  return createUuidV5(`adjustment:${fund}:${currency}:${sequenceNumber}`, userId);
+export type Adjustment = Pick<Movement, 'type' | 'amountMinor' | 'currency' | 'date' | 'note'>;
+
+/**
+ * Derived from every field that the user sees: equal adjustments from two offline devices are one record, and different
+ * ones never replace each other. `repeatIndex` separates equal adjustments that one device makes in a day.
+ */
+export function createAdjustmentId(userId: string, adjustment: Adjustment, repeatIndex: number): string {
+  const { type, amountMinor, currency, date, note } = adjustment;
+  return createUuidV5(JSON.stringify([type, amountMinor, currency, date, note, repeatIndex]), userId);
 }
 
 /** The text of the amount that a fund holds: like `amountDraftField`, and an explicit zero is valid. */

@@ -7,7 +7,7 @@ import {
   listValidationIssues,
   MAX_AMOUNT_MINOR,
 } from '@libreta/domain';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { buildMovement } from '../../../../../test/support/records';
 import { createTestDevice } from '../../../../../test/support/test-device';
 import { createTestServer } from '../../../../../test/support/test-server';
@@ -60,6 +60,32 @@ it('applies once an opening balance entered on two offline devices', async () =>
   for (const device of devices) await setFundAmount(device, 1_000);
   for (const device of [...devices, ...devices]) await device.runSync();
   for (const device of devices) expect((await readTotals(device)).ARS.balanceMinor).toBe(1_000);
+});
+
+it.each([
+  ['amount', 900, '', 0],
+  ['note', 1_000, 'Cash', 0],
+  ['date', 1_000, '', 86_400_000],
+])('keeps the adjustments of two offline devices that differ in %s', async (_field, targetMinor, note, delayMs) => {
+  const { nowMs } = testServer.clock;
+  onTestFinished(() => void (testServer.clock.nowMs = nowMs));
+  const user = await testServer.signIn();
+  const devices = [await createDevice(user), await createDevice(user)];
+  await setFundAmount(devices[0], 1_000);
+  testServer.clock.nowMs += delayMs;
+  await setFundAmount(devices[1], targetMinor, { note });
+  const expectedMovements = (await Promise.all(devices.map((device) => device.listRecords('movements')))).flat();
+
+  for (const device of [...devices, ...devices]) await device.runSync();
+  for (const device of devices) {
+    expect(new Set(await device.listRecords('movements'))).toEqual(new Set(expectedMovements));
+  }
+});
+
+it('records an equal difference again when one device needs it twice in a day', async () => {
+  const device = await createDevice();
+  for (const targetMinor of [1_000, 2_000]) await setFundAmount(device, targetMinor);
+  expect((await readTotals(device)).ARS.balanceMinor).toBe(2_000);
 });
 
 it('refuses a difference above the largest amount', async () => {

@@ -33,7 +33,8 @@ export const { useTranslate } = defineTranslations('transfers', {
     recordedAmount: 'Recorded so far',
     difference: 'Difference',
     futureMovements: 'Home also counts {{amount}} of movements dated after today.',
-    adjustmentNote: 'The difference is saved as an adjustment. It does not change the month result.',
+    adjustmentNote:
+      'The difference is saved as an adjustment. It does not change the month result. Movements that you add later count on top, even with an earlier date.',
     operation: 'Operation',
     purchase: 'Buy',
     sale: 'Sell',
@@ -78,7 +79,8 @@ export const { useTranslate } = defineTranslations('transfers', {
     recordedAmount: 'Registrado hasta hoy',
     difference: 'Diferencia',
     futureMovements: 'Inicio también cuenta {{amount}} de movimientos con fecha futura.',
-    adjustmentNote: 'La diferencia se guarda como un ajuste. No cambia el resultado del mes.',
+    adjustmentNote:
+      'La diferencia se guarda como un ajuste. No cambia el resultado del mes. Lo que cargues después se suma o se resta, aunque tenga fecha anterior.',
     operation: 'Operación',
     purchase: 'Compra',
     sale: 'Venta',
