@@ -37,12 +37,12 @@ export function applyAmountEdit(draft: string, editedText: string, separators: N
   const suffixIndex = markedDraft.length - suffixLength;
   const removedText = markedDraft.slice(prefixLength, suffixIndex);
   const insertedText = editedText.slice(prefixLength, editedText.length - suffixLength);
-  // A paste or a replacement is read as it stands, because its separators are the user's own.
-  const isPaste = insertedText.length > 1 && /\D/.test(insertedText);
-  if (isPaste || (removedText && insertedText)) return removeCurrencyMark(editedText);
+  // A paste is read as it stands, because its separators are the user's own. A key typed over a selection is no paste.
+  const isPaste = insertedText.length > 1 && (removedText !== '' || /\D/.test(insertedText));
+  if (isPaste) return removeCurrencyMark(editedText);
 
   // Backspace over a display-only separator deletes the digit before it.
-  const prefixEndIndex = removedText === DISPLAY_SEPARATOR ? prefixLength - 1 : prefixLength;
+  const prefixEndIndex = removedText === DISPLAY_SEPARATOR && !insertedText ? prefixLength - 1 : prefixLength;
   const editedDraft = markedDraft.slice(0, prefixEndIndex) + insertedText + markedDraft.slice(suffixIndex);
   return editedDraft.replaceAll(DISPLAY_SEPARATOR, '');
 }

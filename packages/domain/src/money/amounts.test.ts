@@ -64,6 +64,19 @@ describe('amount drafts', () => {
     expect(applyAmountEdit('1500', '1.2500', ARGENTINE_SEPARATORS)).toBe('12500');
     expect(applyAmountEdit('12500', '12500', ARGENTINE_SEPARATORS)).toBe('1500');
   });
+
+  it.each([
+    ['1500', '1.70', '170'],
+    ['1500', '1.600', '1600'],
+    ['450000', '1.000', '1000'],
+    ['1555', '15555', '15555'],
+    ['1500', '1.5,', '15,'],
+  ])(
+    'keeps the grouping out when a key typed over a selection turns %s into %s',
+    (draft, editedText, expectedDraft) => {
+      expect(applyAmountEdit(draft, editedText, ARGENTINE_SEPARATORS)).toBe(expectedDraft);
+    },
+  );
 });
 
 it('formats whole amounts without decimals and keeps the minus sign', () => {
