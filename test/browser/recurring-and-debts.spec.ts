@@ -121,5 +121,6 @@ test('a loan is listed under type debt, marked paid and undone through its movem
   await page.getByRole('link', { name: 'Movements' }).click();
   await chooseOption(page, 'Type', 'Debt');
   await expect(getVisible(page, 'debt-row')).toHaveCount(2);
+  await expect(page.getByTestId('filter-summary')).toHaveText('2 open debts');
   await expect(getMovementRows(page)).toHaveCount(0);
 });

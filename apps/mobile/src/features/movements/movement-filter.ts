@@ -39,6 +39,11 @@ export const EMPTY_FILTER: Record<keyof MovementFilter, undefined> = {
   searchText: undefined,
 };
 
+/** Open debts are listed under the type `debt`, and have no category. */
+export function canMatchDebts({ type = 'debt', categoryId }: MovementFilter): boolean {
+  return type === 'debt' && !categoryId;
+}
+
 /** Reads a filter from URL parameters, leaving out any that is malformed. */
 export function parseMovementFilter(parameters: Record<string, unknown>): MovementFilter {
   const readText = (value: unknown): string | undefined => (typeof value === 'string' && value) || undefined;

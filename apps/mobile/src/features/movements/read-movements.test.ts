@@ -47,6 +47,16 @@ it('counts the movements of a deleted category as having none', async () => {
   expect(await listMovements(reader, { categoryId: NO_CATEGORY_ID }, 10)).toMatchObject([{ category: null }]);
 });
 
+it('lists a dollar purchase under both currencies', async () => {
+  const { reader } = await createLedger([
+    buildMovement({ amountMinor: 100 }),
+    buildMovement({ type: 'usd_purchase', currency: 'USD', amountMinor: 2, counterAmountMinor: 2_900 }),
+  ]);
+  expect(computeMoneyTotals(await sumMovements(reader, { currency: 'ARS' })).ARS.balanceMinor).toBe(-3_000);
+  expect(await listMovements(reader, { currency: 'ARS' }, 10)).toHaveLength(2);
+  expect(await listMovements(reader, { currency: 'USD' }, 10)).toHaveLength(1);
+});
+
 it('agrees with an independent sum after random inserts, edits and deletions', async () => {
   const dateArbitrary = fc.constantFrom(0, 14, 30, 31, 58, 59).map((dayCount) => addDaysToDate('2027-01-01', dayCount));
   const fieldsArbitrary = fc.record({

@@ -32,7 +32,8 @@ function matchesClassification(
   const hasNoCategory = sql`coalesce(${table.categoryId}, '') not in (select id from ${categories} where not deleted)`;
   return and(
     type && inArray(table.type, [...TYPE_GROUPS[type]]),
-    currency && eq(table.currency, currency),
+    // An exchange moves both currencies.
+    currency && or(eq(table.currency, currency), inArray(table.type, [...TYPE_GROUPS.exchange])),
     categoryId === NO_CATEGORY_ID ? hasNoCategory : categoryId ? eq(table.categoryId, categoryId) : undefined,
   );
 }

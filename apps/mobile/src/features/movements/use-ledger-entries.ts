@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import type { PagedQueryResult } from '../../state';
 import { useOpenDebts, type DatedDebt } from '../debts';
-import type { MovementFilter } from './movement-filter';
+import { canMatchDebts, type MovementFilter } from './movement-filter';
 import { useMovementPages } from './queries';
 import type { ListedMovement } from './read-movements';
 
@@ -10,7 +10,7 @@ export type LedgerEntry = ListedMovement | DatedDebt;
 
 /** The movements that match `filter`, with the open debts among them as entries of type `debt`, newest first. */
 export function useLedgerEntries(filter: MovementFilter): PagedQueryResult<LedgerEntry> {
-  const includesDebts = (filter.type ?? 'debt') === 'debt' && !filter.categoryId;
+  const includesDebts = canMatchDebts(filter);
   const movementQuery = useMovementPages(filter);
   const debtQuery = useOpenDebts(includesDebts ? filter : skipToken);
   const { data: movements, hasNextPage } = movementQuery;
