@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatMoney, formatNumber } from '../../i18n';
-import { Column, defineStyles, RADII, Row, SPACING, Text, Touchable, useColors } from '../../ui';
+import { Column, ProgressBar, Row, SPACING, Text, Touchable } from '../../ui';
 import { CategoryTile } from '../categories';
 import type { ListedBudget } from './read-budgets';
 import { useTranslate } from './translations';
@@ -15,10 +15,8 @@ const STATUS_COLORS = {
 
 export function BudgetRow({ budget }: { budget: ListedBudget }): ReactNode {
   const t = useTranslate();
-  const styles = useStyles();
   const { id, category, amountMinor, currency, remainingMinor, usedPercent, status } = budget;
   const statusColors = STATUS_COLORS[status];
-  const backgroundColor = useColors()[statusColors.bar];
   const statusText = t(remainingMinor === 0 ? 'limitReached' : remainingMinor > 0 ? 'remaining' : 'exceeded', {
     amount: formatMoney(Math.abs(remainingMinor), currency),
     limit: formatMoney(amountMinor, currency),
@@ -35,9 +33,7 @@ export function BudgetRow({ budget }: { budget: ListedBudget }): ReactNode {
             {t('percent', { percent: formatNumber(usedPercent) })}
           </Text>
         </Row>
-        <View style={styles.track}>
-          <View style={[styles.bar, { backgroundColor, width: `${Math.min(usedPercent, 100)}%` }]} />
-        </View>
+        <ProgressBar ratio={usedPercent / 100} color={statusColors.bar} />
         <Text variant="footnote" color={statusColors.text}>
           {statusText}
         </Text>
@@ -46,7 +42,7 @@ export function BudgetRow({ budget }: { budget: ListedBudget }): ReactNode {
   );
 }
 
-const useStyles = defineStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -55,6 +51,4 @@ const useStyles = defineStyles((colors) => ({
     paddingVertical: SPACING.md,
   },
   name: { flexShrink: 1 },
-  track: { borderRadius: RADII.pill, backgroundColor: colors.border },
-  bar: { height: 4, borderRadius: RADII.pill },
-}));
+});

@@ -11,13 +11,13 @@ import { useTranslate } from './translations';
 const QUICK_CHOICE_COUNT = 4;
 const USAGE_MONTH_COUNT = 12;
 
-/** Returns the categories of `kind`, most used first. */
-function useRankedCategories(kind: CategoryKind): Category[] {
+/** Returns the categories of `kind`, most used first, and `selectedId` even after its kind was changed. */
+function useRankedCategories(kind: CategoryKind, selectedId: string | null): Category[] {
   const categories = useCategories().data;
   const usage = useCategoryUsage(getMonthKey(addMonthsToDate(useToday(), -USAGE_MONTH_COUNT))).data;
   if (!categories || !usage) return [];
   return categories
-    .filter((category) => category.kind === kind)
+    .filter((category) => category.kind === kind || category.id === selectedId)
     .sort((first, second) => (usage[second.id] ?? 0) - (usage[first.id] ?? 0));
 }
 
@@ -28,7 +28,7 @@ export function CategoryPicker({
 }: FieldProps<string | null> & { kind: CategoryKind }): ReactNode {
   const t = useTranslate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const categories = useRankedCategories(kind);
+  const categories = useRankedCategories(kind, value);
   const selectedOutsideTop = categories.slice(QUICK_CHOICE_COUNT).filter(({ id }) => id === value);
   const quickChoices = [...selectedOutsideTop, ...categories].slice(0, QUICK_CHOICE_COUNT);
 
