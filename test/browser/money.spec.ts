@@ -101,6 +101,9 @@ test('an opening balance, a dollar purchase and a withdrawal leave the month res
 
   await getMovementRows(page).first().click();
   await expect(page.getByLabel('Rate', { exact: true })).toHaveValue('1,450');
+  const pesosInput = page.getByLabel('Pesos paid');
+  for (const key of ['Home', 'ArrowRight', '1', '7']) await pesosInput.press(key);
+  await expect(pesosInput).toHaveValue('21,790,000');
   await page.getByRole('switch', { name: 'Add to my savings' }).click();
   await submitField(page, 'Rate', '1500');
   await expectTexts(page, { balance: '$ 200,000', 'other-balance': 'In dollars: US$ 0' });

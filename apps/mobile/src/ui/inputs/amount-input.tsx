@@ -1,6 +1,6 @@
 import { applyAmountEdit, CURRENCIES, CURRENCY_SYMBOLS, formatAmountDraft, type Currency } from '@libreta/domain';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { useRef, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { NUMBER_SEPARATORS, useCommonTranslate } from '../../i18n';
 import { useFittedFontSize } from '../basics/amounts';
 import { Column, Row } from '../basics/stack';
@@ -10,17 +10,22 @@ import { FONT_FAMILIES, RADII } from '../theme/tokens';
 import { FieldError } from './field-error';
 import { SegmentedControl } from './segmented-control';
 import { PlainInput } from './text-field';
+import { useStableCaret } from './use-stable-caret';
 
 const MAX_DISPLAYED_LENGTH = 32;
 const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
-type AmountInputProps = FieldProps<string> & Pick<TextInputProps, 'inputMode' | 'maxLength' | 'onSelectionChange'>;
+interface AmountInputProps
+  extends FieldProps<string>, Pick<TextInputProps, 'inputMode' | 'maxLength' | 'onSelectionChange'> {
+  ref: Ref<TextInput>;
+}
 
 /** Turns the props of an amount draft into those of a text input that groups the digits while they are typed. */
 export function useAmountInputProps({ value: draft, onChange, error }: FieldProps<string>): AmountInputProps {
   const displayedText = formatAmountDraft(draft, NUMBER_SEPARATORS);
   const isAllSelectedRef = useRef(false);
   return {
+    ref: useStableCaret(displayedText),
     value: displayedText,
     error,
     inputMode: 'decimal',
