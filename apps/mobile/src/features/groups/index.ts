@@ -9,6 +9,7 @@ export { MemberScreen } from './forms/member-screen';
 export { NewGroupScreen } from './forms/new-group-form';
 export { NewPaymentScreen } from './forms/payment-form';
 export { NewGuestScreen, PaymentAliasScreen, RenameGroupScreen } from './forms/text-forms';
+export { GroupMatchRow } from './group-match-row';
 export { GroupScreen, GroupsScreen } from './groups-screen';
 export { OpenGroupBalances } from './open-group-balances';
-export { useGroupCacheRefresh } from './server-data/queries';
+export { useGroupCacheRefresh, useGroupMatches } from './server-data/queries';

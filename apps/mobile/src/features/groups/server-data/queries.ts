@@ -1,7 +1,8 @@
 import type { GroupActivity, GroupDetail, GroupEntry, GroupPage, GroupSummary } from '@libreta/domain';
 import { useEffect, useMemo } from 'react';
-import { useAccount, useInvalidateQueries } from '../../../state';
+import { defineQuery, useAccount, useInvalidateQueries } from '../../../state';
 import { refreshGroupCache } from './response-cache';
+import { searchGroupCache } from './search-cache';
 import { GROUP_CACHE_TAG, useCachedResponse, useServerPages, type ServerQuery } from './use-server-pages';
 
 function useServerList<Item>(path: string, collection: string): ServerQuery<Item[]> {
@@ -37,6 +38,8 @@ export function useSharedExpense(groupId: string, expenseId: string): ServerQuer
   if (listedExpense && !query.isFresh) return { ...query, data: listedExpense, error: undefined };
   return { ...query, data: query.isFresh || query.refreshError ? query.data?.[0] : undefined };
 }
+
+export const useGroupMatches = defineQuery('groupMatches', [GROUP_CACHE_TAG], searchGroupCache);
 
 /** Keeps every group of the user readable offline. */
 export function useGroupCacheRefresh(): void {

@@ -1,12 +1,12 @@
 import type { GroupSummary } from '@libreta/domain';
 import { inArray, like } from 'drizzle-orm';
 import { defineLocalValue, localValues } from '../../../database';
-import type { SyncClient } from '../../../sync';
+import type { Replica, SyncClient } from '../../../sync';
 
 // The last response of each API path is a local value whose key is that path.
 
-export function readCachedResponse({ database }: SyncClient, path: string): Promise<unknown> {
-  return defineLocalValue(path).read(database.reader);
+export function readCachedResponse<Body>({ database }: Replica, path: string): Promise<Body | null> {
+  return defineLocalValue<Body>(path).read(database.reader);
 }
 
 function writeCachedResponse({ database }: SyncClient, path: string, body: unknown): Promise<void> {
