@@ -8,6 +8,7 @@ import { useSyncStatus } from '../account';
 import { UpdateNotice } from '../app-update';
 import { BudgetAlerts } from '../budgets';
 import { OpenGroupBalances } from '../groups';
+import { SearchLink } from '../search';
 import { TodayTasks } from '../tasks';
 import { UpcomingSection } from '../upcoming';
 import { DashboardHeader } from './dashboard-header';
@@ -29,6 +30,7 @@ function PhoneContent(): ReactNode {
   return (
     <>
       <DashboardHeader />
+      <SearchLink />
       <Row isWrapping gap="sm">
         <Chip {...linkProps} icon="receipt-outline" label={t('movements')} onPress={() => router.push('/movements')} />
         <Chip {...linkProps} icon="pie-chart-outline" label={t('metrics')} onPress={() => router.push('/metrics')} />
@@ -55,6 +57,7 @@ function WideContent(): ReactNode {
         <RecentMovements />
       </Column>
       <Column gap="xl" style={styles.sideColumn}>
+        <SearchLink />
         <TodayTasks />
         <UpcomingSection />
         <BudgetAlerts />

@@ -1,2 +1,7 @@
+export { deleteNoteWithUndo } from './delete-note-with-undo';
+export { NoteRow } from './list/note-row';
+export { updateNote } from './mutations';
+export { NoteOptionsSheet } from './note-options-sheet';
 export { NoteScreen, NotesScreen } from './notes-screens';
+export { useNoteFolder, useNotePages } from './queries';
 export { useNoteDraftRecovery } from './session/use-note-session';

@@ -4,6 +4,7 @@ import { use, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { COLORS, ColorSchemeContext, defineStyles, GestureRoot, useIsWideLayout } from '../../ui';
 import { useReminderNavigation } from '../reminders';
+import { useSearchShortcut } from '../search';
 import { ScreenErrorBoundary } from './failure-screens';
 import { Sidebar } from './sidebar';
 
@@ -31,6 +32,7 @@ export function RootLayout(): ReactNode {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: COLORS[colorScheme].background } };
   }, [colorScheme]);
   useReminderNavigation();
+  useSearchShortcut();
 
   return (
     <ThemeProvider value={navigationTheme}>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTranslate } from '../../i18n';
 import { useToday } from '../../state';
-import { Column, Screen, SegmentedControl, SPACING, TextButton } from '../../ui';
+import { Column, IconButton, Screen, SegmentedControl, SPACING, TextButton } from '../../ui';
 import { CalendarRevokedBanner } from '../calendar';
 import { CalendarView } from './calendar-view';
 import { DayView } from './day-view';
@@ -31,7 +31,16 @@ export function TasksScreen(): ReactNode {
       title={t('title')}
       level="tab"
       isScrollable={false}
-      actions={!includesToday && <TextButton label={tCommon('today')} onPress={() => showView(view, today)} />}
+      actions={
+        <>
+          {!includesToday && <TextButton label={tCommon('today')} onPress={() => showView(view, today)} />}
+          <IconButton
+            icon="search-outline"
+            label={tCommon('search')}
+            onPress={() => router.navigate('/search?kind=tasks')}
+          />
+        </>
+      }
     >
       <Column gap="md" style={styles.controls}>
         <SegmentedControl
