@@ -3,5 +3,6 @@ export { NoteRow } from './list/note-row';
 export { updateNote } from './mutations';
 export { NoteOptionsSheet } from './note-options-sheet';
 export { NoteScreen, NotesScreen } from './notes-screens';
-export { useNoteFolder, useNotePages } from './queries';
+export { useNoteFolder, useNotePages, useOversizedNoteIds } from './queries';
+export { countUnqueuedNoteEdits, recoverDrafts } from './session/note-drafts';
 export { useNoteDraftRecovery } from './session/use-note-session';

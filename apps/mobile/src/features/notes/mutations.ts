@@ -1,5 +1,6 @@
 import type { Note, RecordInput } from '@libreta/domain';
 import { writeRecords, type Replica } from '../../sync';
+import { getOversizedEditValue } from './session/oversized-edits';
 
 /** Changes fields other than the text, which only a `NoteSession` writes. */
 export function updateNote(
@@ -10,11 +11,19 @@ export function updateNote(
   return writeRecords(replica, (writer) => writer.updateRecord('notes', id, changedFields));
 }
 
-/** Resolves to false for a note that was never stored. */
-export function deleteNote(replica: Replica, id: string): Promise<boolean> {
+/** Resolves to the function that undoes the deletion, or to null for a note that was never stored. */
+export function deleteNote(replica: Replica, id: string): Promise<(() => Promise<void>) | null> {
+  const oversizedEditValue = getOversizedEditValue(id);
   return writeRecords(replica, async (writer) => {
+    if (!(await writer.findRecord('notes', id))) return null;
     await writer.deleteRecords('notes', [id]);
-    return (await writer.findRecord('notes', id)) !== undefined;
+    const oversizedEdit = await oversizedEditValue.read(writer.transaction);
+    if (oversizedEdit) await oversizedEditValue.write(writer.transaction, null);
+    return () =>
+      writeRecords(replica, async (undoWriter) => {
+        await undoWriter.updateRecord('notes', id, { deleted: false });
+        if (oversizedEdit) await oversizedEditValue.write(undoWriter.transaction, oversizedEdit);
+      });
   });
 }
 

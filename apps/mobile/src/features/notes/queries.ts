@@ -1,5 +1,5 @@
 import type { Note, NoteFolder } from '@libreta/domain';
-import { noteFolders, notes } from '../../database';
+import { localValues, noteFolders, notes } from '../../database';
 import { createPage, definePagedQuery, defineQuery } from '../../state';
 import {
   countNotesByFolder,
@@ -9,6 +9,7 @@ import {
   type NoteCursor,
   type NoteFilter,
 } from './read-notes';
+import { listOversizedNoteIds } from './session/oversized-edits';
 
 const PAGE_SIZE = 60;
 
@@ -45,4 +46,8 @@ export const useConflictingNoteId = defineQuery(
   'conflictingNoteId',
   [notes],
   ({ database }, note: Pick<Note, 'id' | 'conflictOfNoteId'>) => findConflictingNoteId(database.reader, note),
+);
+
+export const useOversizedNoteIds = defineQuery('oversizedNoteIds', [localValues], ({ database }) =>
+  listOversizedNoteIds(database.reader),
 );

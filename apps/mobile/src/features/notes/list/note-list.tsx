@@ -16,7 +16,7 @@ import { FolderChips } from '../folders/folder-chips';
 import { FoldersSheet } from '../folders/folders-sheet';
 import { updateNote } from '../mutations';
 import { NoteOptionsSheet } from '../note-options-sheet';
-import { useNoteFolders, useNotePages } from '../queries';
+import { useNoteFolders, useNotePages, useOversizedNoteIds } from '../queries';
 import { useTranslate } from '../translations';
 import { NoteRow } from './note-row';
 import { useNoteFilter } from './use-note-filter';
@@ -53,6 +53,7 @@ export function NoteList({ selectedNoteId, onOpenNote, onCreateNote }: NoteListP
   const searchText = useDebouncedValue(filter.searchText.trim(), SEARCH_DELAY_MS);
   const query = useNotePages({ ...filter, searchText });
   const folders = useNoteFolders().data ?? [];
+  const oversizedNoteIds = useOversizedNoteIds().data ?? [];
   const [areFoldersOpen, setAreFoldersOpen] = useState(false);
   const [optionsNoteId, setOptionsNoteId] = useState<string | null>(null);
   const folderChoice = { value: filter.folderId, onChange: (folderId: string | null) => changeFilter({ folderId }) };
@@ -95,6 +96,7 @@ export function NoteList({ selectedNoteId, onOpenNote, onCreateNote }: NoteListP
             note={note}
             folderName={filter.folderId ? undefined : folders.find(({ id }) => id === note.folderId)?.name}
             isSelected={note.id === selectedNoteId}
+            isOversized={oversizedNoteIds.includes(note.id)}
             onOpen={onOpenNote}
             onOpenOptions={setOptionsNoteId}
           />

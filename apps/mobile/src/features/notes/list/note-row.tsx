@@ -10,18 +10,20 @@ interface NoteRowProps {
   note: ListedNote;
   folderName?: string;
   isSelected: boolean;
+  isOversized?: boolean;
   onOpen: (noteId: string) => void;
   onOpenOptions: (noteId: string) => void;
 }
 
 /** Memoized, because every autosave reruns the list beside the editor. */
 export const NoteRow = memo(function NoteRow(props: NoteRowProps): ReactNode {
-  const { note, folderName, isSelected, onOpen, onOpenOptions } = props;
+  const { note, folderName, isSelected, isOversized, onOpen, onOpenOptions } = props;
   const t = useTranslate();
   const styles = useStyles();
   const date = getDateInTimeZone(Date.parse(note.updatedAt), usePreferences().timeZone);
   const dayLabel = useDateFormatter().formatDay(date, useToday());
   const [title = t('untitled'), excerpt] = [note.title.trim(), note.excerpt].filter(Boolean);
+  const warning = isOversized ? t('oversized') : note.conflictOfNoteId && t('conflictCopy');
 
   return (
     <Row style={[styles.row, isSelected && styles.selectedRow]}>
@@ -42,8 +44,8 @@ export const NoteRow = memo(function NoteRow(props: NoteRowProps): ReactNode {
               {excerpt}
             </Text>
           )}
-          <Text variant="footnote" color={note.conflictOfNoteId ? 'warning' : 'textTertiary'} numberOfLines={1}>
-            {[note.conflictOfNoteId && t('conflictCopy'), dayLabel, folderName].filter(Boolean).join(' · ')}
+          <Text variant="footnote" color={warning ? 'warning' : 'textTertiary'} numberOfLines={1}>
+            {[warning, dayLabel, folderName].filter(Boolean).join(' · ')}
           </Text>
         </Column>
       </Touchable>

@@ -1,5 +1,5 @@
 import { getTableName } from 'drizzle-orm';
-import { notes, type LocalDatabase } from '../../../database';
+import { localValues, notes, type LocalDatabase } from '../../../database';
 import type { NoteEdit } from './note-edits';
 import type { NoteSession } from './note-session';
 
@@ -8,6 +8,9 @@ const SAVE_DELAY_MS = 300;
 
 /** Another device's text is shown only after this long without a keystroke. */
 const IDLE_DELAY_MS = 2_000;
+
+/** `local_values` holds the oversized edits, which another tab may write. */
+const TEXT_TABLE_NAMES: string[] = [getTableName(notes), getTableName(localValues)];
 
 interface DraftStorage {
   writeDraft(edit: NoteEdit): Promise<void>;
@@ -49,7 +52,7 @@ export function startAutosave(session: NoteSession, database: LocalDatabase, dra
     if (draft && session.getState().saveStatus === 'saved') void saveText();
   });
   const unsubscribeFromDatabase = database.subscribeToChanges((tableNames) => {
-    if (!idleTimer && tableNames.includes(getTableName(notes))) void session.reloadNote();
+    if (!idleTimer && tableNames.some((name) => TEXT_TABLE_NAMES.includes(name))) void session.reloadNote();
   });
 
   return {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { writeRecords, type Replica } from '../../../sync';
 import { saveNoteEdit, type NoteEdit } from './note-edits';
+import { listOversizedNoteIds } from './oversized-edits';
 
 // A draft is an edit that may not reach SQLite. On web AsyncStorage writes to localStorage before it returns its
 // promise, so a draft written during `pagehide` outlives the tab.
@@ -40,4 +41,9 @@ export async function recoverDrafts(replica: UserReplica): Promise<void> {
   await recoveryMutex
     .runExclusive(async () => Promise.allSettled((await listDraftKeys(replica.user.id)).map(recoverDraft)))
     .catch(() => undefined);
+}
+
+/** Counts the texts that exist only on this device and outside the outbox: drafts and oversized edits. */
+export async function countUnqueuedNoteEdits({ database, user }: UserReplica): Promise<number> {
+  return (await listDraftKeys(user.id)).length + (await listOversizedNoteIds(database.reader)).length;
 }

@@ -8,8 +8,8 @@ import {
   type Note,
   type NoteText,
 } from '@libreta/domain';
-import { defineLocalValue, type LocalValue } from '../../../database';
-import { readBaseVersions, type RecordWriter } from '../../../sync';
+import { readBaseVersions, writeRecords, type RecordWriter, type Replica } from '../../../sync';
+import { getOversizedEditValue, listOrphanedEditNoteIds } from './oversized-edits';
 
 export type NoteProperties = Pick<Note, 'folderId' | 'color' | 'pinned'>;
 
@@ -30,11 +30,6 @@ export interface NoteEdit extends EditorBase {
 }
 
 export const EMPTY_TEXT: NoteText = { title: '', bodyHtml: '' };
-
-/** An edit past `MAX_NOTE_BYTES` cannot sync, so it stays on this device until the user shortens it. */
-function getOversizedEditValue(noteId: string): LocalValue<NoteEdit> {
-  return defineLocalValue(`notes.oversizedEdit.${noteId}`);
-}
 
 /** Ignores markup, which the server's sanitizer may have rewritten. */
 function hasSameWords(first: NoteText, second: NoteText | null | undefined): boolean {
@@ -96,4 +91,15 @@ export async function saveNoteEdit(
     : { baseUpdatedAt, baseTextHash: baseText && computeNoteTextHash({ id, ...baseText }) };
   await writer.saveRecords('notes', [{ ...liveNote, ...text }], { baseVersion });
   return { baseUpdatedAt: baseVersion?.baseUpdatedAt ?? null, baseText: text, isOversized: false };
+}
+
+/** Restores each note that another device deleted without having seen this device's oversized text. */
+export async function restoreOversizedNotes(replica: Replica): Promise<void> {
+  if ((await listOrphanedEditNoteIds(replica.database.reader)).length === 0) return;
+  await writeRecords(replica, async (writer) => {
+    for (const id of await listOrphanedEditNoteIds(writer.transaction)) {
+      const edit = await getOversizedEditValue(id).read(writer.transaction);
+      if (edit) await saveNoteEdit(writer, edit);
+    }
+  });
 }

@@ -5,8 +5,9 @@ import { createTestDevice } from '../../../../../../test/support/test-device';
 import { createTestServer } from '../../../../../../test/support/test-server';
 import { deleteNote, updateNote } from '../mutations';
 import { startAutosave } from './autosave';
-import { saveNoteEdit } from './note-edits';
+import { restoreOversizedNotes, saveNoteEdit } from './note-edits';
 import { NoteSession } from './note-session';
+import { listOversizedNoteIds } from './oversized-edits';
 
 const NOTE = buildNote();
 const PROPERTIES = { folderId: null, color: NOTE.color, pinned: false };
@@ -151,6 +152,42 @@ describe('two editors', () => {
     await session.saveText();
     await syncDevices(phone, laptop);
     expect(await listBodies(laptop)).toEqual(['<p>leche</p><p>yerba</p>']);
+  });
+});
+
+describe('an oversized text', () => {
+  const OVERSIZED_TEXT = 'a'.repeat(MAX_NOTE_BYTES);
+
+  it('restores its note when another device deletes it', async () => {
+    const [phone, laptop] = await createDevices();
+    await appendAndSave(await openSession(phone), OVERSIZED_TEXT);
+    await deleteNote(laptop, NOTE.id);
+    await syncDevices(laptop, phone);
+    await restoreOversizedNotes(phone);
+    expect((await openSession(phone)).getBodyHtml().length).toBeGreaterThan(MAX_NOTE_BYTES);
+  });
+
+  it('is deleted with its note on its own device, and returns on undo', async () => {
+    const [device] = await createDevices();
+    await appendAndSave(await openSession(device), OVERSIZED_TEXT);
+    const undoDeletion = await deleteNote(device, NOTE.id);
+    await restoreOversizedNotes(device);
+    expect(await listBodies(device)).toEqual([]);
+    expect(await listOversizedNoteIds(device.database.reader)).toEqual([]);
+    await undoDeletion();
+    expect(await listOversizedNoteIds(device.database.reader)).toEqual([NOTE.id]);
+    expect((await openSession(device)).getBodyHtml().length).toBeGreaterThan(MAX_NOTE_BYTES);
+  });
+
+  it('reaches the editor of another tab, whose next edit keeps it', async () => {
+    const [device] = await createDevices();
+    const otherSession = await openSession(device);
+    const autosave = startAutosave(otherSession, device.database, {});
+    await appendAndSave(await openSession(device), OVERSIZED_TEXT);
+    await expect.poll(() => otherSession.getState().isOversized).toBe(true);
+    await appendAndSave(otherSession, 'pan');
+    autosave.stop();
+    expect((await openSession(device)).getBodyHtml().slice(-17)).toBe('aaa</p><p>pan</p>');
   });
 });
 

@@ -1,18 +1,29 @@
 import { RECORD_COLORS } from '@libreta/domain';
+import { getTableName } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
+import { notes } from '../../../database';
 import { subscribeToSuspension } from '../../../platform/suspension';
 import { useAccount, useDataRemover } from '../../../state';
 import { writeRecords } from '../../../sync';
 import { startAutosave } from './autosave';
 import { recoverDrafts, removeAllDrafts, removeDraft, writeDraft } from './note-drafts';
+import { restoreOversizedNotes } from './note-edits';
 import { NoteSession } from './note-session';
 
-/** Saves what a closed tab left unsaved, and removes the user's drafts on sign-out. */
+/** Saves what a closed tab left unsaved, keeps oversized edits reachable, and removes the drafts on sign-out. */
 export function useNoteDraftRecovery(): void {
   const account = useAccount();
   useEffect(() => void recoverDrafts(account), [account]);
+  useEffect(() => {
+    // After a failure the edit is still stored, and the next change tries again.
+    const restoreNotes = (): void => void restoreOversizedNotes(account).catch(() => undefined);
+    restoreNotes();
+    return account.database.subscribeToChanges((tableNames) => {
+      if (tableNames.includes(getTableName(notes))) restoreNotes();
+    });
+  }, [account]);
   useDataRemover(useCallback(() => removeAllDrafts(account.user.id), [account]));
 }
 
