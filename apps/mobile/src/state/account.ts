@@ -25,8 +25,6 @@ export function useAccount(): Account {
 /** Registers `removeData`, a stable function, to run on sign-out and on account deletion. */
 export function useDataRemover(removeData: () => Promise<void>): void {
   const { dataRemovers } = useAccount();
-  useEffect(() => {
-    dataRemovers.add(removeData);
-    return () => void dataRemovers.delete(removeData);
-  }, [dataRemovers, removeData]);
+  // Never unregistered: the 401 of a concurrent request can unmount the app before `removeFromDevice` is called.
+  useEffect(() => void dataRemovers.add(removeData), [dataRemovers, removeData]);
 }

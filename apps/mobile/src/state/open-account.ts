@@ -84,7 +84,10 @@ export async function openAccount(
     api: createApiClient({
       ...services,
       token,
-      onUnauthorized: () => void removeExternalCopies(user).then(() => endSession('unauthorized')),
+      onUnauthorized() {
+        // A late 401 for a stopped account must not end the session of a later sign-in.
+        if (!account.syncEngine.isStopped()) void removeExternalCopies(user).then(() => endSession('unauthorized'));
+      },
     }),
     getDeviceNowMs: () => Date.now(),
   };
