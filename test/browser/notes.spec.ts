@@ -141,6 +141,12 @@ test.describe('with only the sanitizer and the schema, and no Content-Security-P
     await expect(getBody(page)).toContainText('& end');
     await getButton(page, 'Back').click();
     await expect(page).toHaveURL('/notes');
+    await expect(getNoteRows(page)).toHaveText([/Too long to sync/]);
+
+    await page.goto('/settings');
+    await expect(page.getByText('Needs attention').filter({ visible: true })).toBeVisible();
+    await getButton(page, 'Sign out').click();
+    await expect(page.getByText('The text of 1 note is only on this device.')).toBeVisible();
   });
 });
 

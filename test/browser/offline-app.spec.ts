@@ -20,6 +20,12 @@ test('the app reloads offline and keeps what was saved offline', async ({ page, 
   await addExpense(page, '250', 'Offline');
   await page.goto('/movements');
   await expect(page.getByTestId('filter-summary')).toContainText('250');
+
+  // The note editor is a separate bundle, which this page has never loaded.
+  await page.goto('/notes/new');
+  await page.getByRole('textbox', { name: 'Note text' }).pressSequentially('yerba');
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: 'Note text' })).toHaveText('yerba');
 });
 
 test('an update waits for the user and leaves the draft of another tab alone', async ({ page, context }) => {

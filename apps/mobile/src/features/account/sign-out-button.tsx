@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../state';
-import { countOutboxEntries } from '../../sync';
-import { Button, confirmDestructiveAction, runAction } from '../../ui';
+import { Button, runAction } from '../../ui';
+import { recoverDrafts } from '../notes';
+import { confirmSignOut } from './confirm-sign-out';
 import { useTranslate } from './translations';
 
 /** How long signing out waits for the server, which may be unreachable. */
@@ -13,13 +14,12 @@ export function SignOutButton(): ReactNode {
   const [isBusy, setIsBusy] = useState(false);
 
   const signOut = async (): Promise<void> => {
+    await recoverDrafts(account);
     await Promise.race([
       account.syncEngine.syncNow(),
       new Promise((resolve) => setTimeout(resolve, SERVER_TIMEOUT_MS)),
     ]);
-    const { unsentCount } = await countOutboxEntries(account.database.reader);
-    const message = unsentCount > 0 ? t('signOutUnsent', { count: unsentCount }) : t('signOutMessage');
-    if (!(await confirmDestructiveAction({ title: t('signOutTitle'), message, confirmLabel: t('signOut') }))) return;
+    if (!(await confirmSignOut(account))) return;
     account.syncEngine.stop();
     // Offline, the token is only removed from the device and expires on the server.
     await account.api.request('POST', '/auth/sign-out', { timeoutMs: SERVER_TIMEOUT_MS }).catch(() => undefined);

@@ -1,6 +1,6 @@
 import { defineTranslations } from '../../i18n';
 
-export const { useTranslate } = defineTranslations('account', {
+export const { translate, useTranslate } = defineTranslations('account', {
   en: {
     syncTitle: 'Sync',
     synced: 'All synced',
@@ -14,6 +14,7 @@ export const { useTranslate } = defineTranslations('account', {
     offlineDetail: 'Keep using Libreta. Your changes are saved on this device and go out when you reconnect.',
     failingDetail: 'Syncing failed. Your changes are safe on this device and Libreta keeps trying.',
     rejectedDetail: 'The server did not accept the changes below. Edit each one to send it again, or discard it.',
+    oversizedDetail: 'A note over the 1 MB limit is only on this device. It is marked in Notes: shorten it to sync it.',
     syncNow: 'Sync now',
     rejectedTitle: 'Not accepted',
     discard: 'Discard',
@@ -25,6 +26,9 @@ export const { useTranslate } = defineTranslations('account', {
     signOutMessage: 'Your data stays in your account and is removed from this device.',
     signOutUnsent_one: '{{count}} change has not been sent yet. If you sign out now, it is lost.',
     signOutUnsent_other: '{{count}} changes have not been sent yet. If you sign out now, they are lost.',
+    signOutNoteText_one: 'The text of {{count}} note is only on this device. If you sign out now, it is lost.',
+    signOutNoteText_other: 'The text of {{count}} notes is only on this device. If you sign out now, it is lost.',
+    signOutWalk: 'You have a walk in progress. Stop it first to save it, or it is lost.',
     unnamedRecord: 'Change from {{date}}',
   },
   es: {
@@ -41,6 +45,8 @@ export const { useTranslate } = defineTranslations('account', {
       'Seguí usando Libreta. Tus cambios se guardan en este dispositivo y salen cuando vuelva la conexión.',
     failingDetail: 'Falló la sincronización. Tus cambios están a salvo en este dispositivo y Libreta sigue intentando.',
     rejectedDetail: 'El servidor no aceptó estos cambios. Editá cada uno para volver a enviarlo, o descartalo.',
+    oversizedDetail:
+      'Una nota de más de 1 MB está solo en este dispositivo. Está marcada en Notas: acortala para sincronizarla.',
     syncNow: 'Sincronizar ahora',
     rejectedTitle: 'No aceptados',
     discard: 'Descartar',
@@ -52,6 +58,10 @@ export const { useTranslate } = defineTranslations('account', {
     signOutMessage: 'Tus datos quedan en tu cuenta y se borran de este dispositivo.',
     signOutUnsent_one: 'Hay {{count}} cambio sin enviar. Si cerrás sesión ahora, se pierde.',
     signOutUnsent_other: 'Hay {{count}} cambios sin enviar. Si cerrás sesión ahora, se pierden.',
+    signOutNoteText_one: 'El texto de {{count}} nota está solo en este dispositivo. Si cerrás sesión ahora, se pierde.',
+    signOutNoteText_other:
+      'El texto de {{count}} notas está solo en este dispositivo. Si cerrás sesión ahora, se pierde.',
+    signOutWalk: 'Tenés una caminata en curso. Terminala antes para guardarla, o se pierde.',
     unnamedRecord: 'Cambio del {{date}}',
   },
 });

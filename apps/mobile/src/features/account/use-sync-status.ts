@@ -1,5 +1,6 @@
 import { useConnectionState } from '../../state';
 import type { IconName } from '../../ui';
+import { useOversizedNoteIds } from '../notes';
 import { useOutboxCounts } from './queries';
 import { useTranslate } from './translations';
 
@@ -14,6 +15,7 @@ export function useSyncStatus(): SyncStatus {
   const t = useTranslate();
   const connectionState = useConnectionState();
   const { unsentCount: count = 0, rejectedCount = 0 } = useOutboxCounts().data ?? {};
+  const oversizedNoteCount = useOversizedNoteIds().data?.length ?? 0;
 
   if (rejectedCount > 0 || connectionState === 'failing') {
     const detail = t(rejectedCount > 0 ? 'rejectedDetail' : 'failingDetail');
@@ -26,6 +28,9 @@ export function useSyncStatus(): SyncStatus {
   if (count > 0 || connectionState === 'connecting') {
     const label = t(count > 0 ? 'waiting' : 'syncing', { count });
     return { kind: 'waiting', icon: 'cloud-upload-outline', label, detail: t('waitingDetail') };
+  }
+  if (oversizedNoteCount > 0) {
+    return { kind: 'attention', icon: 'alert-circle-outline', label: t('attention'), detail: t('oversizedDetail') };
   }
   return { kind: 'synced', icon: 'cloud-done-outline', label: t('synced'), detail: t('syncedDetail') };
 }

@@ -1,9 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createApiUser, renderApp } from '../../../../../test/native/render-app';
+import { Alert } from 'react-native';
+import { fetchOverHttp } from '../../../../../test/native/fetch-over-http';
+import { createApiUser, pressAlertButton, renderApp } from '../../../../../test/native/render-app';
+import { createNodeSqliteStorage } from '../../../../../test/support/node-sqlite-storage';
 import { buildNote } from '../../../../../test/support/records';
+import { getDatabaseName } from '../../database/sql-connection';
 // Transpiled here, because the app's on-demand import would do it within a query's timeout.
 import './rich-text/rich-text-editor';
 import { BRIDGE_NAMES } from './rich-text/tentap-bridge';
+import { writeDraft } from './session/note-drafts';
 
 /** The document of the simulated WebView, and the actions that it received. */
 const mockPage = { html: '', actionTypes: [] };
@@ -74,4 +80,44 @@ it('leaves the text of an opened note unchanged although TenTap serializes it di
   await waitFor(async () =>
     expect(await user.pullRecords('notes')).toMatchObject([{ pinned: true, bodyHtml: 'leche' }]),
   );
+});
+
+describe('a draft that cannot be saved', () => {
+  const listUserKeys = async (user) =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.session.user.id));
+  const waitForAlertMessage = (pattern) => waitFor(() => expect(Alert.alert.mock.lastCall?.[1]).toMatch(pattern));
+
+  async function openSettings(serviceOverrides) {
+    const user = await createApiUser();
+    await writeDraft(user.session.user.id, 'draft', { id: 'invalid', text: { title: 'Feria', bodyHtml: '' } });
+    renderApp(user, '/settings', serviceOverrides);
+    return user;
+  }
+
+  it('is named on sign-out, as is a walk that starts during the question, and is then removed', async () => {
+    const sqliteStorage = createNodeSqliteStorage();
+    const user = await openSettings({ sqliteStorage });
+    fireEvent.press(await screen.findByText('Sign out'));
+    await waitForAlertMessage(/text of 1 note/);
+    const connection = await sqliteStorage.openConnection(getDatabaseName(user.session.user.id));
+    await connection((execute) => execute("insert into active_walk values ('walk', 0, 0, 0, 0, 0, null)"));
+    await pressAlertButton('Sign out');
+    await waitForAlertMessage(/text of 1 note.*walk in progress/s);
+    expect(await listUserKeys(user)).toHaveLength(1);
+    await pressAlertButton('Sign out');
+    await waitFor(async () => expect(await listUserKeys(user)).toEqual([]));
+  });
+
+  it('is removed with the account, although the app unmounts before the response arrives', async () => {
+    const user = await openSettings({
+      async fetch(url, init) {
+        const response = await fetchOverHttp(url, init);
+        if (init.method === 'DELETE') screen.unmount();
+        return response;
+      },
+    });
+    fireEvent.press(await screen.findByText('Delete account'));
+    await pressAlertButton('Delete everything');
+    await waitFor(async () => expect(await listUserKeys(user)).toEqual([]));
+  });
 });
