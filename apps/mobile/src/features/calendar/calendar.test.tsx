@@ -27,7 +27,7 @@ it('offers to connect from the task form', async () => {
   fireEvent.press(await screen.findByText('Sync to Google Calendar'));
   await screen.findByText('It will appear there once you connect in Settings');
   await pressAlertButton('Connect');
-  await waitFor(() => expect(screen.queryByText(/Connecting|once you connect/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Connecting|once you connect/)).not.toBeOnTheScreen());
   expect(await user.pullRecords('preferences')).toMatchObject([{ calendarLinked: true }]);
 });
 
@@ -41,5 +41,5 @@ it('shows the banner while the server reports calendar_revoked', async () => {
   }
   renderApp(await createApiUser(), '/tasks', { fetch: fetchWithCalendarError });
   fireEvent.press(await screen.findByText('Reconnect'));
-  await waitFor(() => expect(screen.queryByText(/lost access/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/lost access/)).not.toBeOnTheScreen());
 });
