@@ -112,7 +112,7 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
         'expo-splash-screen',
         { image: `${assetsDirectory}/adaptive-icon.png`, imageWidth: 200, backgroundColor: BRAND_FILL },
       ],
-      ['expo-notifications', { icon: `${assetsDirectory}/adaptive-icon.png` }],
+      ['expo-notifications', { icon: `${assetsDirectory}/logo.png` }],
       [
         'react-native-android-widget',
         {
