@@ -143,3 +143,23 @@ test('long lists load in pages and in reading order, and overdue tasks can be hi
   await page.getByRole('radio', { name: 'History' }).click();
   await expectLastPageInOrder();
 });
+
+test('a double click deletes one task, and History and a missing task open from their links', async ({
+  page,
+  user,
+}) => {
+  const tasks = ['First', 'Second'].map((title) => buildTask({ title, date: getToday() }));
+  await user.seedRecords({ tasks });
+  await signIn(page, user, '/tasks');
+  await page.getByLabel('Delete: First').click();
+  await expect(getTaskRows(page)).toHaveText([/Second/]);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await page.getByRole('checkbox', { name: 'Second' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Second' })).toBeChecked();
+
+  await page.goto('/tasks?view=history');
+  await expect(getTaskRows(page)).toHaveText([/Second/]);
+  await page.goto(`/tasks/${tasks[0].id}`);
+  await expect(page.getByText('Nothing here')).toBeVisible();
+});

@@ -60,6 +60,8 @@ export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): Reac
       onPointerMove={handlePointerMove}
       onPointerUp={handlePointerUp}
       onPointerCancel={endDrag}
+      // The second click of a double click would act on the row that has replaced the first one.
+      onClickCapture={(event) => event.detail > 1 && event.stopPropagation()}
     >
       {offset !== 0 && <SwipeRowActions actions={actions} onClose={closeRow} />}
       <TransitionView
