@@ -2,18 +2,7 @@ import { SPLITWISE_CSV, STATEMENT_CSV } from '../support/import-files';
 import { buildMovement } from '../support/records';
 import { chooseOption, pressDialogButton } from './support/actions';
 import { createApiUser, expect, signIn, test } from './support/fixtures';
-
-function buildCsvFile(name, text, encoding = 'utf8') {
-  return { name, mimeType: 'text/csv', buffer: Buffer.from(text, encoding) };
-}
-
-async function chooseFile(page, buttonName, file) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: buttonName }).click(),
-  ]);
-  await chooser.setFiles(file);
-}
+import { buildCsvFile, chooseFile } from './support/files';
 
 async function downloadFile(page, startDownload) {
   const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);

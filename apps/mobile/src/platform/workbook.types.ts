@@ -1,9 +1,4 @@
-import type { ExportCell, Table } from '@libreta/domain/import';
-
-export interface Worksheet {
-  name: string;
-  table: Table;
-}
+import type { ExportCell, Worksheet } from '@libreta/domain/import';
 
 /** Rejects with a `CodedError` when `bytes` is not an XLSX file, or expands past the size limit. */
 export type ReadWorkbook = (bytes: Uint8Array) => Promise<Worksheet[]>;

@@ -57,7 +57,12 @@ function assertRecordList(entity: string, records: unknown): void {
   if (!Array.isArray(records)) throw new CodedError('backup_invalid', `records.${entity} is not an array`);
   const { fields } = ENTITY_DEFINITIONS[entity as EntityName].schema;
   records.forEach((record: unknown, index) => {
-    if (!isPlainObject(record) || !isRecordId(record.id) || !(Date.parse(String(record.updatedAt)) >= 0)) {
+    if (
+      !isPlainObject(record) ||
+      !isRecordId(record.id) ||
+      typeof record.updatedAt !== 'string' ||
+      !(Date.parse(record.updatedAt) >= 0)
+    ) {
       throw new CodedError('backup_invalid', `records.${entity}[${index}] lacks a valid id or updatedAt`);
     }
     if (Object.keys(record).some((field) => !(field in fields))) {

@@ -4,13 +4,16 @@ import type { Budget } from '../money/budget';
 import { createBudgetId } from '../money/budget-progress';
 import type { Category } from '../money/category';
 import { createDefaultCategories } from '../money/default-categories';
-import { completeRecord, type EntityName, type EntityRecord } from '../sync/entities';
+import { completeRecord, ENTITY_DEFINITIONS, type EntityName, type EntityRecord } from '../sync/entities';
 import { EPOCH_TIMESTAMP, getNextTimestamp } from '../sync/entity-definition';
 import { normalizeSearchText } from '../text';
+import { validateValue } from '../validation/validate';
 import type { Backup } from './backup-format';
 
 /** The `updatedAt` of the preferences and the default categories until the user edits them. */
 const INITIAL_TIMESTAMP = getNextTimestamp(EPOCH_TIMESTAMP, 0);
+/** Deeper than any valid record. */
+const MAX_RECORD_DEPTH = 10;
 
 /** The account that receives a restore, as it is before the first write. */
 export interface RestoreTarget {
@@ -37,7 +40,7 @@ function hasEqualContent(record: object, otherRecord: object): boolean {
 /** Maps the ids that derive from the user's id, and those of categories that the target has under the same name. */
 function buildIdMap(backup: Backup, target: RestoreTarget): Map<string, string> {
   const idMap = new Map([[backup.userId, target.userId]]);
-  const getKey = ({ kind, name }: Category): string => `${kind}:${normalizeSearchText(String(name))}`;
+  const getKey = ({ kind, name }: Category): string => `${kind}:${normalizeSearchText(name)}`;
   const storedCategories = indexById(target.categories);
   const backupCategories = indexById(backup.records.categories ?? []);
   const targetDefaults = createDefaultCategories(target.userId, 'en');
@@ -57,16 +60,23 @@ function buildIdMap(backup: Backup, target: RestoreTarget): Map<string, string> 
   return idMap;
 }
 
-/** Replaces ids at any depth, so that a reference inside a rule's template or a later entity is not missed. */
-function replaceIds(value: unknown, idMap: ReadonlyMap<string, string>): unknown {
+/** Replaces nested ids too, so that a reference inside a rule's template or a later entity is not missed. */
+function replaceIds(value: unknown, idMap: ReadonlyMap<string, string>, depth = 0): unknown {
+  if (depth > MAX_RECORD_DEPTH) return value;
   if (typeof value === 'string') return idMap.get(value) ?? value;
-  if (Array.isArray(value)) return value.map((item) => replaceIds(item, idMap));
+  if (Array.isArray(value)) return value.map((item) => replaceIds(item, idMap, depth + 1));
   if (typeof value !== 'object' || value === null) return value;
-  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, replaceIds(item, idMap)]));
+  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, replaceIds(item, idMap, depth + 1)]));
 }
 
 export function createRestoreRules(backup: Backup, target: RestoreTarget): RestoreRules {
   const isSameAccount = backup.userId === target.userId;
+  // Ids are derived from these records' fields before the writer validates them.
+  for (const entity of ['categories', 'budgets'] as const) {
+    for (const record of backup.records[entity] ?? []) {
+      validateValue<unknown>(ENTITY_DEFINITIONS[entity].schema, completeRecord(entity, record, undefined));
+    }
+  }
   const idMap = buildIdMap(backup, target);
 
   function shouldReplace(entity: EntityName, record: EntityRecord, storedRecord: EntityRecord): boolean {

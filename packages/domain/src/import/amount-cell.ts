@@ -1,12 +1,8 @@
-import type { Currency } from '../money/currency';
 import { parseAmount, removeCurrencyMark } from '../money/parse-amount';
-import { normalizeLabel } from './table';
 
 export type AmountCellError = 'amount_invalid' | 'amount_too_large';
 
 const MAX_AMOUNT_CELL_LENGTH = 60;
-const USD_MARK = /(?:^|[^a-z])(?:us ?\$|u\$[sd]|usd|dolar(?:es)?|dollars?)(?![a-z])/;
-const ARS_LABEL = /^(?:ars|ar\$|\$|\$ ars|pesos?(?: argentinos?)?)$/;
 
 /** Returns signed minor units, and 0 for an empty cell. `-5`, `5-` and `(5)` are negative. */
 export function parseAmountCell(cell: string): number | AmountCellError {
@@ -23,13 +19,4 @@ export function parseAmountCell(cell: string): number | AmountCellError {
 
 export function isAmountCell(cell: string): boolean {
   return /\d/.test(cell) && parseAmountCell(cell) !== 'amount_invalid';
-}
-
-export function hasUsdMark(text: string): boolean {
-  return /[a-z]/i.test(text) && USD_MARK.test(normalizeLabel(text));
-}
-
-export function parseCurrencyCell(cell: string): Currency | null {
-  if (ARS_LABEL.test(normalizeLabel(cell))) return 'ARS';
-  return hasUsdMark(cell) ? 'USD' : null;
 }

@@ -9,7 +9,9 @@ const SAMPLE_LENGTH = 64 * 1024;
 const ROWS_PER_STEP = 2_000;
 /** The height of a worksheet. It bounds blank rows, which the row limit does not count. */
 const MAX_LINE_COUNT = 2 ** 20;
-/** Each malformed quote can cost a scan to the end of the text. */
+/** The most text that one call of the parser receives, and so the longest row. */
+const MAX_CHUNK_LENGTH = 128 * 1024;
+/** Each malformed quote can cost a scan to the end of the chunk. */
 const MAX_MALFORMED_ROW_COUNT = 100;
 
 /** `fastMode` is off because it splits the whole text whatever `preview` is. */
@@ -32,6 +34,14 @@ function detectDelimiter(sampleText: string): string {
   ).delimiter;
 }
 
+/** Returns whole lines from `offset` on, without the line end that follows them. */
+function readChunk(text: string, offset: number): string {
+  if (text.length - offset <= MAX_CHUNK_LENGTH) return text.slice(offset);
+  const endOffset = text.lastIndexOf('\n', offset + MAX_CHUNK_LENGTH);
+  if (endOffset > offset) return text.slice(offset, endOffset);
+  throw new CodedError('file_unreadable', `The line at offset=${offset} exceeds ${MAX_CHUNK_LENGTH} characters`);
+}
+
 export function* parseCsv(fileText: string): IncrementalTask<Table> {
   if (fileText.includes('\0')) throw new CodedError('file_unreadable', 'fileText contains NUL');
   const text = fileText.replace(/\uFEFF/g, '').replace(/\r\n?/g, '\n');
@@ -42,24 +52,24 @@ export function* parseCsv(fileText: string): IncrementalTask<Table> {
 
   for (let offset = 0; offset < text.length;) {
     yield;
-    const remainingText = text.slice(offset);
-    let result = parseLeadingRows(remainingText, delimiter, ROWS_PER_STEP);
+    const chunk = readChunk(text, offset);
+    let result = parseLeadingRows(chunk, delimiter, ROWS_PER_STEP);
     const malformedIndex = result.errors[0]?.row;
     if (malformedIndex === 0) {
       if (++malformedRowCount > MAX_MALFORMED_ROW_COUNT) {
         throw new CodedError('file_unreadable', `More than ${MAX_MALFORMED_ROW_COUNT} rows have malformed quotes`);
       }
       // An unbalanced quote would absorb the following rows, so this line's quotes are read as text.
-      const [line = ''] = remainingText.split('\n', 1);
+      const [line = ''] = chunk.split('\n', 1);
       table.push(line.split(delimiter));
       offset += line.length + 1;
       continue;
     }
-    if (malformedIndex) result = parseLeadingRows(remainingText, delimiter, malformedIndex);
+    if (malformedIndex) result = parseLeadingRows(chunk, delimiter, malformedIndex);
     table.push(...result.data);
     filledRowCount += result.data.filter((cells) => !isBlankRow(cells)).length;
     assertRowCount(table.length > MAX_LINE_COUNT + 1 ? table.length : filledRowCount - MAX_PREAMBLE_ROW_COUNT);
-    offset = result.meta.truncated ? offset + result.meta.cursor : text.length;
+    offset += result.meta.truncated ? result.meta.cursor : chunk.length + 1;
   }
   return table;
 }

@@ -1,6 +1,8 @@
+export * from './adjacent-tables';
 export * from './category-assignment';
 export * from './category-suggestions';
 export * from './csv';
+export { detectCurrency } from './currency-labels';
 export { DATE_ORDERS, type AmbiguousDate, type DateOrder } from './date-cell';
 export * from './duplicates';
 export * from './group-import';
@@ -9,6 +11,7 @@ export * from './movement-export';
 export * from './splitwise';
 export * from './statement';
 export * from './statement-columns';
+export { listTitleRows } from './statement-format';
 export type { MovementContent, StatementRow, StatementRowError } from './statement-row';
 export * from './table';
 export { EXPORTED_TYPE_LABELS } from './type-cell';

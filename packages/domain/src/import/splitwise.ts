@@ -1,4 +1,5 @@
 import { CodedError } from '../errors';
+import { MAX_GROUP_MEMBER_COUNT } from '../limits';
 import { isAmountCell, parseAmountCell, type AmountCellError } from './amount-cell';
 import { detectDateOrder, parseDateCell, type AmbiguousDate } from './date-cell';
 import { findBalanceError, type BalanceError, type ImportedGroupRow } from './group-import';
@@ -72,6 +73,8 @@ export function* readSplitwiseExport(
   const memberIndexes = findMemberColumns(headers, dataRows.slice(0, MAX_PREAMBLE_ROW_COUNT));
   if (memberIndexes.length < 2)
     throw new CodedError('splitwise_invalid', 'table has no Splitwise header with two members');
+  if (memberIndexes.length > MAX_GROUP_MEMBER_COUNT)
+    throw new CodedError('too_many_members', `table has more than ${MAX_GROUP_MEMBER_COUNT} member columns`);
 
   const { ambiguousDate, dateOrder: detectedOrder } = yield* detectDateOrder(dataRows, fixedIndexes[0] ?? 0);
   const dateOrder = (ambiguousDate && options.dateOrder) ?? detectedOrder;

@@ -1,4 +1,5 @@
-import { hasUsdMark, isAmountCell, parseAmountCell } from './amount-cell';
+import { isAmountCell, parseAmountCell } from './amount-cell';
+import { findNamedCurrency, listNamedCurrencies } from './currency-labels';
 import { isDateCell } from './date-cell';
 import { isBlankRow, listColumnValues, MAX_PREAMBLE_ROW_COUNT, normalizeLabel, type Table } from './table';
 import { parseTypeCell } from './type-cell';
@@ -9,6 +10,7 @@ const HEADER_PATTERNS = {
   counterAmount: /^(contravalor|counter amount)\b/,
   installment: /^(cuotas?|installments?)$/,
   date: /\b(fecha|date|fec)\b|^(dia|day|timestamp|datetime)$/,
+  status: /\b(estado|status)\b/,
   category: /\b(categoria|category|rubro)\b/,
   type: /\b(tipo|type)\b|^(d [ch]|dr cr|movimiento|operacion)$/,
   debit: /\b(debitos?|debits?|debitado|debe|egresos?|gastos?|salidas?|retiros?|outflow|withdrawals?|expenses?|out)\b/,
@@ -34,9 +36,16 @@ export interface StatementColumns {
 export const AMOUNT_ROLES = ['amount', 'usdAmount', 'debit', 'credit'] as const;
 export type AmountRole = (typeof AMOUNT_ROLES)[number];
 
-const IGNORED_HEADER = /\b(saldo|balance|acumulado|cambio|cotizacion|rate)\b/;
+const IGNORED_HEADER =
+  /\b(saldo|balance|acumulado|cambio|cotizacion|rate|comision(es)?|fee|ingresos brutos)\b|^(impuestos?|retencion(es)?)\b/;
 const PREFERRED_HEADER = /\b(net|neto)\b|^(fecha|date|importe|monto|amount)$/;
+const SECONDARY_HEADER = /^(precio|price)$|\b(unitario|unit|vencimiento|vto|due)\b/;
+/** Beside one of these, "Débito" and "Crédito" are cards. */
+const PAYMENT_METHOD = /^(efectivo|cash|mercado ?pago|mp|qr|tarjeta|visa)$/i;
 const SAMPLE_ROW_COUNT = 200;
+const MAX_COLUMN_COUNT = 100;
+const MAX_SAMPLE_CELL_LENGTH = 200;
+const MAX_HEADER_CANDIDATE_COUNT = 20;
 
 export function hasRequiredColumns(columnIndexes: ColumnIndexes): boolean {
   return columnIndexes.date !== undefined && AMOUNT_ROLES.some((role) => columnIndexes[role] !== undefined);
@@ -57,12 +66,16 @@ function classifyColumn(header: string, values: string[]): ColumnRole | 'fallbac
   const roles = Object.entries(HEADER_PATTERNS).flatMap(([role, pattern]) =>
     pattern.test(label) ? [role as ColumnRole] : [],
   );
-  const [role = hasUsdMark(header) ? 'amount' : undefined] = roles;
+  const [role = listNamedCurrencies(header).includes('USD') ? 'amount' : undefined] = roles;
+  if (!role)
+    return isMajority(values, isTextCell) && !/\b(id|cuenta|account)\b/.test(label) ? 'fallbackNote' : undefined;
   const isAmountRole = AMOUNT_ROLES.some((amountRole) => amountRole === role);
   const holdsWords = !values.some(isAmountCell) && values.some((value) => /^[a-z]{4}/.test(normalizeLabel(value)));
   if (role === 'type' || (isAmountRole && (holdsWords || isMajority(values, parseTypeCell)))) {
-    if (isMajority(values, parseTypeCell) && !/\b(pago|payment|tarjeta|card|cuenta|account)\b/.test(label))
-      return 'type';
+    const isPaymentMethod =
+      /\b(pago|payment|tarjeta|card|cuenta|account)\b/.test(label) ||
+      values.some((value) => PAYMENT_METHOD.test(value));
+    if (isMajority(values, parseTypeCell) && !isPaymentMethod) return 'type';
     return roles.find((otherRole) => ['currency', 'note', 'detail'].includes(otherRole)) ?? 'fallbackNote';
   }
   if (
@@ -74,27 +87,38 @@ function classifyColumn(header: string, values: string[]): ColumnRole | 'fallbac
     return undefined;
   }
   const isSignedAmount = role === 'amount' || (role === 'debit' && roles.includes('credit'));
-  return isSignedAmount ? (hasUsdMark(header) ? 'usdAmount' : 'amount') : role;
+  return isSignedAmount ? (findNamedCurrency(header) === 'USD' ? 'usdAmount' : 'amount') : role;
+}
+
+/** Among headers of one role, the first of the highest rank is used. */
+function rankHeader(header = ''): number {
+  const label = normalizeLabel(header);
+  return Number(PREFERRED_HEADER.test(label)) - Number(SECONDARY_HEADER.test(label));
 }
 
 function mapColumnsByHeader(headers: string[], sampleRows: Table): ColumnIndexes {
-  const isPreferred = (index: number): boolean => PREFERRED_HEADER.test(normalizeLabel(headers[index] ?? ''));
+  const countDistinctValues = (index = headers.length): number => new Set(listColumnValues(sampleRows, index)).size;
   const indexes: ColumnIndexes & { fallbackNote?: number } = {};
   headers.forEach((header, index) => {
     const role = header.trim() && classifyColumn(header, listColumnValues(sampleRows, index));
     if (!role) return;
+    const rankColumn =
+      role === 'fallbackNote' ? countDistinctValues : (columnIndex: number) => rankHeader(headers[columnIndex]);
     const previousIndex = indexes[role];
-    if (previousIndex === undefined || (isPreferred(index) && !isPreferred(previousIndex))) indexes[role] = index;
+    if (previousIndex === undefined || rankColumn(index) > rankColumn(previousIndex)) indexes[role] = index;
   });
   const { fallbackNote, ...columnIndexes } = indexes;
-  const [note, detail] = [indexes.note, indexes.detail].filter((index) => index !== undefined);
+  // Without a known description header, the text column that varies most describes the rows.
+  const isFallbackUsed = countDistinctValues(fallbackNote) > countDistinctValues(indexes.detail);
+  const noteIndex = indexes.note ?? (isFallbackUsed ? fallbackNote : undefined);
+  const [note, detail] = [noteIndex, indexes.detail].filter((index) => index !== undefined);
   // An amount beside debits and credits repeats them, and dollars beside pesos in most rows are a conversion.
   if (indexes.debit !== undefined && indexes.credit !== undefined) delete columnIndexes.amount;
   const convertedRows = sampleRows.filter((cells) =>
     [indexes.amount, indexes.usdAmount].every((index) => parseAmountCell(cells[index ?? -1] ?? '') !== 0),
   );
   if (2 * convertedRows.length > sampleRows.length) delete columnIndexes.usdAmount;
-  return { ...columnIndexes, note: note ?? fallbackNote, detail };
+  return { ...columnIndexes, note, detail };
 }
 
 /** The amount is mapped only when a single column can hold it. */
@@ -110,18 +134,23 @@ function mapColumnsByContent(sampleRows: Table): ColumnIndexes {
 
 /** Finds the header below any title or summary rows, and the role of each column. */
 export function detectColumns(table: Table): StatementColumns {
+  const sampleTable = table
+    .slice(0, MAX_PREAMBLE_ROW_COUNT + SAMPLE_ROW_COUNT)
+    .map((cells) => cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.slice(0, MAX_SAMPLE_CELL_LENGTH)));
   const listSampleRows = (startIndex: number): Table =>
-    table.slice(startIndex, startIndex + SAMPLE_ROW_COUNT).filter((cells) => !isBlankRow(cells));
+    sampleTable.slice(startIndex, startIndex + SAMPLE_ROW_COUNT).filter((cells) => !isBlankRow(cells));
   const countRoles = (indexes: ColumnIndexes = {}): number =>
     Object.values(indexes).filter((index) => index !== undefined).length;
-  const leadingRows = table.slice(0, MAX_PREAMBLE_ROW_COUNT);
+  const leadingRows = sampleTable.slice(0, MAX_PREAMBLE_ROW_COUNT);
 
   let bestColumns: StatementColumns | undefined;
-  for (const [index, headers] of leadingRows.entries()) {
-    if (!headers.some((header) => /fec|date|d[ií]a|day|time/i.test(header)) || isDateCell(headers[0] ?? '')) continue;
+  const candidates = [...leadingRows.entries()].filter(
+    ([, cells]) => cells.some((cell) => /fec|date|d[ií]a|day|time/i.test(cell)) && !isDateCell(cells[0] ?? ''),
+  );
+  for (const [index, headers] of candidates.slice(0, MAX_HEADER_CANDIDATE_COUNT)) {
     const columnIndexes = mapColumnsByHeader(headers, listSampleRows(index + 1));
     if (hasRequiredColumns(columnIndexes) && countRoles(columnIndexes) > countRoles(bestColumns?.columnIndexes)) {
-      bestColumns = { firstRowIndex: index + 1, headers, columnIndexes };
+      bestColumns = { firstRowIndex: index + 1, headers: table[index] ?? [], columnIndexes };
     }
   }
   if (bestColumns) return bestColumns;

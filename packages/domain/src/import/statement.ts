@@ -1,29 +1,18 @@
 import { DEFAULT_TIME_ZONE } from '../dates/time-zone';
 import { CodedError } from '../errors';
 import { MAX_IMPORT_BYTES } from '../limits';
-import type { Currency } from '../money/currency';
-import { parseAmountCell } from './amount-cell';
 import { parseCsv } from './csv';
 import { detectDateOrder, parseDateCell, type AmbiguousDate, type DateOrder } from './date-cell';
 import { runToCompletion, visitIncrementally, type IncrementalTask } from './incremental-task';
-import {
-  AMOUNT_ROLES,
-  detectColumns,
-  hasRequiredColumns,
-  type AmountRole,
-  type StatementColumns,
-} from './statement-columns';
-import { parseStatementRow, type StatementFormat, type StatementRow, type StatementRowError } from './statement-row';
-import { assertRowCount, isBlankRow, isSummaryRow, type RowError, type Table } from './table';
+import { detectColumns, hasRequiredColumns } from './statement-columns';
+import { applyUndatedRow, detectFormat, type FormatOptions } from './statement-format';
+import { parseStatementRow, type StatementRow, type StatementRowError } from './statement-row';
+import { assertRowCount, type RowError, type Table } from './table';
 
-export interface StatementOptions extends StatementColumns {
-  /** Applies to rows that name no currency. */
-  currency: Currency;
+export interface StatementOptions extends FormatOptions {
   timeZone: string;
   /** Applies when the file's dates do not settle the order. */
   dateOrder?: DateOrder;
-  /** The type of a positive amount in a signed column; `income` by default. Card statements use `expense`. */
-  positiveType?: 'income' | 'expense';
 }
 
 export interface Statement {
@@ -36,55 +25,24 @@ export interface Statement {
   isMostlyPositive: boolean;
 }
 
-function isRepeatedHeader(cells: string[], { headers, columnIndexes: { date = 0 } }: StatementColumns): boolean {
-  return Boolean(headers[date]) && cells[date] === headers[date];
-}
-
-function* countSigns(
-  rows: Table,
-  { columnIndexes }: StatementColumns,
-): IncrementalTask<Record<'positive' | 'negative', Record<AmountRole, number>>> {
-  const zeroCounts = { amount: 0, usdAmount: 0, debit: 0, credit: 0 };
-  const counts = { positive: { ...zeroCounts }, negative: { ...zeroCounts } };
-  const roles = AMOUNT_ROLES.filter((role) => columnIndexes[role] !== undefined);
-  yield* visitIncrementally(rows, (cells) => {
-    for (const role of roles) {
-      const amount = parseAmountCell(cells[columnIndexes[role] ?? -1] ?? '');
-      if (typeof amount === 'number' && amount !== 0) counts[amount > 0 ? 'positive' : 'negative'][role]++;
-    }
-  });
-  return counts;
-}
-
 export function* readStatement(table: Table, options: StatementOptions): IncrementalTask<Statement> {
   const { firstRowIndex, columnIndexes, timeZone } = options;
   const dataRows = table.slice(firstRowIndex);
   const dateIndex = columnIndexes.date ?? -1;
   const { ambiguousDate, dateOrder: detectedOrder } = yield* detectDateOrder(dataRows, dateIndex);
   const dateOrder = (ambiguousDate && options.dateOrder) ?? detectedOrder;
-  const { positive, negative } = yield* countSigns(dataRows, options);
-  const negativeCount = negative.amount + negative.usdAmount;
-  const isMostlyPositive = positive.amount + positive.usdAmount > negativeCount;
-  const expenseSign = options.positiveType === 'expense' ? 1 : -1;
-  const format: StatementFormat = {
-    ...options,
-    hasNegativeAmounts: negativeCount > 0,
-    isMostlyPositive,
-    // Banks write debits with either sign; the less frequent one marks a reversal.
-    expenseSigns: {
-      amount: expenseSign,
-      usdAmount: expenseSign,
-      debit: Math.sign(positive.debit - negative.debit),
-      credit: -1,
-    },
-  };
+  let format = yield* detectFormat(table, options);
 
   const rows: StatementRow[] = [];
   const errors: Statement['errors'] = [];
   yield* visitIncrementally(dataRows, (cells, index) => {
     const rowNumber = firstRowIndex + index + 1;
     const date = parseDateCell(cells[dateIndex] ?? '', dateOrder, timeZone);
-    if (!date && (isBlankRow(cells) || isSummaryRow(cells) || isRepeatedHeader(cells, options))) return;
+    const nextFormat = date ? null : applyUndatedRow(format, cells);
+    if (nextFormat) {
+      format = nextFormat;
+      return;
+    }
     const result = date ? parseStatementRow(cells, rowNumber, date, format) : 'date_invalid';
     if (typeof result === 'string') errors.push({ rowNumber, code: result });
     else rows.push(result);
@@ -92,7 +50,7 @@ export function* readStatement(table: Table, options: StatementOptions): Increme
   assertRowCount(rows.length + errors.length);
   const isTypedBySign =
     columnIndexes.type === undefined && (columnIndexes.amount ?? columnIndexes.usdAmount) !== undefined;
-  return { rows, errors, ambiguousDate, isTypedBySign, isMostlyPositive };
+  return { rows, errors, ambiguousDate, isTypedBySign, isMostlyPositive: format.isMostlyPositive };
 }
 
 interface ParsedStatement {

@@ -1,8 +1,7 @@
 import { CodedError, MAX_IMPORT_BYTES } from '@libreta/domain';
-import { isBlankRow, parseCsv } from '@libreta/domain/import';
+import { isBlankRow, parseCsv, splitAdjacentTables, type Worksheet } from '@libreta/domain/import';
 import type { PickedFile } from '../../platform/files.types';
 import { readWorkbook } from '../../platform/workbook';
-import type { Worksheet } from '../../platform/workbook.types';
 import { runInTimeSlices } from './event-loop';
 
 export const SPREADSHEET_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.xls'];
@@ -31,7 +30,9 @@ export async function readWorksheets(file: PickedFile): Promise<[Worksheet, ...W
   const bytes = await readBoundedBytes(file, MAX_IMPORT_BYTES, 'file_too_large');
   const isWorkbook = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
   const worksheets = await (isWorkbook ? readWorkbook(bytes) : readCsv(file.name, bytes));
-  const [firstWorksheet, ...otherWorksheets] = worksheets.filter(({ table }) => !table.every(isBlankRow));
+  const [firstWorksheet, ...otherWorksheets] = worksheets
+    .filter(({ table }) => !table.every(isBlankRow))
+    .flatMap(splitAdjacentTables);
   if (!firstWorksheet) throw new CodedError('file_empty', 'file has no cell with content');
   return [firstWorksheet, ...otherWorksheets];
 }

@@ -1,6 +1,11 @@
-import { detectColumns, hasRequiredColumns } from '@libreta/domain/import';
+import {
+  detectColumns,
+  detectCurrency,
+  hasRequiredColumns,
+  listTitleRows,
+  type Worksheet,
+} from '@libreta/domain/import';
 import { useState, type ReactNode } from 'react';
-import type { Worksheet } from '../../../platform/workbook.types';
 import { usePreferences } from '../../../state';
 import { Button, ListGroup, Notice, SelectRow } from '../../../ui';
 import { FileRow, type FileRowProps } from '../file-row';
@@ -35,13 +40,12 @@ export function ImportPreview({
 }: ImportPreviewProps): ReactNode {
   const t = useTranslate();
   const tData = useDataTranslate();
-  const { defaultCurrency: currency, timeZone } = usePreferences();
-  const createOptions = ({ table }: Worksheet): ImportOptions => ({
-    ...detectColumns(table),
-    importId,
-    currency,
-    timeZone,
-  });
+  const { defaultCurrency, timeZone } = usePreferences();
+  const createOptions = ({ name, table }: Worksheet): ImportOptions => {
+    const columns = detectColumns(table);
+    const currency = detectCurrency(listTitleRows(table, columns), name) ?? defaultCurrency;
+    return { ...columns, importId, currency, timeZone };
+  };
   const [worksheet, setWorksheet] = useState(
     () => worksheets.find((candidate) => hasRequiredColumns(createOptions(candidate).columnIndexes)) ?? worksheets[0],
   );
@@ -73,6 +77,7 @@ export function ImportPreview({
           />
         )}
       </ListGroup>
+      {worksheets.length > 1 && <Notice message={t('severalWorksheets', { worksheetCount: worksheets.length })} />}
       {!hasColumns && <Notice tone="warning" message={t('columnsMissing')} />}
       {hasColumns && !plan && <OperationStatus progress={isCurrent ? null : progress} error={error} />}
       {hasColumns && plan && (

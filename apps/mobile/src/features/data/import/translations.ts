@@ -7,6 +7,7 @@ export const { useTranslate } = defineTranslations('import', {
     introMessage:
       'Choose a CSV or Excel file from Mercado Pago, your bank or your own spreadsheet. You check it before anything is saved, and what you already have is not repeated.',
     worksheet: 'Sheet',
+    severalWorksheets: 'This file has {{worksheetCount}} sheets or tables. Only the one chosen above is imported.',
     columnsMissing: 'We could not tell which columns hold the date and the amount. Choose them below.',
     signQuestion: 'What are the positive amounts?',
     expense: 'Expenses',
@@ -59,6 +60,7 @@ export const { useTranslate } = defineTranslations('import', {
     introMessage:
       'Elegí un archivo CSV o Excel de Mercado Pago, de tu banco o de tu propia planilla. Lo revisás antes de guardar y lo que ya tenés no se repite.',
     worksheet: 'Hoja',
+    severalWorksheets: 'Este archivo tiene {{worksheetCount}} hojas o tablas. Se importa solo la que elijas arriba.',
     columnsMissing: 'No pudimos saber en qué columnas están la fecha y el monto. Elegilas acá abajo.',
     signQuestion: '¿Qué son los montos positivos?',
     expense: 'Gastos',
