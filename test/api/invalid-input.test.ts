@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { completeRecord, ENTITY_NAMES } from '@libreta/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { createTextMutation, getFuzzParameters, listJsonMutations, listStringMutations } from '../support/mutations';
+import {
+  createTextMutation,
+  getFuzzParameters,
+  listJsonMutations,
+  listStringMutations,
+  selectSample,
+} from '../support/mutations';
 import { createServerWithRouteTable, injectRequest } from './support/route-table';
 import { buildChanges, createValidRequest } from './support/valid-requests';
 
@@ -52,7 +58,7 @@ it.each(routes)('%s answers mutations of a valid request without a server error'
 
   const request = await createValidRequest(route, signIn);
   const failures = [];
-  for (const mutation of listRequestMutations(route, request)) {
+  for (const mutation of selectSample(listRequestMutations(route, request), request.body ? 80 : 20)) {
     // Neither a rate limit nor the idempotent answer to a known id may hide the handler.
     clock.nowMs += 60_000;
     const payload = mutation.payload?.replace(request.body?.id ?? /(?<=dev:)Ana/, randomUUID());

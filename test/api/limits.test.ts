@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { splitIntoChunks } from '@libreta/domain';
 import { afterAll, expect, it } from 'vitest';
 import { signInApiUser } from '../support/api-user';
 import { buildMovement, buildNote, buildRule, buildWalk } from '../support/records';
@@ -47,6 +48,14 @@ it.each([
 ])('refuses a whole push with %s', async (code, buildMovements) => {
   const body = { deviceId: 'phone', changes: { movements: buildMovements() } };
   expect(await (await signIn()).sendRequest('POST', '/sync/push', body)).toMatchObject({ status: 413, body: { code } });
+});
+
+it('refuses a small push that would load or return many large stored records', async () => {
+  const user = await signIn();
+  const notes = Array.from({ length: 21 }, () => buildNote({ bodyHtml: 'a'.repeat(MEGABYTE) }));
+  for (const chunk of splitIntoChunks(notes, 7)) await user.seedRecords({ notes: chunk });
+  const body = { deviceId: 'phone', changes: { notes: notes.map(({ id }) => buildNote({ id })) } };
+  expect((await user.sendRequest('POST', '/sync/push', body)).body.code).toBe('body_too_large');
 });
 
 it('does not repeat a long entity name for each rejected record', async () => {

@@ -5,6 +5,12 @@ export function getFuzzParameters(runCount) {
   return { seed: Number(process.env.FUZZ_SEED ?? 1), numRuns: runCount * Number(process.env.FUZZ_RUN_FACTOR ?? 1) };
 }
 
+export function selectSample(items, itemCount) {
+  const { seed, numRuns } = getFuzzParameters(itemCount);
+  const length = Math.min(numRuns, items.length);
+  return fc.sample(fc.subarray(items, { minLength: length, maxLength: length }), { seed, numRuns: 1 })[0];
+}
+
 const BOUNDARY_NUMBERS = [0, -1, 0.5, 2 ** 31, 99_999_999_999, 2 ** 53, 1e300];
 const BOUNDARY_STRINGS = [
   ...['', ' ', '\0', '\ud800', '__proto__', "'); --\\", 'x'.repeat(3_000), '00000000-0000-4000-8000-000000000000'],

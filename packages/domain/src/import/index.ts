@@ -1,6 +1,8 @@
 export * from './adjacent-tables';
+export { AMOUNT_ROLES } from './amount-columns';
 export * from './category-assignment';
 export * from './category-suggestions';
+export type { ColumnRole } from './column-roles';
 export * from './csv';
 export { detectCurrency } from './currency-labels';
 export { DATE_ORDERS, type AmbiguousDate, type DateOrder } from './date-cell';

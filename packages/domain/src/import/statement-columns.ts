@@ -1,28 +1,10 @@
 import { isAmountCell, parseAmountCell } from './amount-cell';
-import { findNamedCurrency, listNamedCurrencies } from './currency-labels';
+import { classifyColumn, IGNORED_HEADER, isMajority, isTextCell, rankHeader, type ColumnRole } from './column-roles';
 import { isDateCell } from './date-cell';
+import { AMOUNT_ROLES, listAmountColumns, selectExtraColumns, type AmountColumn } from './amount-columns';
 import { isBlankRow, listColumnValues, MAX_PREAMBLE_ROW_COUNT, normalizeLabel, type Table } from './table';
 import { parseTypeCell } from './type-cell';
 
-/** Patterns over normalized headers. A header takes the first role that matches. */
-const HEADER_PATTERNS = {
-  sourceId: /^libreta id$/,
-  counterAmount: /^(contravalor|counter amount)\b/,
-  installment: /^(cuotas?|installments?)$/,
-  date: /\b(fecha|date|fec)\b|^(dia|day|timestamp|datetime)$/,
-  status: /\b(estado|status)\b/,
-  category: /\b(categoria|category|rubro)\b/,
-  type: /\b(tipo|type)\b|^(d [ch]|dr cr|movimiento|operacion)$/,
-  debit: /\b(debitos?|debits?|debitado|debe|egresos?|gastos?|salidas?|retiros?|outflow|withdrawals?|expenses?|out)\b/,
-  credit: /\b(creditos?|credits?|acreditado|haber|ingresos?|entradas?|depositos?|inflow|deposits?|income|in$)\b/,
-  amount: /\b(importes?|montos?|amount|valor|value|total|precio|price|costo|coste|cost|pesos|ars)\b|^\$$/,
-  currency: /\b(moneda|currency|divisa)\b/,
-  note: /\b(descripcion|description|concepto|payee|merchant|comercio|establecimiento|beneficiario|nombre|name)\b/,
-  detail: /\b(detalles?|details?|notas?|notes?|memo|observaciones|comentarios?|comments?|motivo|leyenda)\b/,
-};
-
-/** `usdAmount` is the dollar column of a statement that has one amount column per currency. */
-export type ColumnRole = keyof typeof HEADER_PATTERNS | 'usdAmount';
 export type ColumnIndexes = Partial<Record<ColumnRole, number>>;
 
 export interface StatementColumns {
@@ -31,17 +13,11 @@ export interface StatementColumns {
   /** Empty when the file has no header. */
   headers: string[];
   columnIndexes: ColumnIndexes;
+  /** Amount columns beyond the one of each role. */
+  extraColumns: AmountColumn[];
 }
 
-export const AMOUNT_ROLES = ['amount', 'usdAmount', 'debit', 'credit'] as const;
-export type AmountRole = (typeof AMOUNT_ROLES)[number];
-
-const IGNORED_HEADER =
-  /\b(saldo|balance|acumulado|cambio|cotizacion|rate|comision(es)?|fee|ingresos brutos)\b|^(impuestos?|retencion(es)?)\b/;
-const PREFERRED_HEADER = /\b(net|neto)\b|^(fecha|date|importe|monto|amount)$/;
-const SECONDARY_HEADER = /^(precio|price)$|\b(unitario|unit|vencimiento|vto|due)\b/;
-/** Beside one of these, "Débito" and "Crédito" are cards. */
-const PAYMENT_METHOD = /^(efectivo|cash|mercado ?pago|mp|qr|tarjeta|visa)$/i;
+const PAYMENT_METHOD_HEADERS = ['efectivo', 'debito', 'credito'];
 const SAMPLE_ROW_COUNT = 200;
 const MAX_COLUMN_COUNT = 100;
 const MAX_SAMPLE_CELL_LENGTH = 200;
@@ -51,57 +27,23 @@ export function hasRequiredColumns(columnIndexes: ColumnIndexes): boolean {
   return columnIndexes.date !== undefined && AMOUNT_ROLES.some((role) => columnIndexes[role] !== undefined);
 }
 
-function isTextCell(cell: string): boolean {
-  return /[a-z]{2}/i.test(cell) && !isAmountCell(cell) && !isDateCell(cell);
-}
-
-function isMajority(values: string[], predicate: (value: string) => unknown): boolean {
-  return 2 * values.filter(predicate).length >= Math.max(values.length, 1);
-}
-
-/** `values` settle headers such as "Tipo" and "Gasto", which can hold a type, a description or an amount. */
-function classifyColumn(header: string, values: string[]): ColumnRole | 'fallbackNote' | undefined {
-  const label = normalizeLabel(header.replace(/([a-z]{2})([A-Z][a-z]{2})/g, '$1 $2'));
-  if (IGNORED_HEADER.test(label)) return undefined;
-  const roles = Object.entries(HEADER_PATTERNS).flatMap(([role, pattern]) =>
-    pattern.test(label) ? [role as ColumnRole] : [],
-  );
-  const [role = listNamedCurrencies(header).includes('USD') ? 'amount' : undefined] = roles;
-  if (!role)
-    return isMajority(values, isTextCell) && !/\b(id|cuenta|account)\b/.test(label) ? 'fallbackNote' : undefined;
-  const isAmountRole = AMOUNT_ROLES.some((amountRole) => amountRole === role);
-  const holdsWords = !values.some(isAmountCell) && values.some((value) => /^[a-z]{4}/.test(normalizeLabel(value)));
-  if (role === 'type' || (isAmountRole && (holdsWords || isMajority(values, parseTypeCell)))) {
-    const isPaymentMethod =
-      /\b(pago|payment|tarjeta|card|cuenta|account)\b/.test(label) ||
-      values.some((value) => PAYMENT_METHOD.test(value));
-    if (isMajority(values, parseTypeCell) && !isPaymentMethod) return 'type';
-    return roles.find((otherRole) => ['currency', 'note', 'detail'].includes(otherRole)) ?? 'fallbackNote';
-  }
-  if (
-    role === 'date' &&
-    values.length > 0 &&
-    !values.some((value) => /\d/.test(value)) &&
-    !PREFERRED_HEADER.test(label)
-  ) {
-    return undefined;
-  }
-  const isSignedAmount = role === 'amount' || (role === 'debit' && roles.includes('credit'));
-  return isSignedAmount ? (findNamedCurrency(header) === 'USD' ? 'usdAmount' : 'amount') : role;
-}
-
-/** Among headers of one role, the first of the highest rank is used. */
-function rankHeader(header = ''): number {
-  const label = normalizeLabel(header);
-  return Number(PREFERRED_HEADER.test(label)) - Number(SECONDARY_HEADER.test(label));
-}
-
-function mapColumnsByHeader(headers: string[], sampleRows: Table): ColumnIndexes {
+function mapColumnsByHeader(
+  headers: string[],
+  sampleRows: Table,
+): Pick<StatementColumns, 'columnIndexes' | 'extraColumns'> {
   const countDistinctValues = (index = headers.length): number => new Set(listColumnValues(sampleRows, index)).size;
   const indexes: ColumnIndexes & { fallbackNote?: number } = {};
+  const labels = headers.map(normalizeLabel);
+  const hasColumnPerMethod = PAYMENT_METHOD_HEADERS.every((label) => labels.includes(label));
+  const amountColumns: AmountColumn[] = [];
   headers.forEach((header, index) => {
-    const role = header.trim() && classifyColumn(header, listColumnValues(sampleRows, index));
-    if (!role) return;
+    const isPaymentMethod = hasColumnPerMethod && PAYMENT_METHOD_HEADERS.includes(labels[index] ?? '');
+    const role = isPaymentMethod
+      ? 'debit'
+      : header.trim() && classifyColumn(header, listColumnValues(sampleRows, index));
+    const amountRole = [...AMOUNT_ROLES, 'saving' as const].find((candidate) => candidate === role);
+    if (amountRole) amountColumns.push({ index, role: amountRole });
+    if (!role || role === 'saving') return;
     const rankColumn =
       role === 'fallbackNote' ? countDistinctValues : (columnIndex: number) => rankHeader(headers[columnIndex]);
     const previousIndex = indexes[role];
@@ -118,7 +60,8 @@ function mapColumnsByHeader(headers: string[], sampleRows: Table): ColumnIndexes
     [indexes.amount, indexes.usdAmount].every((index) => parseAmountCell(cells[index ?? -1] ?? '') !== 0),
   );
   if (2 * convertedRows.length > sampleRows.length) delete columnIndexes.usdAmount;
-  return { ...columnIndexes, note, detail };
+  const extraColumns = selectExtraColumns(amountColumns, listAmountColumns(columnIndexes), sampleRows);
+  return { columnIndexes: { ...columnIndexes, note, detail }, extraColumns };
 }
 
 /** The amount is mapped only when a single column can hold it. */
@@ -148,9 +91,9 @@ export function detectColumns(table: Table): StatementColumns {
     ([, cells]) => cells.some((cell) => /fec|date|d[ií]a|day|time/i.test(cell)) && !isDateCell(cells[0] ?? ''),
   );
   for (const [index, headers] of candidates.slice(0, MAX_HEADER_CANDIDATE_COUNT)) {
-    const columnIndexes = mapColumnsByHeader(headers, listSampleRows(index + 1));
+    const { columnIndexes, extraColumns } = mapColumnsByHeader(headers, listSampleRows(index + 1));
     if (hasRequiredColumns(columnIndexes) && countRoles(columnIndexes) > countRoles(bestColumns?.columnIndexes)) {
-      bestColumns = { firstRowIndex: index + 1, headers: table[index] ?? [], columnIndexes };
+      bestColumns = { firstRowIndex: index + 1, headers: table[index] ?? [], columnIndexes, extraColumns };
     }
   }
   if (bestColumns) return bestColumns;
@@ -162,5 +105,5 @@ export function detectColumns(table: Table): StatementColumns {
   const sampleRows = listSampleRows(firstRowIndex);
   const columnIndexes = mapColumnsByContent(sampleRows);
   if (IGNORED_HEADER.test(normalizeLabel(headers[columnIndexes.amount ?? -1] ?? ''))) delete columnIndexes.amount;
-  return { firstRowIndex, headers, columnIndexes };
+  return { firstRowIndex, headers, columnIndexes, extraColumns: [] };
 }

@@ -1,9 +1,10 @@
 import type { Currency } from '../money/currency';
 import type { MovementType } from '../money/movement';
 import { parseAmountCell } from './amount-cell';
+import { AMOUNT_ROLES, listAmountColumns, type AmountColumn, type AmountRole } from './amount-columns';
 import { findNamedCurrency, findTitleCurrency, type NamedCurrency } from './currency-labels';
 import { visitIncrementally, type IncrementalTask } from './incremental-task';
-import { AMOUNT_ROLES, type AmountRole, type StatementColumns } from './statement-columns';
+import type { StatementColumns } from './statement-columns';
 import { isBlankRow, isSummaryRow, type Table } from './table';
 import { parseTypeCell } from './type-cell';
 
@@ -18,6 +19,7 @@ export interface FormatOptions extends StatementColumns {
 export interface StatementFormat extends StatementColumns {
   /** Applies when neither a row nor its header names a currency. */
   currency: NamedCurrency;
+  amountColumns: AmountColumn[];
   /** The currency that each header names, by column index. */
   headerCurrencies: (NamedCurrency | undefined)[];
   /** The sign that an expense has in each amount column; 0 when the column's sign carries no meaning. */
@@ -52,6 +54,7 @@ export function* detectFormat(table: Table, options: FormatOptions): Incremental
   return {
     ...options,
     currency: titleCurrency === 'unsupported' ? titleCurrency : options.currency,
+    amountColumns: [...listAmountColumns(columnIndexes), ...options.extraColumns],
     headerCurrencies: headers.map(findNamedCurrency),
     // Banks write debits with either sign; the less frequent one marks a reversal.
     expenseSigns: { amount: expenseSign, usdAmount: expenseSign, debit: Math.sign(signSums.debit), credit: -1 },

@@ -2,8 +2,9 @@ import type { CalendarDate } from '../dates/calendar-date';
 import type { Movement, MovementType } from '../money/movement';
 import { MOVEMENT_EFFECTS } from '../money/movement-effects';
 import { parseAmountCell, type AmountCellError } from './amount-cell';
+import type { AmountColumn } from './amount-columns';
+import type { ColumnRole } from './column-roles';
 import { findNamedCurrency, parseCurrencyCell } from './currency-labels';
-import { AMOUNT_ROLES, type AmountRole, type ColumnRole } from './statement-columns';
 import type { StatementFormat } from './statement-format';
 import { isBlankRow, parseTextCell } from './table';
 import { isPurchaseLabel, parseTypeCell } from './type-cell';
@@ -55,10 +56,12 @@ function readStatedType(cell: string, signedMinor: number, format: StatementForm
 }
 
 /** Returns undefined when the file has a type column and its signs do not tell expenses from incomes. */
-function inferType(role: AmountRole, signedMinor: number, format: StatementFormat): MovementType | undefined {
+function inferType(role: AmountColumn['role'], signedMinor: number, format: StatementFormat): MovementType | undefined {
   const { expenseSigns, columnIndexes, hasNegativeAmounts, signSumsByType, sectionType } = format;
+  if (role === 'saving') return signedMinor > 0 ? 'saving' : 'withdrawal';
   if (role === 'amount' || role === 'usdAmount') {
-    if (columnIndexes.type !== undefined && (!hasNegativeAmounts || (signSumsByType.expense ?? 0) > 0)) return undefined;
+    if (columnIndexes.type !== undefined && (!hasNegativeAmounts || (signSumsByType.expense ?? 0) > 0))
+      return undefined;
     if (sectionType && signedMinor > 0) return sectionType;
   }
   return signedMinor * expenseSigns[role] >= 0 ? 'expense' : 'income';
@@ -76,22 +79,22 @@ export function parseStatementRow(
   if (headers.length > 0 && !isBlankRow(cells.slice(headers.length))) return 'too_many_cells';
   if (FAILED_STATUS.test(getCell('status'))) return 'not_completed';
 
-  const amounts = AMOUNT_ROLES.filter((role) => getCell(role) !== '')
-    .map((role) => ({ role, signedMinor: parseAmountCell(getCell(role)) }))
+  const amounts = format.amountColumns
+    .map(({ role, index }) => ({ role, index, signedMinor: cells[index] ? parseAmountCell(cells[index]) : 0 }))
     .filter(({ signedMinor }) => signedMinor !== 0);
   if (!amounts[0]) return 'amount_not_positive';
-  const { role, signedMinor } = amounts[0];
+  const { role, index, signedMinor } = amounts[0];
   if (typeof signedMinor === 'string') return signedMinor;
   if (amounts.length > 1) return 'amount_conflict';
 
   const columnCurrency = role === 'usdAmount' ? 'USD' : columnIndexes.usdAmount === undefined ? format.currency : 'ARS';
   const currency =
-    findNamedCurrency(getCell(role)) ??
-    format.headerCurrencies[columnIndexes[role] ?? 0] ??
+    findNamedCurrency(cells[index] ?? '') ??
+    format.headerCurrencies[index] ??
     (getCell('currency') ? parseCurrencyCell(getCell('currency')) : columnCurrency);
   if (currency === 'unsupported') return 'currency_unsupported';
 
-  const isDirectional = role === 'debit' || role === 'credit';
+  const isDirectional = role !== 'amount' && role !== 'usdAmount';
   let statedType = isDirectional ? undefined : readStatedType(getCell('type'), signedMinor, format);
   let counterAmountMinor: number | null = null;
   if (statedType && MOVEMENT_EFFECTS[statedType].counterBalance !== 0) {

@@ -28,6 +28,12 @@ describe('bank statements', () => {
       16/01/2027;TRANSFERENCIA;0,00;50,00;850,00;Ana => income ARS 50 TRANSFERENCIA · Ana`);
   });
 
+  it('reads one amount column per account', () => {
+    assertRows(`;Fecha;Descripción;Referencia;Caja de Ahorro;Cuenta Corriente;Saldo
+      ;15/01/2027;Compra;1234;-1.500,00;;9.000,00 => expense ARS 1500 Compra
+      ;16/01/2027;Cheque;1235;;-700,00;8.300,00 => expense ARS 700 Cheque`);
+  });
+
   it('leaves out dated balances and totals', () => {
     assertRows(`Fecha;Concepto;Importe
       31/12/2026;SALDO ANTERIOR;900.000,00 => balance_row
@@ -105,6 +111,24 @@ describe('personal spreadsheets', () => {
       15/1/27;Débito;Nafta;20 => expense ARS 20 Nafta
       16/1/27;Efectivo;Pan;2 => expense ARS 2 Pan`;
     assertRows(text, options);
+  });
+
+  it('reads a column per payment method as expenses', () => {
+    assertRows(`Fecha;Detalle;Efectivo;Débito;Crédito
+      15/1/27;Pan;2;; => expense ARS 2 Pan
+      15/1/27;Súper;;30; => expense ARS 30 Súper
+      16/1/27;Zapatillas;;;90 => expense ARS 90 Zapatillas`);
+  });
+
+  it('drops no amount of a second column of expenses or of savings', () => {
+    assertRows(`Fecha;Ingresos;Gastos fijos;Gastos variables;Ahorro
+      15/1/27;;;50; => expense ARS 50
+      15/1/27;;;;200 => saving ARS 200
+      16/1/27;;100;50; => amount_conflict`);
+  });
+
+  it('recognizes a type column by its values', () => {
+    assertRows('Fecha;Clase;Monto\n15/1/27;Gasto;15 => expense ARS 15\n16/1/27;Ingreso;95 => income ARS 95');
   });
 
   it('reads the total and not the unit price', () => {

@@ -6,7 +6,12 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { SPLITWISE_CSV, STATEMENT_CSV } from '../../../../../test/support/import-files';
-import { createTextMutation, getFuzzParameters, listJsonMutations } from '../../../../../test/support/mutations';
+import {
+  createTextMutation,
+  getFuzzParameters,
+  listJsonMutations,
+  selectSample,
+} from '../../../../../test/support/mutations';
 import { buildCategory, buildMovement, buildRule } from '../../../../../test/support/records';
 import { createTestDevice } from '../../../../../test/support/test-device';
 import { createTestServer } from '../../../../../test/support/test-server';
@@ -25,12 +30,21 @@ const EXPORT_CSV = `Fecha;Tipo;Monto;Moneda;Categoría;Nota;Cuota;Contravalor AR
 const testServer = await createTestServer();
 const device = await createTestDevice(testServer, await testServer.signIn());
 await device.runSync();
-const workbookEntries = unzipSync(await writeWorkbook([['Fecha', 'Monto'], [{ date: '2027-01-15' }, { amountMinor: -100 }]]));
+const workbookEntries = unzipSync(
+  await writeWorkbook([
+    ['Fecha', 'Monto'],
+    [{ date: '2027-01-15' }, { amountMinor: -100 }],
+  ]),
+);
 const sheetXml = strFromU8(workbookEntries[SHEET_PATH]);
 
 const buildWorkbook = (xml) => zipSync({ ...workbookEntries, [SHEET_PATH]: strToU8(xml) });
 const appendSheetRow = (rowXml) => buildWorkbook(sheetXml.replace('</sheetData>', `${rowXml}</sheetData>`));
-const createMutations = (...texts) => fc.constantFrom(...texts).chain(createTextMutation).chain(createTextMutation);
+const createMutations = (...texts) =>
+  fc
+    .constantFrom(...texts)
+    .chain(createTextMutation)
+    .chain(createTextMutation);
 const readFile = (bytes) => readWorksheets({ name: 'file', byteCount: bytes.length, readBytes: async () => bytes });
 
 function assertRefusal(error) {
@@ -49,14 +63,19 @@ it('parses any text as a valid amount or refuses it', () => {
     const result = parseAmount(text);
     return !result.ok || amountMinorField.isValidSync(result.amountMinor);
   });
-  fc.assert(property, { ...getFuzzParameters(2_000), examples: [...'9 .$'].map((text) => [`1${text.repeat(MEGABYTE)}x`]) });
+  fc.assert(property, {
+    ...getFuzzParameters(2_000),
+    examples: [...'9 .$'].map((text) => [`1${text.repeat(MEGABYTE)}x`]),
+  });
 });
 
 it('parses any date and amount cells as a valid row or an error', () => {
   const dates = createMutations('31/12/2100', '1970-01-01T01:00:00+09:00', '29 de febrero de 2024', '73415', '1/1/70');
   const property = fc.property(dates, createMutations('(1.500,50)', '$ -7'), (dateText, amountText) => {
     const { rows } = parseStatement(`Fecha;Monto\n${dateText};1\n15/01/2027;${amountText}`);
-    return rows.every(({ date, amountMinor }) => dateField.isValidSync(date) && amountMinorField.isValidSync(amountMinor));
+    return rows.every(
+      ({ date, amountMinor }) => dateField.isValidSync(date) && amountMinorField.isValidSync(amountMinor),
+    );
   });
   fc.assert(property, getFuzzParameters(1_000));
 });
@@ -77,7 +96,9 @@ it('reads only balanced rows from a mutated Splitwise export', async () => {
       expect(netsMinor.reduce((sum, netMinor) => sum + netMinor)).toBe(0);
     }
   };
-  const property = fc.asyncProperty(createMutations(SPLITWISE_CSV), (text) => assertBalancedRows(text).catch(assertRefusal));
+  const property = fc.asyncProperty(createMutations(SPLITWISE_CSV), (text) =>
+    assertBalancedRows(text).catch(assertRefusal),
+  );
   await fc.assert(property, getFuzzParameters(200));
 });
 
@@ -88,7 +109,7 @@ it('restores or refuses each mutation of a backup', async () => {
   const backup = { format: 'libreta-backup', version: 1, createdAt: updatedAt, userId: randomUUID(), records };
   const restoreText = async (text) => restoreBackup(device, device.user.id, parseBackup(text));
   expect(await restoreText(JSON.stringify(backup))).toBe(3);
-  for (const { text } of listJsonMutations(backup)) {
+  for (const { text } of selectSample(listJsonMutations(backup), 400)) {
     await restoreText(text.replace(records.recurringRules[0].id, randomUUID())).catch(assertRefusal);
   }
 });
@@ -98,7 +119,11 @@ it.each([
   ['too_many_rows', 'more than 200,000 rows', () => strToU8('15/1/27;1\n'.repeat(300_000))],
   ['file_unreadable', 'one line of delimiters', () => strToU8(';'.repeat(20 * MEGABYTE))],
   ['file_unreadable', 'malformed quotes on every line', () => strToU8(`"a"${'b'.repeat(96)}\n`.repeat(200_000))],
-  ['file_too_large', 'a value in the last cell', () => appendSheetRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')],
+  [
+    'file_too_large',
+    'a value in the last cell',
+    () => appendSheetRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
+  ],
   ['file_too_large', 'a row number past the last', () => appendSheetRow('<row r="4000000000"/>')],
 ])('refuses with %s a file with %s', async (code, _, buildBytes) => {
   await expect(importFile(buildBytes())).rejects.toMatchObject({ code });

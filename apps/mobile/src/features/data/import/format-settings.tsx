@@ -1,5 +1,5 @@
 import { CURRENCIES } from '@libreta/domain';
-import { MAX_PREAMBLE_ROW_COUNT, type ColumnRole, type Table } from '@libreta/domain/import';
+import { AMOUNT_ROLES, MAX_PREAMBLE_ROW_COUNT, type ColumnRole, type Table } from '@libreta/domain/import';
 import type { ReactNode } from 'react';
 import { ListGroup, Section, SelectRow, SwitchRow, type Option } from '../../../ui';
 import { isSignAmbiguous, POSITIVE_TYPES, type ImportOptionsProps } from './import-questions';
@@ -17,6 +17,7 @@ const EDITABLE_ROLES = [
   'detail',
   'category',
   'currency',
+  'status',
 ] as const;
 const MAX_LISTED_COLUMN_COUNT = 100;
 const MAX_LABEL_LENGTH = 60;
@@ -45,7 +46,10 @@ export function FormatSettings({ table, plan, options, onChange }: FormatSetting
   ];
   const assignColumn = (role: ColumnRole, columnIndex: number | undefined): void => {
     const otherEntries = Object.entries(columnIndexes).filter(([, index]) => index !== columnIndex);
-    onChange({ columnIndexes: { ...Object.fromEntries(otherEntries), [role]: columnIndex } });
+    // Once the user chooses an amount column, only the chosen ones are read.
+    const isAmountRole = AMOUNT_ROLES.some((amountRole) => amountRole === role);
+    const extraColumns = options.extraColumns.filter(({ index }) => !isAmountRole && index !== columnIndex);
+    onChange({ columnIndexes: { ...Object.fromEntries(otherEntries), [role]: columnIndex }, extraColumns });
   };
 
   return (
