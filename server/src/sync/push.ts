@@ -18,6 +18,7 @@ import type { ServerContext } from '../context';
 import { resolveByLastWrite, type PushedVersion, type PushRule } from './push-rule';
 import { PUSH_RULES } from './push-rules';
 import { writeUserRecords, type RecordWriter } from './record-writer';
+import { assertStoredSize } from './stored-size-limit';
 
 /** A push whose envelope is valid and whose records are not yet validated. */
 export interface ReceivedPush {
@@ -40,7 +41,9 @@ async function validateVersions<Name extends EntityName>(
   inputs: unknown[],
   rejectedRecords: RejectedRecord[],
 ): Promise<PushedVersion<EntityRecord<Name>>[]> {
-  const storedRecords = indexById(await writer.findRecords(entity, 'id', inputs.map(getInputId).filter(isRecordId)));
+  const ids = inputs.map(getInputId).filter(isRecordId);
+  await assertStoredSize(writer, entity, ids);
+  const storedRecords = indexById(await writer.findRecords(entity, 'id', ids));
   const versions = new Map<string, PushedVersion<EntityRecord<Name>>>();
   for (const input of inputs) {
     const id = getInputId(input);
