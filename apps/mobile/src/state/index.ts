@@ -4,6 +4,7 @@ export {
   createPage,
   definePagedQuery,
   defineQuery,
+  defineServerQuery,
   useInvalidateQueries,
   type Page,
   type PagedQueryResult,

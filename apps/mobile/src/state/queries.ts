@@ -13,6 +13,9 @@ interface QueryError {
 /** A table, whose writes rerun the query, or a tag that is passed to `useInvalidateQueries`. */
 type QueryDependency = Table | string;
 
+/** Has no `api`: a stalled request in a query of `queryApi` would keep every screen from showing a write. */
+type LocalAccount = Omit<Account, 'api'>;
+
 export interface QueryResult<Data> {
   /** Keeps the previous argument's result while a new one loads. */
   data?: Data;
@@ -49,6 +52,13 @@ export const queryApi = createApi({
   endpoints: () => ({}),
 });
 
+/** Separate from `queryApi`, because RTK Query defers every invalidation of an API while one of its queries is pending. */
+export const serverQueryApi = createApi({
+  reducerPath: 'serverApi',
+  baseQuery: fakeBaseQuery<QueryError>(),
+  endpoints: () => ({}),
+});
+
 function registerTags(dependencies: QueryDependency[]): string[] {
   const tags = dependencies.map((dependency) =>
     typeof dependency === 'string' ? dependency : getTableName(dependency),
@@ -75,7 +85,7 @@ async function runQuery<Data>(
 export function defineQuery<Data, Argument = void>(
   name: string,
   dependencies: QueryDependency[],
-  read: (account: Account, argument: Argument) => Promise<Data>,
+  read: (account: LocalAccount, argument: Argument) => Promise<Data>,
 ): (argument: Argument | SkipToken) => QueryResult<Data> {
   const providesTags = registerTags(dependencies);
   const { endpoints } = queryApi.injectEndpoints({
@@ -89,11 +99,26 @@ export function defineQuery<Data, Argument = void>(
   return endpoints[name]?.useQuery as (argument: unknown) => QueryResult<Data>;
 }
 
+/** Like `defineQuery`, for a query that waits for the server. */
+export function defineServerQuery<Data, Argument>(
+  name: string,
+  fetchData: (account: Account, argument: Argument) => Promise<Data>,
+): (argument: Argument) => QueryResult<Data> {
+  const { endpoints } = serverQueryApi.injectEndpoints({
+    endpoints: (build) => ({
+      [name]: build.query<unknown, unknown>({
+        queryFn: (argument, api) => runQuery(api, (account) => fetchData(account, argument as Argument)),
+      }),
+    }),
+  });
+  return endpoints[name]?.useQuery as (argument: unknown) => QueryResult<Data>;
+}
+
 /** Like `defineQuery`, for a list that is read in pages. `cursor` is null for the first page. */
 export function definePagedQuery<Item, Cursor, Argument = void>(
   name: string,
   dependencies: QueryDependency[],
-  readPage: (account: Account, argument: Argument, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
+  readPage: (account: LocalAccount, argument: Argument, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
 ): (argument: Argument) => PagedQueryResult<Item> {
   const providesTags = registerTags(dependencies);
   const { endpoints } = queryApi.injectEndpoints({

@@ -3,7 +3,7 @@ import { configureStore, createSlice, type PayloadAction, type Store } from '@re
 import { useSelector } from 'react-redux';
 import type { ConnectionState } from '../sync';
 import type { Account } from './account';
-import { queryApi } from './queries';
+import { queryApi, serverQueryApi } from './queries';
 
 /** The few stored values that screens need synchronously. */
 export interface AccountSnapshot {
@@ -35,7 +35,11 @@ export const { setSnapshot, setConnectionState } = accountSlice.actions;
 /** Each sign-in gets its own store, so that nothing cached reaches the next user. */
 export function createAccountStore(account: Account, snapshot: AccountSnapshot): Store<RootState> {
   return configureStore({
-    reducer: { account: accountSlice.reducer, [queryApi.reducerPath]: queryApi.reducer },
+    reducer: {
+      account: accountSlice.reducer,
+      [queryApi.reducerPath]: queryApi.reducer,
+      [serverQueryApi.reducerPath]: serverQueryApi.reducer,
+    },
     preloadedState: { account: { ...snapshot, connectionState: 'connecting' as const } },
     // The development checks walk every cached page on every action.
     middleware: (getDefaultMiddleware) =>
@@ -43,7 +47,7 @@ export function createAccountStore(account: Account, snapshot: AccountSnapshot):
         thunk: { extraArgument: account },
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(queryApi.middleware),
+      }).concat(queryApi.middleware, serverQueryApi.middleware),
     // The default waits for an animation frame, which delays each result and never comes in the background.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

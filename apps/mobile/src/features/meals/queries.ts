@@ -1,6 +1,6 @@
 import { addDaysToDate, type CalendarDate, type DateRange, type FoodsResponse, type Language } from '@libreta/domain';
 import { mealEntries } from '../../database';
-import { defineQuery, defineRecordQuery } from '../../state';
+import { defineQuery, defineRecordQuery, defineServerQuery } from '../../state';
 import { getStoredPortions, listDayEntries, listRecentFoods, sumKcalByDate } from './read-meals';
 
 const SEARCH_TIMEOUT_MS = 3_000;
@@ -28,9 +28,8 @@ export const useStoredPortions = defineQuery(
   async ({ database }, foodId: string | null) => (foodId ? getStoredPortions(foodId).read(database.reader) : null),
 );
 
-export const useFoodSearch = defineQuery(
+export const useFoodSearch = defineServerQuery(
   'foodSearch',
-  [],
   async ({ api }, query: { q: string; language: Language }) => {
     const { foods } = await api.request<FoodsResponse>('GET', '/foods', { query, timeoutMs: SEARCH_TIMEOUT_MS });
     return foods;
