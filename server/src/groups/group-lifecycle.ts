@@ -5,7 +5,7 @@ import { createUnauthorizedError } from '../auth/require-session';
 import { users } from '../auth/tables';
 import type { QueryRunner } from '../database/connection';
 import type { GroupRow } from './group-state';
-import { appendMembers, GroupWriter } from './group-writer';
+import { appendMembers, createIdConflictError, GroupWriter } from './group-writer';
 import { enqueueShareSync } from './share-movements';
 import { groups } from './tables';
 
@@ -45,6 +45,9 @@ export async function createGroup<Result>(
   const group = await insertGroup(transaction, input, nowMs);
   if (group) await appendMembers(transaction, { group, members: [] }, [{ id: randomUUID(), userId, role: 'owner' }]);
   return GroupWriter.runLocked(transaction, userId, input.id, nowMs, async (writer) => {
+    if (writer.group.name !== input.name.trim() || writer.group.currency !== input.currency) {
+      throw createIdConflictError(input.id);
+    }
     if (group) await writer.logActivity('group_created', { name: group.name });
     return work(writer, group !== null);
   });

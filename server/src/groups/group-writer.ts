@@ -15,6 +15,11 @@ import { groupActivities, groupMembers, groups } from './tables';
 
 type NewMember = Omit<typeof groupMembers.$inferInsert, 'groupId' | 'joinIndex'>;
 
+/** For a request that is repeated, after a lost response, with a draft that has changed since. */
+export function createIdConflictError(id: string): HttpError {
+  return new HttpError(409, 'entry_exists', `id=${id} is already stored with other content`);
+}
+
 export function requireMemberCapacity(members: readonly MemberRow[], addedCount: number): void {
   if (members.filter(({ isRemoved }) => !isRemoved).length + addedCount > MAX_GROUP_MEMBER_COUNT) {
     throw new HttpError(409, 'too_many_members', `A group holds at most ${MAX_GROUP_MEMBER_COUNT} members`);

@@ -177,3 +177,12 @@ it('refuses member number 101', async () => {
   expect(await requestErrorCode(owner, 'POST', `${group.path}/members`, extraGuest)).toBe('too_many_members');
   expect(await requestErrorCode(user, 'POST', '/groups/join', { code: group.joinCode })).toBe('too_many_members');
 });
+
+it('refuses a repeated group or guest id whose content has changed', async () => {
+  const owner = await signIn();
+  const { id, path, memberIds } = await createApiGroup(owner, ['Bruno'], 'Trip');
+  const guest = { id: memberIds[1], guestName: 'Bruno' };
+  expect(await requestErrorCode(owner, 'POST', '/groups', { id, name: 'Trip', currency: 'USD' })).toBe('entry_exists');
+  expect(await requestErrorCode(owner, 'POST', `${path}/members`, guest)).toBeUndefined();
+  expect(await requestErrorCode(owner, 'POST', `${path}/members`, { ...guest, guestName: 'Eva' })).toBe('entry_exists');
+});

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { HttpError } from '../http/http-error';
 import { replaceJoinCode } from './group-lifecycle';
 import type { MemberRow } from './group-state';
-import { appendMembers, updateMember, type GroupWriter } from './group-writer';
+import { appendMembers, createIdConflictError, updateMember, type GroupWriter } from './group-writer';
 import { enqueueShareSync } from './share-movements';
 import { groupActivities } from './tables';
 
@@ -17,8 +17,12 @@ export const GUEST_FIELDS = {
   shareCategoryId: null,
 } as const;
 
-/** Skips a guest whose id is already in the group, so that a request can be repeated. */
+/** Skips a guest that is already in the group, so that a request can be repeated, and refuses its id with another name. */
 export async function addGuests(writer: GroupWriter, guests: readonly Guest[]): Promise<void> {
+  const conflictingGuest = guests.find((guest) =>
+    writer.members.some(({ id, guestName }) => id === guest.id && guestName !== guest.guestName.trim()),
+  );
+  if (conflictingGuest) throw createIdConflictError(conflictingGuest.id);
   const newGuests = guests
     .filter((guest) => !writer.members.some(({ id }) => id === guest.id))
     .map(({ id, guestName }) => ({ id, guestName: guestName.trim(), isClaimable: true }));

@@ -12,7 +12,7 @@ import {
 import { HttpError } from '../http/http-error';
 import { updateBalances } from './balances';
 import type { GroupState } from './group-state';
-import type { GroupWriter } from './group-writer';
+import { createIdConflictError, type GroupWriter } from './group-writer';
 import { findEntry, getLiveEntry, matchEntry } from './read-entries';
 import { enqueueShareSync } from './share-movements';
 import { groupEntries } from './tables';
@@ -69,7 +69,7 @@ export async function addEntry(writer: GroupWriter, entry: EntryContent): Promis
   const storedEntry = await findEntry(writer.transaction, writer.group.id, entry.id);
   if (storedEntry) {
     if (listChangedFields(storedEntry, entry).length === 0) return storedEntry;
-    throw new HttpError(409, 'entry_exists', `id=${entry.id} is already stored with other content`);
+    throw createIdConflictError(entry.id);
   }
   await insertEntries(writer, [entry]);
   await reportEntryChange(writer, entry, `${entry.kind}_added`);
