@@ -30,12 +30,11 @@ export function useGroupActivities(groupId: string): ServerQuery<GroupActivity[]
 /** Until the server answers, the expense comes from the cached first page of entries, which is kept up to date. */
 export function useSharedExpense(groupId: string, expenseId: string): ServerQuery<GroupEntry> {
   const query = useServerPages<GroupEntry>(`/groups/${groupId}/expenses/${encodeURIComponent(expenseId)}`);
-  const firstPage = useCachedResponse(`/groups/${groupId}/entries`).currentData as GroupPage<
-    'entries',
-    GroupEntry
-  > | null;
+  const cacheQuery = useCachedResponse(`/groups/${groupId}/entries`);
+  const firstPage = cacheQuery.currentData as GroupPage<'entries', GroupEntry> | null | undefined;
+  const isReadingCache = firstPage === undefined && !cacheQuery.error;
   const listedExpense = firstPage?.entries.find(({ id, kind }) => id === expenseId && kind === 'expense');
-  if (listedExpense && !query.isFresh) return { ...query, data: listedExpense, error: undefined };
+  if ((listedExpense || isReadingCache) && !query.isFresh) return { ...query, data: listedExpense, error: undefined };
   return { ...query, data: query.isFresh || query.refreshError ? query.data?.[0] : undefined };
 }
 

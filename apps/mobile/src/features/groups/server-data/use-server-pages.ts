@@ -45,7 +45,8 @@ export function useServerPages<Body>(path: string): ServerQuery<Body[]> {
   const account = useAccount();
   const isDisconnected = ['offline', 'failing'].includes(useConnectionState());
   const invalidateCache = useInvalidateQueries(GROUP_CACHE_TAG);
-  const cachedPage = useCachedResponse(path).currentData as Body | null | undefined;
+  const cacheQuery = useCachedResponse(path);
+  const cachedPage = cacheQuery.currentData as Body | null | undefined;
   const [refreshCount, refetch] = useReducer((count: number) => count + 1, 0);
   const [pageCount, setPageCount] = useState(1);
   const [result, setResult] = useState<{ path: string; pages?: Body[]; error?: unknown }>({ path });
@@ -78,9 +79,11 @@ export function useServerPages<Body>(path: string): ServerQuery<Body[]> {
     () => (isMissing ? undefined : (pages ?? (cachedPage ? [cachedPage] : undefined))),
     [isMissing, pages, cachedPage],
   );
+  // A request can fail before the cache is read, and its error must not show in place of the cached page.
+  const isReadingCache = cachedPage === undefined && !cacheQuery.error;
   return {
     data,
-    error: data ? undefined : error,
+    error: data || isReadingCache ? undefined : error,
     refreshError: data && error,
     isFresh: pages !== undefined,
     refetch,
