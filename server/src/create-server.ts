@@ -1,6 +1,7 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import { registerDeletedAccountHandler } from './account/deleted-account-handler';
 import { registerAccountRoutes } from './account/routes';
 import { registerAppLinkRoutes, type AppLinks } from './auth/app-link-routes';
 import { requireSession } from './auth/require-session';
@@ -54,6 +55,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
     await api.register(async (userApi) => {
       requireSession(userApi, dependencies);
+      registerDeletedAccountHandler(userApi, dependencies);
       registerSignOutRoute(userApi, dependencies);
       registerRateRoutes(userApi, dependencies);
       registerCalendarRoutes(userApi, dependencies);

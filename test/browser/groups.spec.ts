@@ -12,6 +12,18 @@ async function fillExpense(page, amount, description) {
   await page.getByLabel('Description').fill(description);
 }
 
+/** Whether any file of the origin's private file system, where SQLite keeps its databases, contains `text`. */
+function hasStoredText(page, text) {
+  return page.evaluate(async (expectedText) => {
+    const handles = [await navigator.storage.getDirectory()];
+    for (const handle of handles) {
+      if (handle.kind === 'directory') for await (const child of handle.values()) handles.push(child);
+      else if ((await (await handle.getFile()).text()).includes(expectedText)) return true;
+    }
+    return false;
+  }, text);
+}
+
 test('three users join, split an expense and settle it', async ({ page, user, openDevice }) => {
   const [bruno, carla] = await Promise.all([createApiUser('Bruno'), createApiUser('Carla')]);
   const [brunoPage, carlaPage] = await Promise.all([openDevice(), openDevice()]);
@@ -76,9 +88,13 @@ test('a group stays readable offline, a draft survives, and a concurrent edit is
   await context.route('**/groups{,/**}', (route) =>
     route.request().isNavigationRequest() ? route.fallback() : route.abort(),
   );
+  await page.addInitScript(`new MutationObserver(() => {
+    window.hasShownError ||= document.body?.textContent.includes('There is no connection');
+  }).observe(document, { childList: true, subtree: true })`);
   await page.reload();
   await expect(page.getByText('Offline. This is the last known state.')).toBeVisible();
   await expect(page.getByTestId('entry-row')).toContainText('Dinner');
+  expect(await page.evaluate('window.hasShownError')).toBe(false);
   await pressButton(page, 'Add expense');
   await fillExpense(page, '100', 'Taxi');
   await selectSegment(page, 'Exact amounts');
@@ -87,6 +103,9 @@ test('a group stays readable offline, a draft survives, and a concurrent edit is
   await page.getByLabel('Share: You').fill('33,34');
   await pressButton(page, /^Save expense/);
   await expect(page.getByText('Connect to add shared expenses')).toBeVisible();
+  await context.route('**/groups{,/**}', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
+  await pressButton(page, /^Save expense/);
+  await expect(page.getByRole('dialog').getByText(/^The server is not answering/)).toBeVisible();
   await context.unrouteAll();
   await pressButton(page, /^Save expense/);
   await expect(page.getByTestId('entry-row').filter({ hasText: 'Taxi' })).toContainText('You lent$ 66.66');
@@ -136,11 +155,18 @@ test('a group chosen beside the list loads its older entries while scrolling', a
   }).toPass();
 });
 
-test('deleting the account signs out and leaves nothing', async ({ page, user }) => {
-  await user.seedRecords({ movements: [buildMovement()] });
+test('deleting the account signs out every device and leaves nothing on any', async ({ page, user, openDevice }) => {
+  const otherPage = await openDevice();
+  await signIn(otherPage, user);
+  await user.seedRecords({ movements: [buildMovement({ note: 'Private note' })] });
   await signIn(page, user, '/settings');
+  await expect.poll(() => hasStoredText(otherPage, 'Private note')).toBe(true);
   await pressButton(page, 'Delete account');
   await pressDialogButton(page, 'Delete your account?', 'Delete everything');
+  for (const devicePage of [page, otherPage]) {
+    await expect(devicePage.getByTestId('test-user-name')).toBeVisible();
+    expect(await hasStoredText(devicePage, 'Private note')).toBe(false);
+  }
   await submitSignIn(page, user);
   await expect(page.getByText('No movements yet')).toBeVisible();
   expect((await user.sendRequest('GET', '/sync/pull')).status).toBe(401);

@@ -101,3 +101,23 @@ it('turns a membership into a guest that cannot be taken over, keeps the balance
   await Promise.all([successor, laterMember].map((user) => user.requestBody('DELETE', '/account')));
   expect(await listTablesContaining(group.id)).toEqual([]);
 });
+
+it('answers account_deleted only to a token that was issued to a deleted account', async () => {
+  const [user, otherUser] = await Promise.all([signIn(), signIn()]);
+  const pollingDevice = await signIn(user.name);
+  const { nextCursor } = await user.requestBody('GET', '/sync/pull');
+  const { groupsVersion } = await user.requestBody('GET', '/sync/events?groupsVersion=-1');
+  const longPoll = pollingDevice.sendRequest('GET', `/sync/events?since=${nextCursor}&groupsVersion=${groupsVersion}`);
+  await otherUser.requestBody('POST', '/auth/sign-out');
+  await user.requestBody('DELETE', '/account');
+  await signIn(user.name);
+
+  const expectedResponse = { status: 401, body: { code: 'account_deleted' } };
+  expect(await longPoll).toMatchObject(expectedResponse);
+  expect(await user.sendRequest('DELETE', '/account')).toMatchObject(expectedResponse);
+  const revokedToken = otherUser.session.token;
+  for (const token of [revokedToken, revokedToken.replace(otherUser.id, user.id), user.id, '']) {
+    otherUser.headers.authorization = `Bearer ${token}`;
+    expect((await otherUser.sendRequest('GET', '/sync/pull')).body.code).toBe('unauthorized');
+  }
+});

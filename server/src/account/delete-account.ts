@@ -16,7 +16,7 @@ export async function deleteAccount({ database, logger, getNowMs }: ServerContex
     await requestGrantRevocation(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
     await retireUserId(transaction, userId);
-    // Ends the long polls of the user's other devices, which then receive a 401.
+    // Ends the long polls of the user's other devices, which then receive `account_deleted`.
     await notifyUsers(transaction, [userId]);
   });
   // The only trace outside the database: after a restore the operator repeats the deletion from this line.

@@ -4,10 +4,10 @@ import type { ServerContext } from '../context';
 import { HttpError } from '../http/http-error';
 import type { IdentityVerifier } from './google-verifier';
 import { getBearerToken } from './require-session';
-import { createSession, deleteSession } from './sessions';
+import { createSession, deleteSession, type SessionContext } from './sessions';
 import { upsertUser } from './users';
 
-export interface SignInDependencies extends ServerContext {
+export interface SignInDependencies extends SessionContext {
   verifyIdentity: IdentityVerifier;
   googleClient?: GoogleClientSettings;
 }

@@ -1,10 +1,15 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { eq, lt } from 'drizzle-orm';
+import { createSessionToken } from '../account/session-token';
 import type { ServerContext } from '../context';
 import { sessions } from './tables';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+export interface SessionContext extends ServerContext {
+  tokenEncryptionKey: Buffer;
+}
 
 function hashToken(token: string): string {
   return hash('sha256', token);
@@ -15,8 +20,9 @@ function computeExpiry(nowMs: number): string {
 }
 
 /** Returns the bearer token; only its hash is stored. */
-export async function createSession({ database, getNowMs }: ServerContext, userId: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+export async function createSession(context: SessionContext, userId: string): Promise<string> {
+  const { database, getNowMs, tokenEncryptionKey } = context;
+  const token = createSessionToken(tokenEncryptionKey, userId);
   await database.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt: computeExpiry(getNowMs()) });
   return token;
 }

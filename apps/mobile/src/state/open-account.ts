@@ -79,14 +79,24 @@ export async function openAccount(
 ): Promise<OpenAccount> {
   const { token, user } = session;
   const databaseName = getDatabaseName(user.id);
+  const expireSession = (): Promise<void> => removeExternalCopies(user).then(() => endSession('unauthorized'));
+  const removeLocalData = async (): Promise<void> => {
+    account.syncEngine.stop();
+    await Promise.allSettled([...account.dataRemovers].map((removeData) => removeData()));
+    await services.sqliteStorage.deleteDatabase(databaseName);
+    await endSession('signed_out');
+  };
+  // On the device that deletes the account, the long poll can start the removal before the request returns.
+  let removalPromise: Promise<void> | undefined;
   const client = {
     database: await openLocalDatabase(await services.sqliteStorage.openConnection(databaseName), databaseName),
     api: createApiClient({
       ...services,
       token,
-      onUnauthorized() {
+      onUnauthorized(code) {
         // A late 401 for a stopped account must not end the session of a later sign-in.
-        if (!account.syncEngine.isStopped()) void removeExternalCopies(user).then(() => endSession('unauthorized'));
+        if (account.syncEngine.isStopped()) return;
+        void (code === 'account_deleted' ? account.removeFromDevice().catch(expireSession) : expireSession());
       },
     }),
     getDeviceNowMs: () => Date.now(),
@@ -99,11 +109,12 @@ export async function openAccount(
     services,
     syncEngine: new SyncEngine(client, user.id, (state) => store.dispatch(setConnectionState(state))),
     dataRemovers: new Set(),
-    async removeFromDevice() {
-      account.syncEngine.stop();
-      await Promise.allSettled([...account.dataRemovers].map((removeData) => removeData()));
-      await services.sqliteStorage.deleteDatabase(databaseName);
-      await endSession('signed_out');
+    removeFromDevice() {
+      removalPromise ??= removeLocalData().catch((error: unknown) => {
+        removalPromise = undefined;
+        throw error;
+      });
+      return removalPromise;
     },
   };
   // With full storage the posting fails, and what is already stored must still open.

@@ -1,4 +1,4 @@
-import { CodedError, type ErrorResponse } from '@libreta/domain';
+import { CodedError, getErrorCode, type ErrorResponse } from '@libreta/domain';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -21,7 +21,8 @@ export interface ApiClientOptions {
   serverUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   token?: string;
-  onUnauthorized?: () => void;
+  /** Receives the error code of a response with status 401. */
+  onUnauthorized?: (code: string) => void;
 }
 
 /** A proxy or a captive portal can answer with a body that is not the API's JSON. */
@@ -32,6 +33,13 @@ function parseBody(status: number, text: string): unknown {
     const code = status === 413 ? 'body_too_large' : 'server_error';
     throw new CodedError(code, `The response with status=${status} is not JSON`, { cause });
   }
+}
+
+function parseResult(status: number, text: string): unknown {
+  const responseBody = parseBody(status, text);
+  if (status < 300) return responseBody;
+  const { code = 'server_error', message = `status=${status}` } = (responseBody ?? {}) as Partial<ErrorResponse>;
+  throw new CodedError(code, message);
 }
 
 /** On Android `response.text()` never settles once the connection breaks, and ignores `signal`. */
@@ -78,11 +86,12 @@ export function createApiClient({ serverUrl, fetch, token, onUnauthorized }: Api
   return {
     async request<Result>(method: HttpMethod, path: string, options: RequestOptions = {}) {
       const [status, text] = await sendRequest(method, path, options);
-      if (status === 401) onUnauthorized?.();
-      const responseBody = parseBody(status, text);
-      if (status < 300) return responseBody as Result;
-      const { code = 'server_error', message = `status=${status}` } = (responseBody ?? {}) as Partial<ErrorResponse>;
-      throw new CodedError(code, message);
+      try {
+        return parseResult(status, text) as Result;
+      } catch (error) {
+        if (status === 401) onUnauthorized?.(getErrorCode(error));
+        throw error;
+      }
     },
   };
 }
