@@ -92,6 +92,13 @@ test('100.000 in three installments posts the first and shows what each coming m
   await page.goto('/installments');
   await expect(getVisible(page, 'currency-totals')).toHaveText('Left to pay$ 66,666.66');
   await expect(getVisible(page, 'installment-month')).toHaveText([/33,333\.33$/, /33,333\.33$/]);
+
+  await page.goto('/movements/new?repeat=installments');
+  await form.getByLabel('Amount', { exact: true }).fill('300');
+  await form.getByLabel('Date', { exact: true }).fill(addMonthsToDate(getToday(), 2));
+  await form.getByRole('button', { name: /^Save expense/ }).click();
+  await page.getByRole('button', { name: 'View', exact: true }).click();
+  await expect(getVisible(page, 'currency-totals')).toHaveText('Left to pay$ 66,966.66');
 });
 
 test('a loan is listed under type debt, marked paid and undone through its movement', async ({ page, user }) => {

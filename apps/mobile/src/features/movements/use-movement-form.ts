@@ -17,6 +17,7 @@ import {
   deleteFuturePostings,
   INITIAL_REPEAT_VALUES,
   REPEAT_FORM_SCHEMAS,
+  showFutureRuleToast,
   toRuleTerms,
   updateFuturePostings,
   type RepeatValues,
@@ -71,10 +72,12 @@ export function useMovementForm({
     const rule = toRuleTerms(values, template);
     if (rule) {
       // The postings of the rule replace a stored movement.
-      return writeRecords(account, async (writer) => {
+      await writeRecords(account, async (writer) => {
         await createRule(writer, { ...rule, id: sourceId });
         await writer.deleteRecords('movements', [id]);
       });
+      if (rule.startDate > today) showFutureRuleToast(rule);
+      return true;
     }
 
     const input = { ...template, id, date: values.date, createdAt: movement?.createdAt };

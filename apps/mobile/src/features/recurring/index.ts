@@ -10,7 +10,7 @@ export {
   toRuleTerms,
   type RepeatValues,
 } from './repeat-values';
-export { askPostingScope } from './rule-dialogs';
+export { askPostingScope, showFutureRuleToast } from './rule-dialogs';
 export { EditRuleScreen } from './rule-form';
 export { RuleLinkRow } from './rule-link-row';
 export { RuleRow, usePostingLabelFormatter } from './rule-row';

@@ -1,10 +1,19 @@
-import { findNextPosting, type CalendarDate, type Movement, type RecurringRule } from '@libreta/domain';
+import { findNextPosting, type CalendarDate, type Movement, type RecurringRule, type RuleTerms } from '@libreta/domain';
+import { router } from 'expo-router';
 import { findLiveRecord } from '../../database';
 import type { Account } from '../../state';
 import { writeRecords } from '../../sync';
-import { askChoice, confirmDestructiveAction } from '../../ui';
+import { askChoice, confirmDestructiveAction, showToast } from '../../ui';
 import { deleteRule, deleteRuleMovements, endRule, listRuleMovements } from './mutations';
 import { translate } from './translations';
+
+/** Confirms a saved `rule` that starts after today, because it changes no total on the screen behind the form. */
+export function showFutureRuleToast(rule: RuleTerms): void {
+  showToast(translate('savedForLater'), {
+    label: translate('view'),
+    onPress: () => router.navigate(rule.installmentCount ? '/installments' : '/recurring'),
+  });
+}
 
 /** Resolves to false when the user cancels. */
 export async function confirmAndEndRule(account: Account, rule: RecurringRule): Promise<unknown> {
