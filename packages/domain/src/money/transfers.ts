@@ -2,7 +2,6 @@ import { v5 as createUuidV5 } from 'uuid';
 import { string } from 'yup';
 import { CodedError } from '../errors';
 import { MAX_AMOUNT_MINOR } from '../limits';
-import type { Currency } from './currency';
 import { ADJUSTMENT_TYPES, EXCHANGE_TYPES, type Movement, type MovementType } from './movement';
 import { MOVEMENT_EFFECTS } from './movement-effects';
 import { parseAmount } from './parse-amount';
