@@ -99,6 +99,7 @@ test('an opening balance, a dollar purchase and a withdrawal leave the month res
   await submitField(page, 'Pesos paid', '290.000');
   await expectTexts(page, { balance: '$ 210,000', 'other-balance': 'In dollars: US$ 200', 'month-result': '$ 0' });
 
+  await expect(getMovementRows(page)).toHaveCount(2);
   await getMovementRows(page).first().click();
   await expect(page.getByLabel('Rate', { exact: true })).toHaveValue('1,450');
   const pesosInput = page.getByLabel('Pesos paid');
