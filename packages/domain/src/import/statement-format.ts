@@ -78,7 +78,8 @@ export function applyUndatedRow(format: StatementFormat, cells: string[]): State
   const [title = '', ...otherCells] = cells.filter((cell) => cell.trim());
   if (AMOUNT_ROLES.some((role) => /\d/.test(cells[format.columnIndexes[role] ?? cells.length] ?? ''))) return null;
   const currency = findTitleCurrency([cells]);
-  if (!currency && (otherCells.length > 0 || !/^\s*\p{L}/u.test(title))) return null;
   const sectionType = (['expense', 'income', 'saving'] as const).find((type) => type === parseTypeCell(title));
-  return { ...format, currency: currency ?? format.currency, sectionType };
+  // Any other title ends a typed section. Text with a digit may be a damaged movement, so it is reported.
+  const isSectionTitle = (sectionType ?? format.sectionType) && otherCells.length === 0 && !/\d/.test(title);
+  return currency || isSectionTitle ? { ...format, currency: currency ?? format.currency, sectionType } : null;
 }

@@ -157,6 +157,7 @@ describe('personal spreadsheets', () => {
     const text = `Fecha;Concepto;Monto
       15/1/27;Luz;10 => expense ARS 10 Luz
       ;Gas;20 => date_invalid
+      Agua 15/1/27 30 => date_invalid
       INGRESOS
       Fecha;Concepto;Monto
       16/1/27;Sueldo;90 => income ARS 90 Sueldo`;
