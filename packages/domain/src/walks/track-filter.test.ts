@@ -57,6 +57,25 @@ it('skips a bus ride with a stop, and resumes counting after it', () => {
   expect(computeTrackDistance(fixes)).toBeCloseTo(500);
 });
 
+it('gains no distance from the stops of a bus that brakes and pulls away gradually', () => {
+  const computeTripDistance = (stopCount) => {
+    const walkSpeeds = Array(60).fill(1.5);
+    const rideSpeeds = [0, 0, 1, 2, 3, 4, 6, 8, ...Array(20).fill(9), 8, 6, 4, 3, 2, 1];
+    const speeds = [...walkSpeeds, ...Array(stopCount).fill(rideSpeeds).flat(), ...walkSpeeds];
+    let northM = 0;
+    return computeTrackDistance(
+      speeds.map((speed, index) => ({ ...offsetCoordinates((northM += speed), 0), t: index * 1_000, accuracyM: 5 })),
+    );
+  };
+  expect(computeTripDistance(20)).toBeCloseTo(computeTripDistance(1));
+  expect(Math.abs(computeTripDistance(20) - 180)).toBeLessThan(25);
+});
+
+it('skips a ride without signal, even when the next fix brings its average under 15 km/h', () => {
+  const fixes = [...buildFixes(10), ...buildFixes(10, { startM: 1_390, startMs: 400_000, stepMs: 20_000 })];
+  expect(computeTrackDistance(fixes)).toBeCloseTo(200);
+});
+
 it('counts 300 m across a four-minute signal gap', () => {
   expect(computeTrackDistance(buildFixes(1, { stepM: 300, stepMs: 240_000 }))).toBeCloseTo(300);
 });

@@ -13,6 +13,17 @@ const MAX_SPEED_M_PER_MS = 15_000 / 3_600_000;
 const MIN_DISPLACEMENT_M = 8;
 /** Consecutive jumps that return to the track within this time are outliers, not a ride. */
 const MAX_OUTLIER_RUN_MS = 10_000;
+/** A shorter jump can be position error. */
+const MIN_RIDE_DISTANCE_M = 2 * MAX_ACCURACY_M;
+/** Above the distance that a bus covers under walking speed while it brakes for a stop and pulls away. */
+const MIN_DISPLACEMENT_AFTER_RIDE_M = 30;
+
+/** A run of consecutive fixes above walking speed. */
+interface Jump {
+  /** The fix before the run. */
+  originFix: LocationFix;
+  fixCount: number;
+}
 
 /** Everything that the filter remembers. Its size does not depend on the length of the track. */
 export interface TrackState {
@@ -22,8 +33,9 @@ export interface TrackState {
   anchorFix: LocationFix;
   /** False until the segment that starts at `anchorFix` has gained distance. */
   isAnchorRecorded: boolean;
-  /** The current run of fixes above walking speed, and the fix before it. */
-  jump: { originFix: LocationFix; fixCount: number } | null;
+  /** True from the end of a ride until the track gains distance again. */
+  isAfterRide: boolean;
+  jump: Jump | null;
 }
 
 interface TrackStep {
@@ -46,17 +58,19 @@ function toWalkPoint({ lat, lng, t }: LocationFix): WalkPoint {
 }
 
 function startSegment(fix: LocationFix): TrackState {
-  return { previousFix: fix, anchorFix: fix, isAnchorRecorded: false, jump: null };
+  return { previousFix: fix, anchorFix: fix, isAnchorRecorded: false, isAfterRide: false, jump: null };
 }
 
 function createEmptyStep(state: TrackState | null): TrackStep {
   return { state, addedDistanceM: 0, addedPoints: [] };
 }
 
-function extendSegment({ anchorFix, isAnchorRecorded }: TrackState, fix: LocationFix): TrackStep {
+function extendSegment(state: TrackState, fix: LocationFix): TrackStep {
+  const { anchorFix, isAnchorRecorded, isAfterRide } = state;
+  const minDisplacementM = isAfterRide ? MIN_DISPLACEMENT_AFTER_RIDE_M : MIN_DISPLACEMENT_M;
   const displacementM = computeDistanceM(anchorFix, fix);
-  if (displacementM < Math.max(MIN_DISPLACEMENT_M, anchorFix.accuracyM, fix.accuracyM)) {
-    return createEmptyStep({ previousFix: fix, anchorFix, isAnchorRecorded, jump: null });
+  if (displacementM < Math.max(minDisplacementM, anchorFix.accuracyM, fix.accuracyM)) {
+    return createEmptyStep({ ...state, previousFix: fix, jump: null });
   }
   const startPoints = isAnchorRecorded ? [] : [{ ...toWalkPoint(anchorFix), isSegmentStart: true }];
   return {
@@ -66,6 +80,21 @@ function extendSegment({ anchorFix, isAnchorRecorded }: TrackState, fix: Locatio
   };
 }
 
+/** Whether `fix` is back on the track that `jump` left, so that the run up to `lastJumpFix` was outliers. */
+function isOutlierRun({ originFix, fixCount }: Jump, lastJumpFix: LocationFix, fix: LocationFix): boolean {
+  if (!isWalkingSpeed(originFix, fix)) return false;
+  if (fix.t - originFix.t <= MAX_OUTLIER_RUN_MS) return true;
+  // A ride without signal is a single jump too, but the track continues from its far end.
+  const continuesFromJump =
+    isWalkingSpeed(lastJumpFix, fix) && computeDistanceM(lastJumpFix, fix) < computeDistanceM(originFix, fix);
+  return fixCount === 1 && !(continuesFromJump && computeDistanceM(originFix, lastJumpFix) >= MIN_RIDE_DISTANCE_M);
+}
+
+function startSegmentAfterJump({ previousFix, isAfterRide }: TrackState, { originFix, fixCount }: Jump): TrackState {
+  const isTrackedRide = fixCount > 1 && computeDistanceM(originFix, previousFix) >= MIN_RIDE_DISTANCE_M;
+  return { ...startSegment(previousFix), isAfterRide: isAfterRide || isTrackedRide };
+}
+
 /** Applies the accuracy, speed and displacement filters to one `fix`. A null `state` starts a segment. */
 export function filterFix(state: TrackState | null, fix: LocationFix): TrackStep {
   if (!isAccurateFix(fix)) return createEmptyStep(state);
@@ -73,9 +102,8 @@ export function filterFix(state: TrackState | null, fix: LocationFix): TrackStep
   const { previousFix, jump } = state;
   if (fix.t <= previousFix.t) return createEmptyStep(state);
 
-  const isShortJump = jump && (jump.fixCount === 1 || fix.t - jump.originFix.t <= MAX_OUTLIER_RUN_MS);
-  if (isShortJump && isWalkingSpeed(jump.originFix, fix)) return extendSegment(state, fix);
-  if (isWalkingSpeed(previousFix, fix)) return extendSegment(jump ? startSegment(previousFix) : state, fix);
+  if (jump && isOutlierRun(jump, previousFix, fix)) return extendSegment(state, fix);
+  if (isWalkingSpeed(previousFix, fix)) return extendSegment(jump ? startSegmentAfterJump(state, jump) : state, fix);
   return createEmptyStep({
     ...state,
     previousFix: fix,
