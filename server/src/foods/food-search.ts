@@ -1,115 +1,54 @@
 import type { Language } from '@libreta/domain';
-import MiniSearch, { type Query, type SearchOptions, type SearchResult } from 'minisearch';
+import { buildFoodIndex } from './food-index';
 import type { FoodRow } from './food-table';
-import { listStems, listWords } from './food-terms';
+import { parseFoodQuery, type FoodQuery } from './food-terms';
 
 const MAX_RESULT_COUNT = 25;
-/** Bounds the work of one query. */
-const MAX_WORD_COUNT = 12;
-const MIN_FUZZY_LENGTH = 4;
-/** As in "2 empanadas". */
-const LEADING_QUANTITY = /^\s*\d+\s/;
 
 export type SearchFoods = (query: string, language: Language) => FoodRow[];
 
-type Strategy = 'prefix' | 'typo';
-type SearchIndex = (words: string[], strategy: Strategy) => FoodRow[];
-
-interface IndexedFood {
-  /** The position in the table. */
-  id: number;
-  row: FoodRow;
-  text: string;
-  /** The stems of each name and synonym. */
-  phrases: string[][];
-}
-
-/** Edit distance counts two swapped letters as two typos, so each swap is searched as a word of its own. */
-function listTranspositions(word: string): string[] {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, index) => word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
-  );
-}
-
-/** Matches the stem of `word`, and either the words that it starts or those one typo away. */
-function buildWordQuery(word: string, strategy: Strategy): Query {
-  const createQuery = (text: string, options: SearchOptions): Query => ({ queries: [text], ...options });
-  const queries: Query[] = [
-    createQuery(word, { tokenize: listStems }),
-    createQuery(word, { tokenize: listWords, prefix: true }),
-  ];
-  if (strategy === 'typo' && word.length >= MIN_FUZZY_LENGTH) {
-    queries.push(
-      createQuery(word, { fuzzy: (term) => term.length >= MIN_FUZZY_LENGTH && 1 }),
-      createQuery(listTranspositions(word).join(' '), { tokenize: listStems }),
-    );
-  }
-  return { combineWith: 'OR', queries };
-}
-
-/** Lower is better: 0 when the match is a whole name or synonym, 1 when it has the first word of one, else 2. */
-function rankPhrases(phrases: string[][], matchedStems: Set<string>, wordCount: number): number {
-  const isMatched = (stem = ''): boolean => matchedStems.has(stem);
-  if (phrases.some((stems) => stems.length >= wordCount && stems.every(isMatched))) return 0;
-  return phrases.some(([firstStem]) => isMatched(firstStem)) ? 1 : 2;
-}
-
-function rankResults(results: SearchResult[], words: string[]): FoodRow[] {
-  const queryStems = listStems(words.join(' '));
-  return results
-    .map((result) => {
-      const { id, row, phrases } = result as SearchResult & IndexedFood;
-      const matchedStems = new Set(listStems(result.terms.join(' ')));
-      const inexactWordCount = queryStems.filter((stem) => !matchedStems.has(stem)).length;
-      return { id, row, inexactWordCount, phraseRank: rankPhrases(phrases, matchedStems, words.length) };
-    })
-    .sort(
-      (first, second) =>
-        first.inexactWordCount - second.inexactWordCount ||
-        first.phraseRank - second.phraseRank ||
-        first.id - second.id,
-    )
+/** Returns the first row of every list, then the second of every list, and so on. */
+function interleaveRows(lists: FoodRow[][]): FoodRow[] {
+  return lists
+    .flatMap((rows) => rows.map((row, rank) => ({ row, rank })))
+    .sort((first, second) => first.rank - second.rank)
     .map(({ row }) => row);
-}
-
-async function buildIndex(rows: FoodRow[]): Promise<SearchIndex> {
-  const index = new MiniSearch<IndexedFood>({
-    fields: ['text'],
-    storeFields: ['row', 'phrases'],
-    tokenize: (text) => [...new Set([...listWords(text), ...listStems(text)])],
-  });
-  const documents = rows.map((row, id) => {
-    const names = [row.es, row.en, ...(row.synonyms ?? [])].filter((name) => name !== undefined);
-    return { id, row, text: names.join(' '), phrases: names.map(listStems) };
-  });
-  // Indexing yields between chunks, so other requests are served meanwhile.
-  await index.addAllAsync(documents, { chunkSize: 500 });
-  return (words, strategy) => {
-    const queries = words.map((word) => buildWordQuery(word, strategy));
-    return rankResults(index.search({ combineWith: 'AND', queries }), words);
-  };
 }
 
 /** Everyday foods rank before the rest of the USDA table, whose names are in English only. */
 export async function createFoodSearch(rows: FoodRow[]): Promise<SearchFoods> {
-  const searchEverydayFoods = await buildIndex(rows.filter(({ es }) => es));
-  const searchOtherFoods = await buildIndex(rows.filter(({ es }) => !es));
+  const searchEverydayFoods = await buildFoodIndex(rows.filter(({ es }) => es));
+  const searchOtherFoods = await buildFoodIndex(rows.filter(({ es }) => !es));
 
-  function listMatches(words: string[], language: Language): FoodRow[] {
+  /** Drops words from the end until the rest match, because a Spanish name starts with its noun. */
+  function searchLeadingWords(words: string[]): FoodRow[] {
+    if (words.length === 0) return [];
+    const matches = searchEverydayFoods(words, 'prefix');
+    return matches.length > 0 ? matches : searchLeadingWords(words.slice(0, -1));
+  }
+
+  /** Yields the result of each reading of the query, from the most literal to the loosest. */
+  function* generateCandidates({ words, components }: FoodQuery, language: Language): Generator<FoodRow[]> {
     const everydayFoods = searchEverydayFoods(words, 'prefix');
     // In Spanish, English names are only a fallback: "pan" must not list what is pan-fried.
-    if (everydayFoods.length >= (language === 'es' ? 1 : MAX_RESULT_COUNT)) return everydayFoods;
-    const otherFoods = searchOtherFoods(words, 'prefix');
-    if (everydayFoods.length > 0) return [...everydayFoods, ...otherFoods];
+    const includesOtherFoods = language === 'en' && everydayFoods.length < MAX_RESULT_COUNT;
+    const foodWords = components.flat();
+    const plainFoods = everydayFoods.length > 0 ? everydayFoods : searchEverydayFoods(foodWords, 'prefix');
+    yield includesOtherFoods ? [...plainFoods, ...searchOtherFoods(words, 'prefix')] : plainFoods;
 
-    const correctedFoods = searchEverydayFoods(words, 'typo');
-    const matches = language === 'es' ? [...correctedFoods, ...otherFoods] : [...otherFoods, ...correctedFoods];
-    return matches.length > 0 ? matches : searchOtherFoods(words, 'typo');
+    const componentFoods = components.map((componentWords) => searchEverydayFoods(componentWords, 'prefix'));
+    if (componentFoods.every((foods) => foods.length > 0)) yield interleaveRows(componentFoods);
+    yield [...searchEverydayFoods(foodWords, 'typo'), ...searchOtherFoods(foodWords, 'prefix')];
+
+    const similarFoods = interleaveRows(components.map(searchLeadingWords));
+    if (language === 'es') yield similarFoods;
+    yield [...searchOtherFoods(foodWords, 'typo'), ...similarFoods];
   }
 
   return (query, language) => {
-    const words = [...new Set(listWords(query.replace(LEADING_QUANTITY, '')))].slice(0, MAX_WORD_COUNT);
-    return listMatches(words, language).slice(0, MAX_RESULT_COUNT);
+    for (const foods of generateCandidates(parseFoodQuery(query), language)) {
+      if (foods.length > 0) return [...new Set(foods)].slice(0, MAX_RESULT_COUNT);
+    }
+    return [];
   };
 }

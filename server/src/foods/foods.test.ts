@@ -27,6 +27,14 @@ it.each([
   ['pollo milanesas', 'Milanesa de pollo frita'],
   ['leche dulce', 'Dulce de leche'],
   ['2 empanadas de carne', 'Empanada de carne'],
+  ['dos empanadas', 'Empanada de carne'],
+  ['1/2 banana', 'Banana'],
+  ['200 gr pollo', 'Pollo al horno con piel'],
+  ['arroz 100g', 'Arroz blanco cocido'],
+  ['un vaso de leche', 'Leche entera'],
+  ['tomate en lata', 'Tomate en lata'],
+  ['media luna', 'Medialuna de manteca'],
+  ['merluza a la plancha', 'Merluza al horno'],
   ['medial', 'Medialuna de manteca'],
   ['mansana', 'Manzana'],
   ['uevo', 'Huevo'],
@@ -47,6 +55,15 @@ it.each([
   ['rubarb', 'Rhubarb, raw'],
 ])('ranks first for "%s" in English: %s', async (query, expectedName) => {
   expect((await searchFoods(query, 'en'))[0]?.name).toBe(expectedName);
+});
+
+it.each([
+  ['bife con ensalada', ['Bife de chorizo', 'Ensalada mixta']],
+  ['pollo al horno con papas', ['Pollo al horno con piel', 'Papa hervida']],
+  ['tostada con palta y huevo', ['Tostada de pan blanco', 'Palta', 'Huevo']],
+])('lists each food of "%s" first', async (query, expectedNames) => {
+  const foods = await searchFoods(query);
+  expect(foods.slice(0, expectedNames.length).map(({ name }) => name)).toEqual(expectedNames);
 });
 
 it('returns USDA calories with portions in the requested language, Spanish by default', async () => {
