@@ -55,6 +55,8 @@ test('a slow, failing or offline search offers manual entry and the recent foods
   await expect(page.getByLabel('Name')).toHaveValue('Guiso de la abuela');
   await expect(page.getByLabel('Calories (kcal)')).toBeFocused();
   await page.keyboard.type('480');
+  await page.getByRole('button', { name: 'Choose another food' }).click();
+  await pressDialogButton(page, 'Discard your changes?', 'Keep editing');
   await page.getByLabel('Grams (optional)').fill('400');
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('day-calories')).toHaveText('480 kcal');

@@ -3,6 +3,7 @@ import type { Language } from '@libreta/domain';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { useSyncExternalStore } from 'react';
+import { formatNumber } from './numbers';
 
 /** Spanish or English, whichever the device lists first. */
 export function getDeviceLanguage(): Language {
@@ -73,5 +74,6 @@ export function defineErrorTexts<Code extends string>(texts: {
 /** Returns the text for the `code` of `error`; an error without a known code gets the general one. */
 export function translateError(error: unknown): string {
   const { code, limit } = (error ?? {}) as { code?: unknown; limit?: number };
-  return i18n.t([typeof code === 'string' ? code : 'unexpected', 'unexpected'], { ns: 'errors', limit });
+  const limitText = typeof limit === 'number' ? formatNumber(limit, Number.isInteger(limit) ? 0 : 1) : undefined;
+  return i18n.t([typeof code === 'string' ? code : 'unexpected', 'unexpected'], { ns: 'errors', limit: limitText });
 }

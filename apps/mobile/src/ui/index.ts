@@ -14,6 +14,7 @@ export * from './feedback/query-view';
 export * from './feedback/toast';
 export * from './forms/form-fields';
 export * from './forms/form-screen';
+export { confirmDiscard } from './forms/use-discard-confirmation';
 export * from './forms/use-form';
 export * from './gesture-root';
 export * from './inputs/amount-input';

@@ -4,6 +4,7 @@ import { useCommonTranslate } from '../../i18n';
 import { useAccount, useRecordId, useToday } from '../../state';
 import {
   confirmDestructiveAction,
+  confirmDiscard,
   DateRow,
   FormScreen,
   ListGroup,
@@ -57,6 +58,9 @@ export function EntryForm({ selection, date, meal, entryId, onChangeFood }: Entr
   };
   const confirmAndDelete = async (): Promise<unknown> =>
     (await confirmDestructiveAction({ title: t('deleteTitle', { name }) })) && deleteMealEntries(account, [id]);
+  const confirmAndChangeFood = async (): Promise<void> => {
+    if (!form.isDirty || (await confirmDiscard())) onChangeFood?.();
+  };
 
   const kcal = getDraftKcal(form.values);
   return (
@@ -101,7 +105,7 @@ export function EntryForm({ selection, date, meal, entryId, onChangeFood }: Entr
       <ListGroup>
         <DateRow label={tCommon('date')} today={useToday()} {...form.getFieldProps('date')} />
       </ListGroup>
-      {onChangeFood && <TextButton label={t('changeFood')} onPress={onChangeFood} />}
+      {onChangeFood && <TextButton label={t('changeFood')} onPress={() => void confirmAndChangeFood()} />}
     </FormScreen>
   );
 }

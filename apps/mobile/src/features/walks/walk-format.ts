@@ -20,7 +20,8 @@ export function formatDuration(durationS: number): string {
 }
 
 export function formatPace(distanceM: number, durationS: number): string {
-  const secondsPerKilometer = computePace(distanceM, durationS);
+  // Rounded like a stored walk, so that the pace does not change on saving.
+  const secondsPerKilometer = computePace(Math.round(distanceM), Math.floor(durationS));
   return secondsPerKilometer === null ? '–' : `${formatDuration(secondsPerKilometer)}\u00A0/km`;
 }
 

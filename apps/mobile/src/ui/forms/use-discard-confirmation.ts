@@ -1,27 +1,30 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
-import { useCommonTranslate } from '../../i18n';
+import { translateCommon } from '../../i18n';
 import { browserPage } from '../../platform/browser-page';
 import { confirmDestructiveAction } from '../overlays/confirm';
 import type { FormStatus } from './use-form';
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirmDestructiveAction({
+    title: translateCommon('discardTitle'),
+    message: translateCommon('discardMessage'),
+    confirmLabel: translateCommon('discard'),
+    cancelLabel: translateCommon('keepEditing'),
+  });
+}
 
 /** Asks before a changed form is left by the close button, a gesture, Back, or closing the tab. */
 export function useDiscardConfirmation({
   isDirty,
   isCompleteRef,
 }: Pick<FormStatus, 'isDirty' | 'isCompleteRef'>): void {
-  const t = useCommonTranslate();
   const navigation = useNavigation();
   useEffect(() => (isDirty ? browserPage?.guardUnload() : undefined), [isDirty]);
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isCompleteRef.current) return navigation.dispatch(data.action);
-    void confirmDestructiveAction({
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      cancelLabel: t('keepEditing'),
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 }
