@@ -13,19 +13,28 @@ import { updateRuleProgress } from './rule-progress';
 /** They never change: a new schedule is a new rule. */
 const SCHEDULE_FIELDS = ['frequency', 'startDate', 'installmentCount'] as const;
 
-/** Last write wins, except that `templateChanges` is the union of both versions and a deleted rule ends by `today`. */
+/**
+ * Last write wins, except that `templateChanges` is the union of both versions, a deleted rule ends by `today`, and a
+ * concurrent change of the template does not undo a deletion: a rescheduled rule would post beside its successor.
+ */
 function mergeVersions(
   { pushedRecord, storedRecord }: PushedVersion<RecurringRule>,
   today: CalendarDate,
 ): Resolution<RecurringRule> {
   const winner = storedRecord && storedRecord.updatedAt >= pushedRecord.updatedAt ? storedRecord : pushedRecord;
+  const templateChanges = mergeTemplateChanges(pushedRecord.templateChanges, storedRecord?.templateChanges ?? []);
+  const tombstone = [winner, pushedRecord, storedRecord].find(
+    (rule) => rule?.deleted && (rule === winner || rule.templateChanges.length < templateChanges.length),
+  );
   const mergedRule = {
     ...winner,
-    templateChanges: mergeTemplateChanges(pushedRecord.templateChanges, storedRecord?.templateChanges ?? []),
-    endDate: winner.deleted ? getEarlierDate(today, winner.endDate) : winner.endDate,
+    templateChanges,
+    ...(tombstone && { deleted: true, endDate: getEarlierDate(today, tombstone.endDate) }),
   };
   const isWinnerUnchanged =
-    mergedRule.templateChanges.length === winner.templateChanges.length && mergedRule.endDate === winner.endDate;
+    templateChanges.length === winner.templateChanges.length &&
+    mergedRule.deleted === winner.deleted &&
+    mergedRule.endDate === winner.endDate;
   return {
     id: winner.id,
     writes: isWinnerUnchanged && winner === storedRecord ? [] : [mergedRule],

@@ -127,3 +127,15 @@ it('refuses a rule past the limits and stores nothing', async () => {
   await expectRefusal({}, 'too_many_rules');
   expect(formatPostings(await phone.listRecords('movements'))).toEqual(INITIAL_POSTINGS);
 });
+
+it.each([
+  ['phone', 'laptop'],
+  ['laptop', 'phone'],
+])('posts one schedule when the %s reschedules and the stale %s then reprices', async (firstName, staleName) => {
+  const { ruleId, expectPostingsOn, ...devices } = await createScenario();
+  const schedule = { frequency: 'monthly', startDate: '2027-04-05' };
+  await devices[firstName].writeRecords((writer) => updateRule(writer, ruleId, { schedule }));
+  setToday('2027-03-16');
+  await devices[staleName].writeRecords((writer) => updateRule(writer, ruleId, { posting: { amountMinor: 200_000 } }));
+  await expectPostingsOn('2027-04-20', ['01-10 1000', '02-10 1000', '03-10 1000', '04-05 1000']);
+});
