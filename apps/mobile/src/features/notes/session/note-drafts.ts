@@ -9,6 +9,11 @@ import { listOversizedNoteIds } from './oversized-edits';
 
 export type UserReplica = Replica & { user: { id: string } };
 
+interface Draft extends NoteEdit {
+  /** Device time. */
+  writtenAtMs: number;
+}
+
 const recoveryMutex = new Mutex();
 
 function getDraftKey(userId: string, draftId: string): string {
@@ -20,7 +25,8 @@ async function listDraftKeys(userId: string): Promise<string[]> {
 }
 
 export function writeDraft(userId: string, draftId: string, edit: NoteEdit): Promise<void> {
-  return AsyncStorage.setItem(getDraftKey(userId, draftId), JSON.stringify(edit));
+  const draft: Draft = { ...edit, writtenAtMs: Date.now() };
+  return AsyncStorage.setItem(getDraftKey(userId, draftId), JSON.stringify(draft));
 }
 
 export function removeDraft(userId: string, draftId: string): Promise<void> {
@@ -31,11 +37,18 @@ export async function removeAllDrafts(userId: string): Promise<void> {
   for (const key of await listDraftKeys(userId)) await AsyncStorage.removeItem(key);
 }
 
+function saveDraft(replica: Replica, { writtenAtMs, ...edit }: Draft): Promise<unknown> {
+  return writeRecords(replica, (writer) => {
+    const ageMs = replica.getDeviceNowMs() - writtenAtMs;
+    return saveNoteEdit(writer, { ...edit, editedAt: new Date(Date.parse(writer.now) - ageMs).toISOString() });
+  });
+}
+
 /** Saves the user's drafts as notes. It never rejects: a draft that cannot be saved stays for the next call. */
 export async function recoverDrafts(replica: UserReplica): Promise<void> {
   const recoverDraft = async (key: string): Promise<void> => {
     const draftJson = await AsyncStorage.getItem(key);
-    if (draftJson) await writeRecords(replica, (writer) => saveNoteEdit(writer, JSON.parse(draftJson) as NoteEdit));
+    if (draftJson) await saveDraft(replica, JSON.parse(draftJson) as Draft);
     await AsyncStorage.removeItem(key);
   };
   await recoveryMutex

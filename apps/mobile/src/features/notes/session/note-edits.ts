@@ -27,6 +27,8 @@ export interface NoteEdit extends EditorBase {
   unconfirmedText?: NoteText;
   /** Used only when the edit creates the note. */
   properties: NoteProperties;
+  /** When a recovered draft was typed, so that it does not win over a text that was typed after it. */
+  editedAt?: string;
 }
 
 export const EMPTY_TEXT: NoteText = { title: '', bodyHtml: '' };
@@ -54,11 +56,14 @@ export async function loadNote(writer: RecordWriter, id: string): Promise<Loaded
   return { note, text, baseText: text, baseUpdatedAt, isOversized: false };
 }
 
-/** Two tabs are one device to the server, which would take one tab's text for a continuation of the other's. */
-async function copyUnseenText(writer: RecordWriter, storedNote: Note, edit: NoteEdit): Promise<void> {
-  const seenTexts = [edit.baseText, edit.unconfirmedText, edit.text];
-  if (storedNote.deleted || seenTexts.some((seenText) => hasSameWords(storedNote, seenText))) return;
-  const copy = createConflictCopy(storedNote);
+function hasUnseenText(storedNote: Note, { baseText, unconfirmedText, text }: NoteEdit): boolean {
+  return (
+    !storedNote.deleted && ![baseText, unconfirmedText, text].some((seenText) => hasSameWords(storedNote, seenText))
+  );
+}
+
+async function saveConflictCopy(writer: RecordWriter, losingNote: Note): Promise<void> {
+  const copy = createConflictCopy(losingNote);
   if (!(await writer.findRecord('notes', copy.id))) await writer.saveRecords('notes', [copy]);
 }
 
@@ -67,7 +72,7 @@ export async function saveNoteEdit(
   writer: RecordWriter,
   edit: NoteEdit,
 ): Promise<EditorBase & { isOversized: boolean }> {
-  const { id, text, baseText, baseUpdatedAt } = edit;
+  const { id, text, baseText, baseUpdatedAt, editedAt } = edit;
   const { transaction } = writer;
   const storedNote = await writer.findRecord('notes', id);
   if (!storedNote && hasSameWords(text, EMPTY_TEXT)) return { baseUpdatedAt, baseText, isOversized: false };
@@ -85,11 +90,17 @@ export async function saveNoteEdit(
   if (isLive && hasSameText(storedNote, text)) return { baseUpdatedAt, baseText: text, isOversized: false };
 
   const isBaseCurrent = storedNote && baseText && hasSameText(storedNote, baseText);
-  if (storedNote && !isBaseCurrent) await copyUnseenText(writer, storedNote, edit);
+  // Two tabs are one device to the server, which would take one tab's text for a continuation of the other's.
+  if (storedNote && !isBaseCurrent && hasUnseenText(storedNote, edit)) {
+    const isSuperseded = editedAt !== undefined && editedAt < storedNote.updatedAt;
+    await saveConflictCopy(writer, isSuperseded ? { ...storedNote, ...text } : storedNote);
+    if (isSuperseded) return { baseUpdatedAt, baseText, isOversized: false };
+  }
   const baseVersion = isBaseCurrent
     ? (await readBaseVersions(transaction, [storedNote])).get(id)
     : { baseUpdatedAt, baseTextHash: baseText && computeNoteTextHash({ id, ...baseText }) };
-  await writer.saveRecords('notes', [{ ...liveNote, ...text }], { baseVersion });
+  const editedNote = { ...liveNote, ...text, updatedAt: editedAt ?? writer.now };
+  await writer.saveRecords('notes', [editedNote], { baseVersion, preservesUpdatedAt: true });
   return { baseUpdatedAt: baseVersion?.baseUpdatedAt ?? null, baseText: text, isOversized: false };
 }
 

@@ -142,6 +142,22 @@ describe('two editors', () => {
     expect(await listBodies(devices[1])).toEqual(['<p>leche</p><p>0</p><p>1</p><p>0</p>']);
   });
 
+  it.each(['before', 'after'])(
+    'makes a copy of an old draft that is recovered %s the pull of a later text',
+    async (order) => {
+      const [phone, laptop] = await createDevices();
+      const session = await openSession(laptop);
+      appendParagraph(session, 'yerba');
+      const draft = { ...session.getUnsavedEdit(), editedAt: new Date(testServer.clock.nowMs).toISOString() };
+      await appendAndSave(await openSession(phone), 'pan');
+      testServer.clock.nowMs += 60_000;
+      await syncDevices(phone, ...(order === 'after' ? [laptop] : []));
+      await laptop.writeRecords((writer) => saveNoteEdit(writer, draft));
+      await syncDevices(laptop, phone);
+      expect(await listBodies(phone)).toEqual(['<p>leche</p><p>pan</p>', 'copy:<p>leche</p><p>yerba</p>']);
+    },
+  );
+
   it('restores a note that another device deleted under unsaved text', async () => {
     const [phone, laptop] = await createDevices();
     const session = await openSession(phone);
