@@ -1,10 +1,9 @@
 import { addDaysToDate, countDaysBetween, getMonthKey, type CalendarDate } from '../dates/calendar-date';
-import { countOccurrences } from '../dates/recurrence';
 import { groupByKey } from '../collections';
 import { MAX_DATE } from '../limits';
 import { CURRENCIES, type Currency } from './currency';
 import type { RecurringRule } from './recurring-rule';
-import { getPostedThroughDate, getRuleSchedule, listRulePostings, type RulePosting } from './rule-postings';
+import { getPostedThroughDate, listRulePostings, type RulePosting } from './rule-postings';
 
 export const UPCOMING_DAY_COUNT = 30;
 const DUE_SOON_DAY_COUNT = 3;
@@ -16,6 +15,7 @@ export interface CurrencyAmount {
 
 export interface InstallmentProgress {
   postedCount: number;
+  postedAmounts: CurrencyAmount[];
   remainingAmounts: CurrencyAmount[];
 }
 
@@ -49,8 +49,10 @@ function listRemainingInstallments(plan: RecurringRule, today: CalendarDate): Ru
 }
 
 export function computeInstallmentProgress(plan: RecurringRule, today: CalendarDate): InstallmentProgress {
+  const postings = listRulePostings(plan, getPostedThroughDate(plan, today));
   return {
-    postedCount: countOccurrences(getRuleSchedule(plan), getPostedThroughDate(plan, today)),
+    postedCount: postings.length,
+    postedAmounts: sumByCurrency(postings),
     remainingAmounts: sumByCurrency(listRemainingInstallments(plan, today)),
   };
 }

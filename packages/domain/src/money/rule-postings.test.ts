@@ -117,3 +117,10 @@ it('classifies a due date as overdue, soon or later', () => {
   const statuses = ['09', '10', '13', '14'].map((day) => getDueStatus(`2027-03-${day}`, '2027-03-10'));
   expect(statuses).toEqual(['overdue', 'soon', 'soon', 'later']);
 });
+
+it('sums what a repriced installment plan posted', () => {
+  const template = { type: 'expense', amountMinor: 300, currency: 'ARS', categoryId: null, note: '' };
+  const templateChanges = [{ template: { ...template, amountMinor: 600 }, afterDate: '2027-02-15', updatedAt: '' }];
+  const plan = { template, templateChanges, frequency: 'monthly', startDate: '2027-01-10', installmentCount: 3 };
+  expect(computeInstallmentProgress(plan, '2027-06-01').postedAmounts).toEqual([{ currency: 'ARS', amountMinor: 400 }]);
+});
