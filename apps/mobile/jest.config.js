@@ -41,5 +41,7 @@ function createProject(platform) {
 module.exports = {
   projects: ['android', 'ios'].map(createProject),
   maxWorkers: 2,
+  // Each test file leaves a copy of the app in its worker's heap.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 120_000,
 };
