@@ -1,0 +1,20 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createApiUser, renderApp } from '../../../../../test/native/render-app';
+import { APP_ROUTES, fillRouteParameters } from '../../../../../test/support/app-routes';
+import { seedRouteRecords } from '../../../../../test/support/route-records';
+
+it('renders every route', async () => {
+  const user = await createApiUser();
+  const parameters = await seedRouteRecords(user);
+  renderApp(user, '/');
+  await screen.findAllByTestId('movement-row');
+
+  for (const [route, title, { heading = title } = {}] of APP_ROUTES) {
+    await act(async () => router.navigate(fillRouteParameters(route, parameters)));
+    await screen.findAllByText(heading);
+    await waitFor(() => expect(screen.queryAllByTestId('loading-indicator').length).toBe(0));
+    expect([route, screen.queryAllByText('This screen failed').length]).toEqual([route, 0]);
+    if (router.canDismiss()) await act(async () => router.dismissAll());
+  }
+});
