@@ -79,7 +79,7 @@ test('every format goes from the web editor through the server to TenTap and bac
     page,
     '# Mendoza\n«H2 heading»Antes de salir\n**bold** {Control+i}italic{Control+i} «Underline»underline«Underline» ' +
       '«Strikethrough»strike«Strikethrough»\n<b> & "ñ"  two spaces{Shift+Enter}line\n- yerba\n{Tab}suave\n\n\n' +
-      '«Numbered list»first\n\n«Checklist»done\nopen\n\n«Quote»quote\n\nsite{Shift+Home}',
+      '«Numbered list: 1, 2, 3»first\n\n«Checklist»done\nopen\n\n«Quote»quote\n\nsite{Shift+Home}',
   );
   await getButton(page, 'Link').click();
   await page.getByLabel('Web or email address').fill('example.com/?a=1&b=2');
