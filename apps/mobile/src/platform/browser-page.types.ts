@@ -6,4 +6,6 @@ export interface BrowserPage {
   setAppearance(appearance: { language: string; colorScheme: 'light' | 'dark' }): void;
   /** Makes the browser ask before the tab closes or reloads, until the returned function is called. */
   guardUnload(): () => void;
+  /** Returns a function that focuses the element that has the focus now, unless another one has it by then. */
+  captureFocus(): () => void;
 }

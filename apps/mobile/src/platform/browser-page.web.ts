@@ -10,6 +10,13 @@ export const browserPage: BrowserPage = {
     document.documentElement.lang = language;
     document.documentElement.style.colorScheme = colorScheme;
   },
+  captureFocus() {
+    const element = document.activeElement;
+    return () => {
+      if (element instanceof HTMLElement && document.activeElement === document.body)
+        element.focus({ preventScroll: true });
+    };
+  },
   guardUnload() {
     const preventUnload = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', preventUnload);

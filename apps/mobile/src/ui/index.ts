@@ -36,6 +36,7 @@ export * from './overlays/confirm';
 export * from './overlays/dialog';
 export * from './overlays/option-sheet';
 export * from './overlays/sheet';
+export * from './screens/link-props';
 export * from './screens/screen';
 export * from './theme/record-color';
 export * from './theme/theme';

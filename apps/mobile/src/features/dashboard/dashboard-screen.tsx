@@ -1,9 +1,9 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Chip, Column, defineStyles, Row, Screen, SPACING, useIsWideLayout } from '../../ui';
+import { Chip, Column, defineStyles, getLinkProps, Row, Screen, SPACING, useIsWideLayout } from '../../ui';
 import { useSyncStatus } from '../account';
 import { UpdateNotice } from '../app-update';
 import { BudgetAlerts } from '../budgets';
@@ -21,20 +21,20 @@ const MAX_WIDTH = 1_120;
 function SyncStatusChip(): ReactNode {
   const { kind, icon, label } = useSyncStatus();
   if (kind !== 'offline' && kind !== 'attention') return null;
-  return <Chip role="link" icon={icon} label={label} onPress={() => router.push('/settings/sync')} />;
+  return <Chip {...getLinkProps('/settings/sync')} icon={icon} label={label} />;
 }
 
 function PhoneContent(): ReactNode {
   const t = useTranslate();
-  const linkProps = { role: 'link', containerStyle: useStyles().link } as const;
+  const chipProps = { containerStyle: useStyles().link };
   return (
     <>
       <DashboardHeader />
       <SearchLink />
       <Row isWrapping gap="sm">
-        <Chip {...linkProps} icon="receipt-outline" label={t('movements')} onPress={() => router.push('/movements')} />
-        <Chip {...linkProps} icon="pie-chart-outline" label={t('metrics')} onPress={() => router.push('/metrics')} />
-        <Chip {...linkProps} icon="swap-vertical-outline" label={t('debts')} onPress={() => router.push('/debts')} />
+        <Chip {...chipProps} icon="receipt-outline" label={t('movements')} {...getLinkProps('/movements')} />
+        <Chip {...chipProps} icon="pie-chart-outline" label={t('metrics')} {...getLinkProps('/metrics')} />
+        <Chip {...chipProps} icon="swap-vertical-outline" label={t('debts')} {...getLinkProps('/debts')} />
       </Row>
       <SyncStatusChip />
       <TodayTasks />

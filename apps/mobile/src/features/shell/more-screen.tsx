@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n';
-import { IconTile, ListGroup, ListRow, Screen } from '../../ui';
+import { getLinkProps, IconTile, ListGroup, ListRow, Screen } from '../../ui';
 import { MORE_GROUPS, type ListedScreen } from './destinations';
 import { useTranslate } from './translations';
 
@@ -9,11 +8,10 @@ function ScreenRow({ path, icon, color, label, useSummary }: ListedScreen): Reac
   return (
     <ListRow
       hasChevron
-      role="link"
+      {...getLinkProps(path)}
       title={label[useLanguage()]}
       subtitle={useSummary()}
       leading={<IconTile icon={`${icon}-outline`} color={color} />}
-      onPress={() => router.push(path)}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import {
   Column,
   CONTROL_HEIGHT,
   defineStyles,
+  getLinkProps,
   Icon,
   IconButton,
   MIN_TARGET_SIZE,
@@ -17,12 +19,16 @@ import {
   Touchable,
 } from '../../ui';
 import { useSyncStatus } from '../account';
-import { SIDEBAR_DESTINATIONS, TABS, type Destination } from './destinations';
+import { MORE_GROUPS, SIDEBAR_DESTINATIONS, TABS, type Destination } from './destinations';
+import { getSectionPath } from './navigation-routes';
 import { QuickAddMenu } from './quick-add-menu';
 import { useTranslate } from './translations';
 
-function containsPath({ path }: Destination, pathname: string): boolean {
-  return pathname === path || pathname.startsWith(`${path}/`);
+/** A section that the sidebar does not list belongs to More if More lists it, and otherwise to Home. */
+function getSelectedPath(sectionPath: string): string {
+  const isSection = ({ path }: Destination): boolean => path === sectionPath;
+  if (SIDEBAR_DESTINATIONS.some(isSection)) return sectionPath;
+  return MORE_GROUPS.flat().some(isSection) ? '/more' : '/';
 }
 
 function SidebarLink({ destination, isSelected }: { destination: Destination; isSelected: boolean }): ReactNode {
@@ -31,11 +37,10 @@ function SidebarLink({ destination, isSelected }: { destination: Destination; is
   const color = isSelected ? 'tabBarIconSelected' : 'tabBarIcon';
   return (
     <Touchable
-      role="link"
+      {...getLinkProps(path)}
       aria-current={isSelected ? 'page' : undefined}
       feedback="tint"
       style={[styles.link, isSelected && styles.selectedLink]}
-      onPress={() => router.navigate(path)}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
       <Text variant="secondary" weight="semibold" color={color} style={styles.linkLabel}>
@@ -50,13 +55,7 @@ function SyncStatusLink(): ReactNode {
   const { icon, label, kind } = useSyncStatus();
   const color = kind === 'attention' ? 'tabBarIconSelected' : 'tabBarIcon';
   return (
-    <Touchable
-      role="link"
-      testID="sync-status"
-      feedback="tint"
-      style={styles.link}
-      onPress={() => router.navigate('/settings/sync')}
-    >
+    <Touchable {...getLinkProps('/settings/sync')} testID="sync-status" feedback="tint" style={styles.link}>
       <Icon name={icon} color={color} />
       <Text variant="footnote" color={color} style={styles.linkLabel}>
         {label}
@@ -69,9 +68,9 @@ export function Sidebar(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const pathname = usePathname();
+  const selectedPath = getSelectedPath(useNavigationState(getSectionPath));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const addPath = TABS.find((tab) => containsPath(tab, pathname))?.addAction?.path ?? '/movements/new';
+  const addPath = TABS.find(({ path }) => path === selectedPath)?.addAction?.path ?? '/movements/new';
 
   return (
     <Column
@@ -108,7 +107,7 @@ export function Sidebar(): ReactNode {
           <SidebarLink
             key={destination.path}
             destination={destination}
-            isSelected={containsPath(destination, pathname)}
+            isSelected={destination.path === selectedPath}
           />
         ))}
       </ScrollView>

@@ -10,9 +10,12 @@ interface AmountProps extends AmountFormatOptions {
   currency: Currency;
 }
 
+/** Above this scale a large amount breaks between its digits. */
+const MAX_AMOUNT_FONT_SCALE = 1.4;
+
 export function AmountText({ amountMinor, currency, hasPlusSign, ...props }: AmountProps & TextProps): ReactNode {
   return (
-    <Text variant="heading" isTabular {...props}>
+    <Text variant="heading" isTabular maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE} {...props}>
       {formatMoney(amountMinor, currency, { hasPlusSign })}
     </Text>
   );

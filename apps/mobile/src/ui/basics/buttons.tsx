@@ -51,7 +51,7 @@ export function TextButton({
   ...props
 }: BaseButtonProps & { color?: ColorToken }): ReactNode {
   return (
-    <Touchable {...props} style={styles.compact}>
+    <Touchable {...props} containerStyle={[styles.bounded, props.containerStyle]} style={styles.compact}>
       <Text variant="secondary" weight="semibold" color={color}>
         {label}
       </Text>
@@ -111,5 +111,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
   },
   chip: { ...centeredRow, gap: 6, minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.md, borderRadius: RADII.pill },
+  bounded: { maxWidth: '100%' },
   label: { flexShrink: 1, textAlign: 'center' },
 });

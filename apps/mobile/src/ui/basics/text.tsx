@@ -22,17 +22,29 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const { flex, flexShrink } = StyleSheet.flatten([style]);
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
-      style={[styles[variant], weight && styles[weight], isTabular && styles.tabular, { color: colors[color] }, style]}
+      style={[
+        styles.bounded,
+        Boolean(flex ?? flexShrink) && styles.shrinkable,
+        styles[variant],
+        weight && styles[weight],
+        isTabular && styles.tabular,
+        { color: colors[color] },
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,
+  bounded: { maxWidth: '100%' },
+  // A browser otherwise keeps a text in a row as wide as its longest word.
+  shrinkable: { minWidth: 0 },
   regular: { fontFamily: FONT_FAMILIES.regular },
   semibold: { fontFamily: FONT_FAMILIES.semibold },
   bold: { fontFamily: FONT_FAMILIES.bold },

@@ -1,11 +1,22 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TransitionView } from '../motion/transition-view';
 import { defineStyles } from '../theme/theme';
 import { DURATIONS_MS } from '../theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
+  /** Makes it an `<a>` in a browser, which can open it in another tab. `getLinkProps` sets it. */
+  href?: string;
   /** Buttons scale and rows tint. */
   feedback?: 'scale' | 'tint';
   style?: StyleProp<ViewStyle>;
@@ -14,8 +25,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-/** react-native-web activates only buttons with the space bar. */
-const SPACE_ACTIVATED_ROLES: unknown[] = ['checkbox', 'radio', 'switch', 'tab'];
+/** The activation key of each role that react-native-web does not handle. The browser handles a link with `href`. */
+const UNHANDLED_KEYS: Record<string, string> = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
+
+function hasModifierKey(event: GestureResponderEvent): boolean {
+  const { ctrlKey, metaKey, shiftKey } = event.nativeEvent as unknown as MouseEvent;
+  return Boolean(ctrlKey || metaKey || shiftKey);
+}
 
 /** The base of everything that can be pressed. */
 export function Touchable({
@@ -30,17 +46,24 @@ export function Touchable({
   const styles = useStyles();
   const shape = { borderRadius: StyleSheet.flatten(style ?? {}).borderRadius };
   const handleKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ' || props.disabled) return;
+    if (event.key !== UNHANDLED_KEYS[role] || props.disabled) return;
     event.preventDefault();
+    onPress?.();
+  };
+  const handlePress = (event: GestureResponderEvent): void => {
+    if (props.href && Platform.OS === 'web') {
+      if (hasModifierKey(event)) return;
+      event.preventDefault();
+    }
     onPress?.();
   };
 
   return (
     <Pressable
       {...props}
-      {...(SPACE_ACTIVATED_ROLES.includes(role) && { onKeyDown: handleKeyDown })}
+      {...(role in UNHANDLED_KEYS && !props.href && { onKeyDown: handleKeyDown })}
       role={role}
-      onPress={() => onPress?.()}
+      onPress={handlePress}
       style={[shape, props.disabled && styles.disabled, containerStyle]}
     >
       {({ pressed, hovered }) => {

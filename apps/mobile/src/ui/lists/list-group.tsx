@@ -37,7 +37,7 @@ export function Section({ title, action, children }: PropsWithChildren<{ title: 
   const styles = useStyles();
   return (
     <View>
-      <Row isSpread gap="sm" style={styles.sectionHeader}>
+      <Row isSpread isWrapping style={styles.sectionHeader}>
         <Text variant="heading" headingLevel={2} style={styles.sectionTitle}>
           {title}
         </Text>
@@ -54,7 +54,7 @@ const useStyles = defineStyles((colors) => ({
   separator: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
   group: { borderRadius: RADII.list, backgroundColor: colors.surface, overflow: 'hidden' },
   card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.surface },
-  sectionHeader: { minHeight: MIN_TARGET_SIZE, marginTop: -SPACING.sm },
+  sectionHeader: { columnGap: SPACING.sm, minHeight: MIN_TARGET_SIZE, marginTop: -SPACING.sm },
   sectionTitle: { flexShrink: 1 },
   sectionAction: { marginRight: -SPACING.sm },
 }));

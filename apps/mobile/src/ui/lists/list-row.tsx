@@ -47,7 +47,7 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * PixelRatio.getFontScale() }]}>
-          <Text color={titleColor} numberOfLines={2}>
+          <Text color={titleColor} numberOfLines={trailingControl || PixelRatio.getFontScale() > 1 ? 4 : 2}>
             {title}
           </Text>
           {Boolean(subtitle) && (

@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { createContext, use, useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, use, useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTranslate } from '../../i18n';
@@ -38,6 +38,7 @@ interface HeaderBarProps {
 
 export function HeaderBar({ title, leading, actions }: HeaderBarProps): ReactNode {
   const styles = useStyles();
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <Row style={styles.header}>
       {leading && <Row style={styles.headerSide}>{leading}</Row>}
@@ -49,7 +50,9 @@ export function HeaderBar({ title, leading, actions }: HeaderBarProps): ReactNod
       >
         {title}
       </Text>
-      <Row style={[styles.headerSide, styles.headerActions]}>{actions}</Row>
+      <Row style={[styles.headerSide, styles.headerActions, { minWidth: Math.max(actionsWidth, MIN_TARGET_SIZE) }]}>
+        <Row onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}>{actions}</Row>
+      </Row>
     </Row>
   );
 }
@@ -122,7 +125,8 @@ const useStyles = defineStyles((colors) => ({
   scrollingContent: { gap: SPACING.lg },
   fixedContent: { flex: 1 },
   header: { minHeight: 56, paddingHorizontal: SPACING.sm },
-  headerSide: { flexGrow: 1, minWidth: MIN_TARGET_SIZE },
+  // The sides get equal widths, which centers the title, until a long title reduces each to its minimum.
+  headerSide: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TARGET_SIZE },
   headerActions: { justifyContent: 'flex-end' },
   centeredTitle: { flexShrink: 1, textAlign: 'center' },
   largeTitle: { flexShrink: 1, paddingLeft: SPACING.md },

@@ -1,0 +1,17 @@
+interface RouteState {
+  index?: number;
+  routes: readonly { name: string; params?: object; state?: RouteState }[];
+}
+
+export function isFormRoute({ name }: { name: string }): boolean {
+  return name.startsWith('(forms)/');
+}
+
+/** Returns the first segment of the path of the top screen that is not a form, such as `/groups`. */
+export function getSectionPath({ routes, index = routes.length - 1 }: RouteState): string {
+  const route = routes.slice(0, index + 1).findLast((candidate) => !isFormRoute(candidate));
+  if (route?.state) return getSectionPath(route.state);
+  // A navigator has no state until it first navigates; `params.screen` names the screen that it started on.
+  const name = route?.name === '(tabs)' ? (route.params as { screen?: string } | undefined)?.screen : route?.name;
+  return !name || name === 'index' ? '/' : `/${name.split('/')[0]}`;
+}
