@@ -7,7 +7,7 @@ interface LocalizedText {
   es?: string;
 }
 
-export interface PortionRow extends LocalizedText {
+interface PortionRow extends LocalizedText {
   grams: number;
 }
 

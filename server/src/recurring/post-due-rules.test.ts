@@ -4,7 +4,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { buildRule } from '../../../test/support/records';
 import { createTestServer, TEST_START_MS } from '../../../test/support/test-server';
 import { enqueueJobs } from '../jobs/enqueue-jobs';
-import { preferences, recurringRules } from '../sync/tables';
+import { recurringRules } from '../sync/tables';
 import { postDueRules } from './post-due-rules';
 
 const testServer = await createTestServer();
@@ -62,15 +62,15 @@ it('stops selecting a plan after its last installment, and refuses a change of i
 
 it('skips a deleted account, and posts for the rest of a batch when one user fails', async () => {
   const [failingUser, user] = [await createUserWithRule(), await createUserWithRule()];
-  const setTimeZone = (timeZone) =>
-    database.update(preferences).set({ timeZone }).where(eq(preferences.userId, failingUser.id));
+  const setTemplate = (template) =>
+    database.update(recurringRules).set({ template }).where(eq(recurringRules.userId, failingUser.id));
   const payload = { userIds: [randomUUID(), failingUser.id, user.id] };
   clock.nowMs = Date.parse('2027-04-01T12:00Z');
-  await setTimeZone('Invalid/Zone');
+  await setTemplate({ ...failingUser.rule.template, currency: null });
   await expect(postDueRules(dependencies, payload)).rejects.toThrow('1 of 3 users');
   expect(await user.listDates()).toEqual(['2027-04-01']);
 
-  await setTimeZone('UTC');
+  await setTemplate(failingUser.rule.template);
   await postDueRules(dependencies, payload);
   expect(await failingUser.listDates()).toEqual(['2027-04-01']);
 });

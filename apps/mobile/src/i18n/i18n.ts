@@ -34,7 +34,7 @@ export function useLanguage(): Language {
 
 type WithoutPluralSuffix<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
 
-export type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
+type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
 
 export interface Translations<Key extends string> {
   useTranslate: () => Translate<Key>;

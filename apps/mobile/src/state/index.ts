@@ -6,7 +6,6 @@ export {
   defineQuery,
   defineServerQuery,
   useInvalidateQueries,
-  type Page,
   type PagedQueryResult,
   type QueryResult,
 } from './queries';

@@ -17,7 +17,7 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
 /** The single record whose `id` is the user's id. */
-export const preferencesSchema = object({
+const preferencesSchema = object({
   ...syncRecordFields,
   defaultCurrency: currencyField,
   theme: createEnumField(THEME_PREFERENCES),

@@ -8,7 +8,7 @@ import {
   type CalendarDate,
 } from './calendar-date';
 
-export type Frequency = 'daily' | 'weekly' | 'monthly' | 'yearly';
+type Frequency = 'daily' | 'weekly' | 'monthly' | 'yearly';
 
 export interface Schedule {
   frequency: Frequency;

@@ -15,7 +15,7 @@ const TOP_CATEGORY_COUNT = 5;
 const TREND_MONTH_COUNT = 6;
 
 export const CASH_FLOWS = ['income', 'expense', 'saving'] as const;
-export type CashFlow = (typeof CASH_FLOWS)[number];
+type CashFlow = (typeof CASH_FLOWS)[number];
 
 /** Minor units. `saving` is net of withdrawals, so it can be negative. */
 export type PeriodTotals = Record<CashFlow | 'result', number>;
@@ -28,13 +28,13 @@ export interface MonthlySum extends MovementAmount {
   movementCount: number;
 }
 
-export interface CategoryTotal {
+interface CategoryTotal {
   categoryId: string | null;
   amountMinor: number;
   movementCount: number;
 }
 
-export interface MonthResult {
+interface MonthResult {
   startDate: CalendarDate;
   /** Null for a month after both today and the last movement. */
   resultMinor: number | null;

@@ -1,6 +1,6 @@
 import { MAX_AMOUNT_MINOR } from '../limits';
 
-export type AmountErrorCode = 'amount_not_positive' | 'amount_too_large' | 'amount_invalid';
+type AmountErrorCode = 'amount_not_positive' | 'amount_too_large' | 'amount_invalid';
 export type ParsedAmount = { ok: true; amountMinor: number } | { ok: false; code: AmountErrorCode };
 
 const CURRENCY_MARK = /^([+\-−]?)\s*(?:US\$|U\$[SD]|AR\$|USD|ARS|\$)|(?:USD|ARS|\$)$/gi;

@@ -19,7 +19,7 @@ export const noteFolderDefinition = { schema: noteFolderSchema, defaults: {} } s
 
 export const MAX_NOTE_TITLE_LENGTH = 200;
 
-export const noteSchema = object({
+const noteSchema = object({
   ...syncRecordFields,
   folderId: idField.nullable(),
   title: createTextField(MAX_NOTE_TITLE_LENGTH),

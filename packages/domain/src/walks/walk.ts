@@ -36,7 +36,7 @@ function createPointsField(maxPointCount: number): MixedSchema<WalkPoint[]> {
     .test('walk_too_long', 'walk_too_long', (points) => points.length <= maxPointCount);
 }
 
-export const walkSchema = object({
+const walkSchema = object({
   ...syncRecordFields,
   startedAt: timestampField,
   endedAt: timestampField,

@@ -2,5 +2,5 @@ export { CategoriesScreen } from './categories-screen';
 export { EditCategoryScreen, NewCategoryScreen } from './category-form';
 export { CategoryPicker } from './category-picker';
 export { CategoryTile, toCategoryOption } from './category-tile';
-export { listCategories, useCategories, useCategory } from './queries';
+export { useCategories, useCategory } from './queries';
 export { useCategoriesSummary } from './use-categories-summary';

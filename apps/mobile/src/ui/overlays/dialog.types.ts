@@ -1,4 +1,4 @@
-export interface DialogChoice<Value> {
+interface DialogChoice<Value> {
   value: Value;
   label: string;
   isDestructive?: boolean;

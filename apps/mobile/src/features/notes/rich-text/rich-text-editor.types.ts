@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 
-export type Format =
+type Format =
   | 'bold'
   | 'italic'
   | 'underline'

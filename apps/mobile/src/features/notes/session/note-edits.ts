@@ -31,7 +31,7 @@ export interface NoteEdit extends EditorBase {
   editedAt?: string;
 }
 
-export const EMPTY_TEXT: NoteText = { title: '', bodyHtml: '' };
+const EMPTY_TEXT: NoteText = { title: '', bodyHtml: '' };
 
 /** Ignores markup, which the server's sanitizer may have rewritten. */
 function hasSameWords(first: NoteText, second: NoteText | null | undefined): boolean {
