@@ -123,13 +123,14 @@ test.describe('with only the sanitizer and the schema, and no Content-Security-P
     const pastedParts = [
       UNSAFE_NOTE_HTML,
       '<b style="font-weight:normal"><p><span style="font-weight:700;color:red">bold</span> <i>italic</i></p></b>',
-      '<table><tr><td>cell</td><td><a class="x" href="https://example.com">site</a></td></tr></table>',
+      '<details><summary>question</summary>answer</details><table><caption>caption</caption>',
+      '<tr><td>cell</td><td><a class="x" href="https://example.com">site</a></td></tr></table>',
       buildWordItem('1.', 1, 'one') + buildWordItem('o', 2, 'nested') + buildWordItem('2.', 1, 'two'),
     ];
     await pasteContent(page, 'text/html', pastedParts.join(''));
     const expectedHtml =
       `${'<p>text</p><p>link</p>'.repeat(2)}<p><strong>bold</strong> <em>italic</em></p>` +
-      `<p>cell ${buildLinkHtml('https://example.com', 'site')}</p>` +
+      `<p>question</p><p>answer</p><p>caption</p><p>cell ${buildLinkHtml('https://example.com', 'site')}</p>` +
       '<ol><li><p>one</p><ul><li><p>nested</p></li></ul></li><li><p>two</p></li></ol>';
     await expect.poll(() => pullBodies(user)).toEqual([expectedHtml]);
     expect(await page.evaluate(() => window.hasScriptRun)).toBeUndefined();

@@ -34,10 +34,20 @@ function convertTableRows(document: Document): void {
   }
 }
 
+/** The next parse would move a table's lines above its caption, and join a `summary` to the text after it. */
+function convertContainers(document: Document): void {
+  for (const container of document.querySelectorAll('table, caption, summary')) {
+    const block = document.createElement('div');
+    block.append(...container.childNodes);
+    container.replaceWith(block);
+  }
+}
+
 /** Rewrites the structures of clipboard `html` that the schema would flatten. The parsed document is inert. */
 export function convertPastedHtml(html: string): string {
   const document = new DOMParser().parseFromString(html, 'text/html');
   convertWordLists(document);
   convertTableRows(document);
+  convertContainers(document);
   return document.body.innerHTML;
 }
