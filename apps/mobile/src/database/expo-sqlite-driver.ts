@@ -1,5 +1,10 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { SqliteDriver, SqlValue } from './sql-connection';
+
+const MAX_CACHED_STATEMENT_COUNT = 200;
+
+/** A cached statement keeps its bound values in memory. */
+const MAX_CACHED_PARAMETER_LENGTH = 10_000;
 
 export const expoSqliteDriver: SqliteDriver = {
   deleteDatabase: (databaseName) => deleteDatabaseAsync(databaseName),
@@ -8,16 +13,26 @@ export const expoSqliteDriver: SqliteDriver = {
     const database = await openDatabaseAsync(databaseName);
     // Temporary files stay in memory because the web build has a fixed pool of six files.
     await database.execAsync('pragma temp_store = memory; pragma cache_size = -24000');
+    // Preparing and finalizing are each a round trip to SQLite's thread.
+    const cachedStatements = new Map<string, SQLiteStatement>();
     return {
-      close: () => database.closeAsync(),
+      async close() {
+        for (const statement of cachedStatements.values()) await statement.finalizeAsync();
+        cachedStatements.clear();
+        await database.closeAsync();
+      },
       async execute(sql, parameters) {
         if (!parameters) return database.execAsync(sql).then(() => []);
-        const statement = await database.prepareAsync(sql);
+        const statement = cachedStatements.get(sql) ?? (await database.prepareAsync(sql));
+        cachedStatements.delete(sql);
         try {
           const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-          return await result.getAllAsync();
+          const rows = await result.getAllAsync();
+          const isSmall = parameters.every((value) => String(value).length <= MAX_CACHED_PARAMETER_LENGTH);
+          if (isSmall && cachedStatements.size < MAX_CACHED_STATEMENT_COUNT) cachedStatements.set(sql, statement);
+          return rows;
         } finally {
-          await statement.finalizeAsync();
+          if (!cachedStatements.has(sql)) await statement.finalizeAsync();
         }
       },
     };

@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { getDatabaseName, IN_MEMORY_DATABASE_NAME } from '../database/sql-connection';
+import { IN_MEMORY_DATABASE_NAME } from '../database/sql-connection';
 import { SignInScreen, useSession } from '../features/auth';
 import type { AppServices } from '../state/services';
 import { ErrorNotice } from '../ui/feedback/notice';
@@ -45,12 +45,12 @@ function SessionGate({ services, signInFooter }: AppProps): ReactNode {
   const { session, signIn, endSession } = useSession(services);
   const { Component, hasFailed, retryLoad } = useSignedInApp(Boolean(session));
   const areFontsReady = useAreFontsReady();
-  const databaseName = session ? getDatabaseName(session.user.id) : Component && IN_MEMORY_DATABASE_NAME;
+  const isAwaitingSignIn = session === null && Boolean(Component);
 
   useEffect(() => {
-    // SQLite starts while the bundle loads or the user signs in. The signed-in app reports any failure to open it.
-    if (databaseName) services.sqliteStorage.openConnection(databaseName).catch(() => undefined);
-  }, [services, databaseName]);
+    // SQLite starts while the user signs in. The signed-in app reports any failure to open it.
+    if (isAwaitingSignIn) services.sqliteStorage.openConnection(IN_MEMORY_DATABASE_NAME).catch(() => undefined);
+  }, [services, isAwaitingSignIn]);
   useEffect(() => {
     if (areFontsReady && session !== undefined) SplashScreen.hide();
   }, [areFontsReady, session]);

@@ -12,7 +12,8 @@ const CURRENCY_PATTERNS: [NamedCurrency, RegExp][] = [
 /** `$` means pesos only beside another currency, as in `$/USD`. */
 const ALTERNATIVE_PESO_SIGN = /(?:^|[\s(])\$\s?(?:\/|o\s)|(?:\/|\so)\s?\$/;
 const ACCOUNT_FIELD_LABEL = /^(?:moneda|currency|(?:(?:tipo|numero|nro) de )?cuenta|account)$/;
-const ACCOUNT_TITLE = /\b(?:moneda|currency|cuenta|account|caja de ahorros?|ca|cc|(?:movimientos|consumos|gastos) en)\b/;
+const ACCOUNT_TITLE =
+  /\b(?:moneda|currency|cuenta|account|caja de ahorros?|ca|cc|(?:movimientos|consumos|gastos) en)\b/;
 
 export function listNamedCurrencies(text: string): NamedCurrency[] {
   if (!/[a-z€]/i.test(text)) return [];

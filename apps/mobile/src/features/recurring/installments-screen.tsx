@@ -32,7 +32,10 @@ function PlanRow({ plan }: { plan: ListedPlan }): ReactNode {
   const installmentCount = plan.installmentCount ?? 1;
   const progressText = t('planProgress', { postedCount, installmentCount });
   const rowProps = { ruleId: id, fallbackIcon: 'card-outline' } as const;
-  if (!nextPosting) return <RuleRow {...rowProps} posting={{ ...getLatestTemplate(plan), ...plan.postedAmounts[0] }} detail={progressText} />;
+  if (!nextPosting)
+    return (
+      <RuleRow {...rowProps} posting={{ ...getLatestTemplate(plan), ...plan.postedAmounts[0] }} detail={progressText} />
+    );
 
   const amount = remainingAmounts.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency)).join(' + ');
   return (

@@ -40,6 +40,9 @@ interface FormOptions<Values> {
   onComplete?: () => void;
 }
 
+/** A local save ends within this time, without a render for its spinner. */
+const SPINNER_DELAY_MS = 150;
+
 /** Lets Enter in a field submit the form around it. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
@@ -50,6 +53,7 @@ export function useForm<Values extends FormikValues>({
   onComplete = goBack,
 }: FormOptions<Values>): Form<Values> {
   const [error, setError] = useState<unknown>(null);
+  const [isSubmitting, setIsSubmitting] = useState(false);
   // Refs, because the second tap of a double tap arrives before a state update renders.
   const isRunningRef = useRef(false);
   const isCompleteRef = useRef(false);
@@ -70,14 +74,27 @@ export function useForm<Values extends FormikValues>({
     }
   }
 
-  const formik = useFormik<Values>({
-    initialValues,
-    onSubmit: (values) => completeWith(() => onSubmit(values)),
-    validate(values) {
-      const issues = listValidationIssues(typeof schema === 'function' ? schema(values) : schema, values);
-      return Object.fromEntries(issues.map((issue) => [issue.path, translateError(issue)])) as FormikErrors<Values>;
-    },
-  });
+  function validateValues(values: Values): FormikErrors<Values> {
+    const issues = listValidationIssues(typeof schema === 'function' ? schema(values) : schema, values);
+    return Object.fromEntries(issues.map((issue) => [issue.path, translateError(issue)])) as FormikErrors<Values>;
+  }
+
+  function saveValues(values: Values): Promise<void> {
+    return completeWith(async () => {
+      const timer = setTimeout(() => setIsSubmitting(true), SPINNER_DELAY_MS);
+      try {
+        return await onSubmit(values);
+      } finally {
+        clearTimeout(timer);
+        setIsSubmitting(false);
+      }
+    });
+  }
+
+  const formik = useFormik<Values>({ initialValues, onSubmit: saveValues, validate: validateValues });
+  // Formik's own submission renders the form several times before it saves, so it is used to show the errors.
+  const submitForm = (): Promise<unknown> =>
+    Object.keys(validateValues(formik.values)).length > 0 ? formik.submitForm() : saveValues(formik.values);
   const setValues = (changedValues: Partial<Values>): void =>
     void formik.setValues((values) => ({ ...values, ...changedValues }));
 
@@ -88,7 +105,7 @@ export function useForm<Values extends FormikValues>({
     error,
     isCompleteRef,
     setValues,
-    submit: () => void formik.submitForm(),
+    submit: () => void submitForm(),
     completeWith: (action) => void completeWith(action),
     getFieldProps: (name) => ({
       value: formik.values[name],
