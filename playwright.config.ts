@@ -1,6 +1,20 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './test/support/chromium';
 
+/** Chromium otherwise starts renderers for its address bar in every context. The list replaces Playwright's own. */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'PaintHolding',
+  'MediaRouter',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'PreconnectToSearch',
+  'DestroyProfileOnBrowserClose',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+];
+
 export default defineConfig({
   testMatch: '*.spec.ts',
   projects: [
@@ -16,7 +30,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: getChromiumOptions(),
+    launchOptions: getChromiumOptions([`--disable-features=${DISABLED_FEATURES.join()}`]),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',

@@ -76,15 +76,27 @@ test('a movement is edited with a new category, guarded against discarding, and 
   await expect(page.getByText('No movements yet')).toBeVisible();
 });
 
-test('the list loads further pages as it scrolls', async ({ page, user }) => {
+test('the list loads further pages as it scrolls, and keeps its rows and position while covered', async ({
+  page,
+  user,
+}) => {
   const movements = Array.from({ length: 230 }, (_, index) =>
     buildMovement({ note: `Row ${index}`, date: addDaysToDate('2026-12-31', -index) }),
   );
   await user.seedRecords({ movements });
-  await signIn(page, user, '/movements');
-  await getMovementRows(page).first().hover();
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await signIn(page, user);
+  await page.getByRole('navigation').getByRole('link', { name: 'Movements' }).click();
+  await page.getByTestId('filter-summary').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 30_000);
     await expect(page.getByText('Row 229')).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [0] });
+
+  await page.getByRole('navigation').getByRole('link', { name: 'Debts' }).click();
+  await expect(page.getByRole('heading', { name: 'Debts', exact: true })).toBeVisible();
+  await expect(getMovementRows(page)).toHaveCount(0);
+  expect(await page.getByTestId('movement-row').count()).toBeLessThan(60);
+  await page.goBack();
+  await expect(page.getByText('Row 226')).toBeInViewport();
 });

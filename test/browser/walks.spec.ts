@@ -74,7 +74,7 @@ test('a walk survives reloads and other screens, then syncs, exports and is dele
   expect(await user.pullRecords('walks')).toEqual([]);
   await pressButton(page, 'Stop');
   await expect(page.getByTestId('walk-distance')).toHaveText('1.50 km');
-  await expect(page.getByTestId('scale-bar')).toHaveText('500 m');
+  await expect(page.getByTestId('scale-bar').filter({ visible: true })).toHaveText('500 m');
   await expect.poll(() => user.pullRecords('walks')).toMatchObject([{ distanceM: 1_500 }]);
 
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Export as GPX')]);

@@ -9,8 +9,12 @@ import { isFormRoute } from './navigation-routes';
 import { Sidebar } from './sidebar';
 import { WebScene } from './web-scene';
 
-/** On web a form draws its own dialog over the previous screen. */
-const FORM_PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'modal';
+function getPresentation(route: { name: string }): 'transparentModal' | 'modal' | undefined {
+  // On web the stack then hides nothing: `WebScene` hides covered screens, and a form draws its own dialog.
+  if (Platform.OS === 'web') return 'transparentModal';
+  // With an explicit `card`, iOS would draw a screen that a link opens behind an open form.
+  return isFormRoute(route) ? 'modal' : undefined;
+}
 
 export function RootLayout(): ReactNode {
   const styles = useStyles();
@@ -31,8 +35,7 @@ export function RootLayout(): ReactNode {
             unstable_screenErrorBoundary={ScreenErrorBoundary}
             screenOptions={({ route }) => ({
               headerShown: false,
-              // With an explicit `card`, iOS would draw a screen that a link opens behind an open form.
-              presentation: isFormRoute(route) ? FORM_PRESENTATION : undefined,
+              presentation: getPresentation(route),
             })}
             screenLayout={({ route, children }) =>
               Platform.OS === 'web' ? <WebScene route={route}>{children}</WebScene> : children

@@ -1,6 +1,7 @@
 import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { browserPage } from '../../platform/browser-page';
+import { CoverableScene } from './coverable-scene';
 import { isFormRoute } from './navigation-routes';
 
 /** Every sidebar link adds a screen, so that Back works. Deeper ones unmount, which bounds memory and live queries. */
@@ -14,5 +15,10 @@ export function WebScene({ route, children }: PropsWithChildren<{ route: { key: 
   const isDeep = useNavigationState(({ routes }) =>
     routes.slice(0, -MAX_MOUNTED_SCREEN_COUNT).some(({ key }) => key === route.key),
   );
-  return isDeep && !isFormRoute(route) ? null : children;
+  const isCovered = useNavigationState(({ routes }) => {
+    const topScreenIndex = routes.findLastIndex((candidate) => !isFormRoute(candidate));
+    return routes.slice(0, topScreenIndex).some(({ key }) => key === route.key);
+  });
+  if (isFormRoute(route)) return children;
+  return !isDeep && <CoverableScene isCovered={isCovered}>{children}</CoverableScene>;
 }
