@@ -16,6 +16,18 @@ test('Back retraces a long sequence of sidebar links', async ({ page, user }) =>
   }
 });
 
+test('the keyboard follows links, and a closed form returns the focus to its opener', async ({ page, user }) => {
+  await signIn(page, user, '/more');
+  const currentLink = page.getByRole('navigation').locator('a[aria-current=page]');
+  await page.getByRole('link', { name: /^Budgets/ }).press('Enter');
+  await expect(page).toHaveTitle('Budgets · Libreta');
+  await page.getByTestId('add-button').press('Enter');
+  await expect(page.getByLabel('Amount', { exact: true })).toBeFocused();
+  await expect(currentLink).toHaveAttribute('href', '/more');
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('add-button')).toBeFocused();
+});
+
 test('Back in a changed form asks first, and an unknown link has a screen', async ({ page, user }) => {
   await signIn(page, user);
   await page.getByTestId('add-button').click();
