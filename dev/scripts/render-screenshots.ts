@@ -7,6 +7,8 @@ import { seedDemoUser } from '../server/demo/seed-demo-user';
 const OUTPUT_DIRECTORY = 'docs/images';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
+/** Gets the data of "Demo", whom the server may still be seeding when it starts to answer. */
+const USER_NAME = 'Sofía';
 const ANIMATION_TIMEOUT_MS = 1_500;
 
 const server = await startThrowawayServer('dev/server/start-preview.ts');
@@ -15,7 +17,7 @@ const browser = await chromium.launch(getChromiumOptions());
 async function signInDemoUser(viewport: BrowserContextOptions['viewport']): Promise<Page> {
   const page = await browser.newPage({ viewport, locale: 'es-AR', timezoneId: 'America/Argentina/Buenos_Aires' });
   await page.goto(`${server.url}/settings`);
-  await page.getByTestId('test-user-name').fill('Demo');
+  await page.getByTestId('test-user-name').fill(USER_NAME);
   await page.getByRole('button', { name: /Google/ }).click();
   await page.getByText('Todo sincronizado').first().waitFor();
   return page;
@@ -42,7 +44,7 @@ async function writeFramedImage(fileName: string, screenshots: Buffer[], cornerR
 }
 
 try {
-  await seedDemoUser(server.url);
+  await seedDemoUser(server.url, USER_NAME);
   const phonePage = await signInDemoUser(PHONE_VIEWPORT);
   const phoneScreenshots = [
     await captureScreen(phonePage, '/'),
