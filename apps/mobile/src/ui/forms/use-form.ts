@@ -101,7 +101,7 @@ export function useForm<Values extends FormikValues>({
   return {
     values: formik.values,
     isDirty: formik.dirty,
-    isSubmitting: formik.isSubmitting,
+    isSubmitting,
     error,
     isCompleteRef,
     setValues,
