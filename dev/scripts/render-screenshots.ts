@@ -1,14 +1,11 @@
 import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
 import { getChromiumOptions } from '../../test/support/chromium';
 import { startThrowawayServer } from '../../test/support/server-process';
-import { seedDemoUser } from '../server/demo/seed-demo-user';
 
 // Renders the README's pictures of the demo user from `dev/dist`. Run it from the repository root.
 const OUTPUT_DIRECTORY = 'docs/images';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
-/** Gets the data of "Demo", whom the server may still be seeding when it starts to answer. */
-const USER_NAME = 'Sofía';
 const ANIMATION_TIMEOUT_MS = 1_500;
 
 const server = await startThrowawayServer('dev/server/start-preview.ts');
@@ -17,7 +14,7 @@ const browser = await chromium.launch(getChromiumOptions());
 async function signInDemoUser(viewport: BrowserContextOptions['viewport']): Promise<Page> {
   const page = await browser.newPage({ viewport, locale: 'es-AR', timezoneId: 'America/Argentina/Buenos_Aires' });
   await page.goto(`${server.url}/settings`);
-  await page.getByTestId('test-user-name').fill(USER_NAME);
+  await page.getByTestId('test-user-name').fill('Demo');
   await page.getByRole('button', { name: /Google/ }).click();
   await page.getByText('Todo sincronizado').first().waitFor();
   return page;
@@ -44,8 +41,9 @@ async function writeFramedImage(fileName: string, screenshots: Buffer[], cornerR
 }
 
 try {
-  await seedDemoUser(server.url, USER_NAME);
   const phonePage = await signInDemoUser(PHONE_VIEWPORT);
+  // The server seeds the demo user after it starts, and the group comes last.
+  await captureScreen(phonePage, '/groups', 'Viaje a Mendoza');
   const phoneScreenshots = [
     await captureScreen(phonePage, '/'),
     await captureScreen(phonePage, '/tasks?view=calendar'),

@@ -40,8 +40,8 @@ function PhoneContent(): ReactNode {
       <TodayTasks />
       <BudgetAlerts />
       <UpdateNotice />
-      <OpenGroupBalances />
       <RecentMovements />
+      <OpenGroupBalances />
       <UpcomingSection />
     </>
   );
