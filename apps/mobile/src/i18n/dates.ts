@@ -25,13 +25,13 @@ const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
 };
 
 export interface DateFormatter {
-  /** Spanish names come out in lower case; `capitalize` them at the start of a label. */
+  /** Spanish names come out in lower case; use `capitalizeText` at the start of a label. */
   formatDate: (date: CalendarDate, pattern: keyof typeof DATE_PATTERNS) => string;
   /** "Today", "Yesterday" or "Tomorrow", or else the date, with its year when that is not the year of `today`. */
   formatDay: (date: CalendarDate, today: CalendarDate, length?: 'short' | 'long') => string;
 }
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -45,7 +45,7 @@ function createDateFormatter(language: Language): DateFormatter {
       const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
       if (relativeDayKey) return translateCommon(relativeDayKey);
       const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-      if (length === 'long') return capitalize(formatDate(date, isSameYear ? 'weekdayDayMonth' : 'full'));
+      if (length === 'long') return capitalizeText(formatDate(date, isSameYear ? 'weekdayDayMonth' : 'full'));
       return formatDate(date, isSameYear ? 'dayMonth' : 'dayMonthYear');
     },
   };

@@ -1,7 +1,7 @@
 import { addMonthsToDate } from '@libreta/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { capitalize, useDateFormatter } from '../../i18n';
+import { capitalizeText, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
 import { Button, EmptyState, IconButton, PeriodStepper, QueryView, Screen, Text } from '../../ui';
 import { BudgetSection } from './budget-section';
@@ -25,7 +25,7 @@ export function BudgetsScreen(): ReactNode {
           ) : (
             <>
               <PeriodStepper
-                title={capitalize(formatDate(date, 'monthYear'))}
+                title={capitalizeText(formatDate(date, 'monthYear'))}
                 previousLabel={t('previousMonth')}
                 nextLabel={t('nextMonth')}
                 onStep={(offset) => setMonthOffset(monthOffset + offset)}

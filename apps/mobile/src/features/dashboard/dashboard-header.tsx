@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState, type ReactNode } from 'react';
-import { capitalize, useCommonTranslate, useDateFormatter } from '../../i18n';
+import { capitalizeText, useCommonTranslate, useDateFormatter } from '../../i18n';
 import { usePreferences, useToday } from '../../state';
 import { Column, defineStyles, QueryView, Row, SegmentedControl, SPACING, Text, useIsWideLayout } from '../../ui';
 import { RateCaption, useCurrencyOptions, useCurrencyViews, type CurrencySelection } from '../rates';
@@ -24,7 +24,7 @@ export function DashboardHeader(): ReactNode {
     <Column gap="md" style={[styles.header, useIsWideLayout() ? styles.card : styles.fullWidth]}>
       <Row isSpread isWrapping gap="sm">
         <Text variant="title" color="textOnBrand" headingLevel={1}>
-          {capitalize(formatDate(today, 'month'))}
+          {capitalizeText(formatDate(today, 'month'))}
         </Text>
         <SegmentedControl
           isCompact

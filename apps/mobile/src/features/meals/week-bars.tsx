@@ -1,7 +1,7 @@
 import { addDaysToDate, countDaysBetween, type CalendarDate } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { capitalize, formatNumber, useDateFormatter } from '../../i18n';
+import { capitalizeText, formatNumber, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
 import { defineStyles, RADII, Row, SPACING, Text, Touchable } from '../../ui';
 import { formatKcal } from './meal-format';
@@ -56,7 +56,7 @@ export function WeekBars({ selectedDate, onSelectDate }: WeekBarsProps): ReactNo
           >
             {kcal > 0 && <Text {...labelProps}>{formatNumber(kcal)}</Text>}
             <View style={[styles.bar, isSelected && styles.selectedBar, { height }]} />
-            <Text {...labelProps}>{capitalize(formatDate(date, 'weekdayShort'))}</Text>
+            <Text {...labelProps}>{capitalizeText(formatDate(date, 'weekdayShort'))}</Text>
           </Touchable>
         );
       })}

@@ -2,7 +2,7 @@ import { dateField, getPeriodRange, PERIOD_KINDS } from '@libreta/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { capitalize, useCommonTranslate, useDateFormatter } from '../../i18n';
+import { capitalizeText, useCommonTranslate, useDateFormatter } from '../../i18n';
 import { usePreferences, useToday } from '../../state';
 import {
   Chip,
@@ -86,7 +86,7 @@ export function MetricsScreen(): ReactNode {
             onChange={(value) => router.setParams({ period: value })}
           />
           <PeriodStepper
-            title={capitalize(formatPeriod(useDateFormatter(), { period, date }))}
+            title={capitalizeText(formatPeriod(useDateFormatter(), { period, date }))}
             previousLabel={t('previousPeriod')}
             nextLabel={t('nextPeriod')}
             onStep={stepPeriod}

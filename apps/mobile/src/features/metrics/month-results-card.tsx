@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { capitalize, formatMoney, NUMBER_SEPARATORS, useDateFormatter, useLanguage } from '../../i18n';
+import { capitalizeText, formatMoney, NUMBER_SEPARATORS, useDateFormatter, useLanguage } from '../../i18n';
 import { Card, Column, IconButton, Row, SPACING, Text } from '../../ui';
 import { formatCompactAmount } from './chart-labels';
 import { LineChart } from './line-chart';
@@ -20,7 +20,7 @@ export function MonthResultsCard({ report: { monthResults, view } }: { report: M
       : {
           index,
           startDate,
-          month: capitalize(formatDate(startDate, 'monthYear')),
+          month: capitalizeText(formatDate(startDate, 'monthYear')),
           amount: formatMoney(resultMinor, view.currency, { hasPlusSign: true }),
         },
   );

@@ -2,7 +2,7 @@ import { getLatestTemplate, sumByCurrency, type InstallmentMonth } from '@libret
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { capitalize, formatMoney, useCommonTranslate, useDateFormatter } from '../../i18n';
+import { capitalizeText, formatMoney, useCommonTranslate, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
 import {
   AmountText,
@@ -77,7 +77,7 @@ function RemainingInstallments({ months }: { months: InstallmentMonth[] }): Reac
               <ListRow
                 key={month}
                 testID="installment-month"
-                title={capitalize(formatDate(`${month}-01`, 'monthYear'))}
+                title={capitalizeText(formatDate(`${month}-01`, 'monthYear'))}
                 subtitle={t('installmentCount', { count: installmentCount })}
                 value={
                   <Column style={styles.amounts}>

@@ -8,7 +8,7 @@ import {
   type RuleTerms,
 } from '@libreta/domain';
 import type { ReactNode } from 'react';
-import { capitalize, formatMoney, formatNumber, useDateFormatter } from '../../i18n';
+import { capitalizeText, formatMoney, formatNumber, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
 import {
   DateRow,
@@ -81,7 +81,7 @@ function InstallmentRows({ fields }: Pick<RepeatFieldsProps, 'fields'>): ReactNo
   const countField = fields.installmentCount;
   const monthOptions = Array.from({ length: FIRST_MONTH_OPTION_COUNT }, (_, offset) => ({
     value: offset,
-    label: capitalize(formatDate(addMonthsToDate(fields.date.value, offset), 'monthYear')),
+    label: capitalizeText(formatDate(addMonthsToDate(fields.date.value, offset), 'monthYear')),
   }));
   return (
     <>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useLanguage } from '../../i18n';
 import { playHaptic } from '../../platform/haptics';
 import { defineStyles, Icon, MIN_TARGET_SIZE, RADII, Row, SPACING, TAB_BAR_HEIGHT, Touchable } from '../../ui';
@@ -9,10 +9,14 @@ import { TABS } from './destinations';
 import { QuickAddMenu } from './quick-add-menu';
 import { useTranslate } from './translations';
 
+/** In a narrower window the full margins would leave each tab under `MIN_TARGET_SIZE`. */
+const FULL_MARGIN_MIN_WIDTH = 336;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const language = useLanguage();
+  const paddingHorizontal = useWindowDimensions().width < FULL_MARGIN_MIN_WIDTH ? SPACING.sm : SPACING.lg;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const selectedTab = TABS.find(({ routeName }) => routeName === state.routes[state.index]?.name);
   const addAction = selectedTab?.addAction;
@@ -32,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       role="navigation"
       aria-label={t('navigation')}
       gap="sm"
-      style={[styles.container, { bottom: Math.max(insets.bottom, SPACING.lg) }]}
+      style={[styles.container, { bottom: Math.max(insets.bottom, SPACING.lg), paddingHorizontal }]}
     >
       <Row role="tablist" style={styles.bar}>
         {TABS.map((tab) => {
@@ -77,7 +81,6 @@ const useStyles = defineStyles((colors) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 480,
-    paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
   bar: {

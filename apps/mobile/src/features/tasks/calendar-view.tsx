@@ -1,7 +1,7 @@
 import { addMonthsToDate, getMonthKey, getPeriodRange, listMonthWeeks, type CalendarDate } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { capitalize, useDateFormatter } from '../../i18n';
+import { capitalizeText, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
 import { Card, Column, ErrorNotice, IconButton, Row, SPACING, Text, useContentPadding } from '../../ui';
 import { CalendarDay } from './calendar-day';
@@ -30,7 +30,7 @@ export function CalendarView({ date, onChangeDate, onOpenDay }: CalendarViewProp
       <Card style={styles.card}>
         <Row>
           <Text variant="heading" headingLevel={2} aria-live="polite" style={styles.monthTitle}>
-            {capitalize(formatDate(date, 'monthYear'))}
+            {capitalizeText(formatDate(date, 'monthYear'))}
           </Text>
           <IconButton icon="chevron-back" label={t('previousMonth')} onPress={() => stepMonth(-1)} />
           <IconButton icon="chevron-forward" label={t('nextMonth')} onPress={() => stepMonth(1)} />
@@ -38,7 +38,7 @@ export function CalendarView({ date, onChangeDate, onOpenDay }: CalendarViewProp
         <Row aria-hidden>
           {weeks[0]?.map((weekDate) => (
             <Text key={weekDate} variant="footnote" color="textSecondary" style={styles.weekday}>
-              {capitalize(formatDate(weekDate, 'weekdayInitial'))}
+              {capitalizeText(formatDate(weekDate, 'weekdayInitial'))}
             </Text>
           ))}
         </Row>

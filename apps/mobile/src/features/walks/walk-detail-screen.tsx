@@ -49,7 +49,12 @@ function WalkDetail({ walk }: { walk: Walk }): ReactNode {
       />
       <RouteMap points={walk.points} height={MAP_HEIGHT} emptyText={t('noRoute')} />
       {walk.points.length > 0 && (
-        <Button label={t('exportGpx')} icon="share-outline" onPress={() => runAction(() => exportWalk(walk))} />
+        <Button
+          label={t('exportGpx')}
+          icon="share-outline"
+          variant="secondary"
+          onPress={() => runAction(() => exportWalk(walk))}
+        />
       )}
       <Button label={tCommon('delete')} variant="destructive" onPress={() => runAction(confirmAndDelete)} />
     </>

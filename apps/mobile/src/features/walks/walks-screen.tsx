@@ -2,7 +2,7 @@ import { getMonthKey } from '@libreta/domain';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { capitalize, useDateFormatter } from '../../i18n';
+import { capitalizeText, useDateFormatter } from '../../i18n';
 import { useAccount, useToday } from '../../state';
 import { Button, EmptyState, ListRow, PagedList, QueryView, runAction, Screen, Text } from '../../ui';
 import { startWalk } from './active-walk-store';
@@ -83,7 +83,7 @@ export function WalksScreen(): ReactNode {
         header={<RecorderPanel />}
         renderRow={(walk) => <WalkRow walk={walk} />}
         getSectionKey={getWalkMonth}
-        formatSectionTitle={(month) => capitalize(formatDate(`${month}-01`, 'monthYear'))}
+        formatSectionTitle={(month) => capitalizeText(formatDate(`${month}-01`, 'monthYear'))}
         emptyState={<NoWalksState />}
       />
     </Screen>

@@ -11,7 +11,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { number } from 'yup';
-import { capitalize, useCommonTranslate } from '../../../i18n';
+import { capitalizeText, useCommonTranslate } from '../../../i18n';
 import { useAccount, useConnectionState } from '../../../state';
 import {
   AmountText,
@@ -44,7 +44,7 @@ const formSchema = groupNameSchema.shape({ ownMemberIndex: number().nullable().d
 
 /** Removes the extension, and a suffix such as `_2027-01-05_export`. */
 function suggestGroupName(fileName: string): string {
-  return capitalize(
+  return capitalizeText(
     fileName
       .replace(/_\d{4}-\d\d-\d\d.*$|\.\w+$/, '')
       .replace(/[-_]+/g, ' ')
