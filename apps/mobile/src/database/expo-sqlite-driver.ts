@@ -11,8 +11,9 @@ export const expoSqliteDriver: SqliteDriver = {
 
   async openDatabase(databaseName) {
     const database = await openDatabaseAsync(databaseName);
-    // Temporary files stay in memory because the web build has a fixed pool of six files.
-    await database.execAsync('pragma temp_store = memory; pragma cache_size = -24000');
+    // Temporary files stay in memory because the web build has a fixed pool of six files. Large pages, which
+    // apply to a new file, mean fewer writes through the browser's file API.
+    await database.execAsync('pragma page_size = 16384; pragma temp_store = memory; pragma cache_size = -24000');
     // Preparing and finalizing are each a round trip to SQLite's thread.
     const cachedStatements = new Map<string, SQLiteStatement>();
     return {
