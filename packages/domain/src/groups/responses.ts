@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../dates/calendar-date';
 import type { Currency } from '../money/currency';
 import type { MembershipChanges } from './requests';
 import type { Transfer } from './settlement';
@@ -36,6 +37,24 @@ export interface GroupDetail extends GroupSummary {
   formerMembers: NamedMember[];
   settlement: Transfer[];
   membership: Required<MembershipChanges> & { memberId: string; role: GroupMember['role'] };
+}
+
+/** Sums over a group's live expenses. Payments are excluded. */
+export interface GroupTotals {
+  spentMinor: number;
+  /** The sum of the caller's shares. */
+  shareMinor: number;
+  /** Has no key for a member who paid no expense. */
+  paidMinorByMemberId: Record<string, number>;
+}
+
+/** An expense that a search found in one of the caller's groups. */
+export interface ExpenseMatch {
+  groupId: string;
+  id: string;
+  description: string;
+  amountMinor: number;
+  date: CalendarDate;
 }
 
 export interface JoinPreview {
