@@ -8,6 +8,13 @@ export function navigateInPage(page, path) {
   }, path);
 }
 
+/** Sets the browser's default font size to `fontScale` times 16 px. It applies at once and survives a reload. */
+export async function setFontScale(page, fontScale) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.enable');
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
+}
+
 /** Returns axe's serious and critical violations. `evaluate` is exempt from the page's Content-Security-Policy. */
 export async function listAxeViolations(page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);

@@ -38,6 +38,7 @@ export * from './overlays/option-sheet';
 export * from './overlays/sheet';
 export * from './screens/link-props';
 export * from './screens/screen';
+export * from './theme/font-scale';
 export * from './theme/record-color';
 export * from './theme/theme';
 export * from './theme/tokens';

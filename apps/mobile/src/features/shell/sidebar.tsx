@@ -17,12 +17,15 @@ import {
   SPACING,
   Text,
   Touchable,
+  useFontScale,
 } from '../../ui';
 import { useSyncStatus } from '../account';
 import { MORE_GROUPS, SIDEBAR_DESTINATIONS, TABS, type Destination } from './destinations';
 import { getSectionPath } from './navigation-routes';
 import { QuickAddMenu } from './quick-add-menu';
 import { useTranslate } from './translations';
+
+const SIDEBAR_WIDTH = 232;
 
 /** A section that the sidebar does not list belongs to More if More lists it, and otherwise to Home. */
 function getSelectedPath(sectionPath: string): string {
@@ -68,6 +71,7 @@ export function Sidebar(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const width = SIDEBAR_WIDTH * Math.max(useFontScale(), 1);
   const selectedPath = getSelectedPath(useNavigationState(getSectionPath));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const addPath = TABS.find(({ path }) => path === selectedPath)?.addAction?.path ?? '/movements/new';
@@ -77,7 +81,7 @@ export function Sidebar(): ReactNode {
       role="navigation"
       aria-label={t('navigation')}
       gap="lg"
-      style={[styles.sidebar, { marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md }]}
+      style={[styles.sidebar, { width, marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md }]}
     >
       <Text variant="title" color="tabBarIconSelected" style={styles.name}>
         Libreta
@@ -119,7 +123,6 @@ export function Sidebar(): ReactNode {
 
 const useStyles = defineStyles((colors) => ({
   sidebar: {
-    width: 232,
     marginHorizontal: SPACING.md,
     padding: 14,
     paddingTop: SPACING.xl,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { toFontLength } from '../theme/font-scale';
 import { useColors } from '../theme/theme';
 import { FONT_FAMILIES, TEXT_VARIANTS, type ColorToken, type FontWeight, type TextVariant } from '../theme/tokens';
 
@@ -10,6 +11,11 @@ export interface TextProps extends NativeTextProps {
   /** Makes the text a heading for assistive technology. */
   headingLevel?: 1 | 2 | 3;
   isTabular?: boolean;
+}
+
+function getFontMetrics(variant: TextVariant, maxScale?: number | null): TextStyle {
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  return { fontSize: toFontLength(fontSize, maxScale), lineHeight: toFontLength(lineHeight, maxScale) };
 }
 
 export function Text({
@@ -30,7 +36,8 @@ export function Text({
       style={[
         styles.bounded,
         Boolean(flex ?? flexShrink) && styles.shrinkable,
-        styles[variant],
+        props.allowFontScaling === false ? TEXT_VARIANTS[variant] : variantStyles[variant],
+        Boolean(props.maxFontSizeMultiplier) && getFontMetrics(variant, props.maxFontSizeMultiplier),
         weight && styles[weight],
         isTabular && styles.tabular,
         { color: colors[color] },
@@ -40,8 +47,16 @@ export function Text({
   );
 }
 
+const variantStyles = StyleSheet.create(
+  Object.fromEntries(
+    (Object.keys(TEXT_VARIANTS) as TextVariant[]).map((variant) => [
+      variant,
+      { ...TEXT_VARIANTS[variant], ...getFontMetrics(variant) },
+    ]),
+  ),
+);
+
 const styles = StyleSheet.create({
-  ...TEXT_VARIANTS,
   bounded: { maxWidth: '100%' },
   // A browser otherwise keeps a text in a row as wide as its longest word.
   shrinkable: { minWidth: 0 },

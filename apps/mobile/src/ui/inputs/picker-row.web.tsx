@@ -15,7 +15,7 @@ const VISIBLE_INPUT_STYLE: CSSProperties = {
   borderRadius: RADII.segment,
   background: 'none',
   fontFamily: FONT_FAMILIES.semibold,
-  fontSize: 16,
+  fontSize: '1rem',
 };
 
 /** Shows the formatted value, and the browser's own input while that has the focus. */

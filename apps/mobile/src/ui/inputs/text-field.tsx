@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../basics/icon';
 import { Column, Row } from '../basics/stack';
 import { Text } from '../basics/text';
 import { SubmitContext, type FieldProps } from '../forms/use-form';
+import { toFontLength } from '../theme/font-scale';
 import { ColorSchemeContext, defineStyles, useColors } from '../theme/theme';
 import { CONTROL_HEIGHT, FONT_FAMILIES, MIN_TARGET_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../theme/tokens';
 import { FieldError } from './field-error';
@@ -99,7 +100,7 @@ const useStyles = defineStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     minWidth: 0,
     fontFamily: FONT_FAMILIES.regular,
-    fontSize: TEXT_VARIANTS.body.fontSize,
+    fontSize: toFontLength(TEXT_VARIANTS.body.fontSize),
     color: colors.textPrimary,
   },
   box: {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../basics/icon';
 import { Text } from '../basics/text';
 import { Touchable, type TouchableProps } from '../basics/touchable';
+import { useFontScale } from '../theme/font-scale';
 import { SPACING, type ColorToken } from '../theme/tokens';
 
 /** When the title would get less than this, times the font scale, `value` moves under it. */
@@ -37,6 +38,7 @@ export function ListRow({
   trailingControl,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const fontScale = useFontScale();
   const contentStyle = [
     styles.content,
     Boolean(leadingControl) && styles.afterControl,
@@ -46,8 +48,8 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.body}>
-        <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * PixelRatio.getFontScale() }]}>
-          <Text color={titleColor} numberOfLines={trailingControl || PixelRatio.getFontScale() > 1 ? 4 : 2}>
+        <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <Text color={titleColor} numberOfLines={trailingControl || fontScale > 1 ? 4 : 2}>
             {title}
           </Text>
           {Boolean(subtitle) && (

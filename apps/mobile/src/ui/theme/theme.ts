@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useFontScale } from './font-scale';
 import { COLORS, WIDE_LAYOUT_MIN_WIDTH, type Colors, type ColorScheme } from './tokens';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
@@ -19,6 +20,7 @@ export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
+/** Larger text needs a proportionally wider window, as it does under a browser's zoom. */
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH * Math.max(useFontScale(), 1);
 }
