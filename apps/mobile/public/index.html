@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* A control that gets the focus scrolls clear of the floating tab bar. */
+      main div {
+        scroll-padding-bottom: 96px;
+      }
       /* Two tones, so that the ring shows on lime, light and dark surfaces; inset, so that a rounded group does not clip it. */
       :where(:focus-visible) {
         outline: 2px solid light-dark(#131411, #f1f3ec);

@@ -33,7 +33,7 @@ export const useSearchShortcut: SearchKeyboard['useSearchShortcut'] = () => {
 
 function listResultButtons(container: HTMLElement): HTMLElement[] {
   return [...container.querySelectorAll(`[id^="${RESULT_ID_PREFIX}"]`)].flatMap(
-    (result) => result.querySelector<HTMLElement>('[role="button"]') ?? [],
+    (result) => result.querySelector<HTMLElement>('[role="link"], [role="button"]') ?? [],
   );
 }
 

@@ -12,6 +12,7 @@ import {
 import { TransitionView } from '../motion/transition-view';
 import { defineStyles } from '../theme/theme';
 import { DURATIONS_MS } from '../theme/tokens';
+import { getKeyProps } from './key-props';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -24,9 +25,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   containerStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
-
-/** The activation key of each role that react-native-web does not handle. The browser handles a link with `href`. */
-const UNHANDLED_KEYS: Record<string, string> = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 function hasModifierKey(event: GestureResponderEvent): boolean {
   const { ctrlKey, metaKey, shiftKey } = event.nativeEvent as unknown as MouseEvent;
@@ -45,11 +43,6 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const styles = useStyles();
   const shape = { borderRadius: StyleSheet.flatten(style ?? {}).borderRadius };
-  const handleKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== UNHANDLED_KEYS[role] || props.disabled) return;
-    event.preventDefault();
-    onPress?.();
-  };
   const handlePress = (event: GestureResponderEvent): void => {
     if (props.href && Platform.OS === 'web') {
       if (hasModifierKey(event)) return;
@@ -61,7 +54,7 @@ export function Touchable({
   return (
     <Pressable
       {...props}
-      {...(role in UNHANDLED_KEYS && !props.href && { onKeyDown: handleKeyDown })}
+      {...(!props.disabled && getKeyProps({ role, href: props.href, onPress }))}
       role={role}
       onPress={handlePress}
       style={[shape, props.disabled && styles.disabled, containerStyle]}

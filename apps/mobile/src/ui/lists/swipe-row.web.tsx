@@ -1,4 +1,4 @@
-import { useRef, useState, type CSSProperties, type PointerEvent, type ReactNode } from 'react';
+import { useRef, useState, type CSSProperties, type MouseEvent, type PointerEvent, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../basics/icon';
 import { Touchable } from '../basics/touchable';
@@ -11,6 +11,13 @@ import { resolveSwipeRelease, SWIPE_ACTIVATION_DISTANCE } from './swipe-row-rele
 import type { SwipeRowProps } from './swipe-row.types';
 
 const CONTAINER_STYLE: CSSProperties = { position: 'relative', touchAction: 'pan-y pinch-zoom', userSelect: 'none' };
+
+/** The second click of a double click would act on the row that has replaced the first one. */
+function ignoreRepeatedClick(event: MouseEvent): void {
+  if (event.detail < 2) return;
+  event.stopPropagation();
+  event.preventDefault();
+}
 
 /** Uses pointer events, so the web app downloads no gesture library. Each action is also a visible button. */
 export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): ReactNode {
@@ -60,8 +67,9 @@ export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): Reac
       onPointerMove={handlePointerMove}
       onPointerUp={handlePointerUp}
       onPointerCancel={endDrag}
-      // The second click of a double click would act on the row that has replaced the first one.
-      onClickCapture={(event) => event.detail > 1 && event.stopPropagation()}
+      // The browser would drag a row that is a link, and cancel the pointer.
+      onDragStart={(event) => event.preventDefault()}
+      onClickCapture={ignoreRepeatedClick}
     >
       {offset !== 0 && <SwipeRowActions actions={actions} onClose={closeRow} />}
       <TransitionView

@@ -15,6 +15,9 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
+/** `getKeyProps` reads `data-sheet` in a browser. */
+const SHEET_ATTRIBUTES = { dataSet: { sheet: true } };
+
 /** Follows `isVisible` one frame late on opening and one exit transition late on closing. */
 function useDelayedVisibility(isVisible: boolean): boolean {
   const [wasVisible, setWasVisible] = useState(false);
@@ -44,7 +47,11 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
         <TransitionView durationMs={durationMs} style={[styles.scrim, !isOpen && styles.transparent]}>
           <View style={styles.dismissArea} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         </TransitionView>
-        <TransitionView durationMs={durationMs} style={[styles.sheet, margins, !isOpen && styles.closedSheet]}>
+        <TransitionView
+          {...SHEET_ATTRIBUTES}
+          durationMs={durationMs}
+          style={[styles.sheet, margins, !isOpen && styles.closedSheet]}
+        >
           <Row gap="sm" style={styles.header}>
             <Text variant="cardTitle" headingLevel={2} style={styles.title}>
               {title}
