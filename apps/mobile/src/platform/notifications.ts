@@ -44,16 +44,16 @@ export const notificationScheduler: NotificationScheduler | null = {
   },
 
   async replaceScheduled(notifications) {
-    const unscheduled = new Map(notifications.map((notification) => [getIdentifier(notification), notification]));
-    for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
-      const expected = unscheduled.get(identifier);
-      if (expected?.title === content.title && expected.body === content.body) unscheduled.delete(identifier);
-      else await Notifications.cancelScheduledNotificationAsync(identifier);
+    const identifiers = new Set(notifications.map(getIdentifier));
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (!identifiers.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
     }
-    for (const [identifier, { title, body, path, triggerEpochMs }] of unscheduled) {
+    // A listed request is scheduled again, because Android still lists one whose alarm a force stop has cancelled.
+    for (const notification of notifications) {
+      const { title, body, path, triggerEpochMs } = notification;
       if (triggerEpochMs <= Date.now()) continue;
       await Notifications.scheduleNotificationAsync({
-        identifier,
+        identifier: getIdentifier(notification),
         content: { title, body, sound: true, data: { path } },
         trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: triggerEpochMs, channelId: CHANNEL_ID },
       });
