@@ -1,8 +1,8 @@
+import { createDatabaseIfMissing, getDatabaseUrl } from '@libreta/server/database/local-postgres';
 import { createLogger } from '@libreta/server/logger';
 import { exitWithMessage, startServer, type StartOptions } from '@libreta/server/start-server';
-import { seedDemoUser } from './demo/seed-demo-user';
+import { seedDatabase } from './demo/seed-database';
 import { FAKE_CALENDAR_PATH, registerFakeCalendarPage } from './fake-calendar-page';
-import { createDatabaseIfMissing, getDatabaseUrl } from '@libreta/server/database/local-postgres';
 import { createStandIns } from './stand-ins';
 
 /** Starts the real server with the stand-ins for Google. `createWebApp` runs once PostgreSQL has answered. */
@@ -11,7 +11,7 @@ export async function startDevelopmentServer(createWebApp?: () => Promise<StartO
     const databaseUrl = getDatabaseUrl();
     await createDatabaseIfMissing(databaseUrl);
     const standIns = createStandIns();
-    const webApp = await createWebApp?.();
+    const [webApp] = createWebApp ? await Promise.all([createWebApp(), seedDatabase(databaseUrl)]) : [];
     const { url } = await startServer({
       ...standIns,
       databaseUrl,
@@ -25,7 +25,6 @@ export async function startDevelopmentServer(createWebApp?: () => Promise<StartO
           await server.register(webApp);
         }),
     });
-    if (webApp) await seedDemoUser(url);
     console.log(`Libreta is running at ${url}`);
     if (webApp) console.log(`The fake Google Calendar is at ${url}${FAKE_CALENDAR_PATH}`);
   } catch (error) {

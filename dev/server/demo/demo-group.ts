@@ -8,14 +8,14 @@ const TRIP_EXPENSES: [description: string, pesos: number, payerIndex: number][] 
   ['Service del auto', 84_000, 2],
 ];
 
-export async function createDemoGroup({ today, requestApi }: DemoContext): Promise<void> {
+export async function createDemoGroup({ today, api }: DemoContext): Promise<void> {
   const id = randomUUID();
-  await requestApi('POST', '/groups', { id, name: 'Viaje a Mendoza', currency: 'ARS' });
+  await api.request('POST', '/groups', { body: { id, name: 'Viaje a Mendoza', currency: 'ARS' } });
   for (const guestName of ['Bruno', 'Carla'])
-    await requestApi('POST', `/groups/${id}/members`, { id: randomUUID(), guestName });
-  const { members } = await requestApi<GroupDetail>('GET', `/groups/${id}`);
+    await api.request('POST', `/groups/${id}/members`, { body: { id: randomUUID(), guestName } });
+  const { members } = await api.request<GroupDetail>('GET', `/groups/${id}`);
   for (const [description, pesos, payerIndex] of TRIP_EXPENSES) {
-    await requestApi('POST', `/groups/${id}/expenses`, {
+    const body = {
       id: randomUUID(),
       description,
       amountMinor: pesos * 100,
@@ -23,6 +23,7 @@ export async function createDemoGroup({ today, requestApi }: DemoContext): Promi
       splitMode: 'equal',
       date: addDaysToDate(today, 4 * payerIndex - 10),
       participants: members.map((member) => ({ memberId: member.id })),
-    });
+    };
+    await api.request('POST', `/groups/${id}/expenses`, { body });
   }
 }

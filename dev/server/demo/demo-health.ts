@@ -6,7 +6,7 @@ import {
   type Food,
   type Meal,
 } from '@libreta/domain';
-import { toTimestamp, type DemoContext, type DemoRecords } from './demo-context';
+import { SEED_TIMEOUT_MS, toTimestamp, type DemoContext, type DemoRecords } from './demo-context';
 
 const PARK_CENTER = { lat: -34.5711, lng: -58.4173 };
 const FIX_INTERVAL_S = 15;
@@ -47,10 +47,11 @@ function buildWalk({ today, drawInteger }: DemoContext, daysAgo: number): NonNul
 
 /** Walks, and two weeks of meals whose calories come from the food search. */
 export async function buildDemoHealth(context: DemoContext): Promise<DemoRecords> {
-  const { today, drawInteger, requestApi } = context;
+  const { today, drawInteger, api } = context;
   const mealEntries: DemoRecords['mealEntries'] = [];
   for (const [meal, query, usualGrams] of USUAL_FOODS) {
-    const [food] = (await requestApi<{ foods: Food[] }>('GET', `/foods?language=es&q=${query}`)).foods;
+    const options = { query: { q: query, language: 'es' }, timeoutMs: SEED_TIMEOUT_MS };
+    const [food] = (await api.request<{ foods: Food[] }>('GET', '/foods', options)).foods;
     if (!food) throw new Error(`The food search has no result for q=${query}`);
     const { id: foodId, name, kcalPer100g } = food;
     for (let daysAgo = meal === 'dinner' ? 1 : 0; daysAgo < 14; daysAgo++) {
