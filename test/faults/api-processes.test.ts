@@ -81,6 +81,22 @@ describe('two API processes', () => {
     expect(await Promise.all(pollPromises)).toEqual(Array(50).fill({ hasRecordChanges: true, groupsVersion: 0 }));
   });
 
+  it('serves other users while more writes of one user wait than there are connections', async () => {
+    const user = await signIn(firstApi);
+    const sessions = [user, await signIn(secondApi, user.name)];
+    const movements = Array.from({ length: 30 }, () => buildMovement());
+    const expectedCount = (await countRequests()) + movements.length;
+    await connection.query('begin');
+    await connection.query('select from users where id = $1 for no key update', [user.id]);
+    const pushPromises = movements.map((movement, index) => sessions[index % 2].pushChanges({ movements: [movement] }));
+    await waitUntil(async () => (await countRequests()) === expectedCount);
+
+    for (const api of [firstApi, secondApi]) await (await signIn(api)).seedRecords({ movements: [buildMovement()] });
+    await connection.query('commit');
+    await Promise.all(pushPromises);
+    expect(await queryNumber(`select count(distinct synced_at) from movements where user_id = '${user.id}'`)).toBe(30);
+  });
+
   it("counts a user's requests together, and apart from other users at the same address", async () => {
     const user = await signIn(firstApi);
     const sessions = [user, await signIn(secondApi, user.name)];

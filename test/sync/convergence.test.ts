@@ -1,7 +1,7 @@
 import { DEFAULT_TIME_ZONE, ENTITY_NAMES, getDateInTimeZone } from '@libreta/domain';
 import { selectRecords } from '@libreta/server/sync/entity-tables';
 import fc from 'fast-check';
-import { it } from 'vitest';
+import { expect, it } from 'vitest';
 import { createTestServer } from '../support/test-server';
 import { EDITS, INVARIANTS } from './models';
 import { createSimulation, NETWORK_FAULTS } from './simulation';
@@ -22,7 +22,9 @@ const actionArbitrary = fc.oneof(
 );
 const stepArbitrary = fc.tuple(actionArbitrary, fc.nat(2)).map(([action, deviceIndex]) => ({ ...action, deviceIndex }));
 
-function checkHistories(deviceCount, historyCount) {
+/** Resolves to the entities that a user edited in any of the histories. */
+async function checkHistories(deviceCount, historyCount) {
+  const editedEntities = new Set();
   const clockErrorsArbitrary = fc.array(fc.constantFrom(0, 0, -3, 30, -24 * 40, 24 * 40), {
     minLength: deviceCount,
     maxLength: deviceCount,
@@ -38,17 +40,21 @@ function checkHistories(deviceCount, historyCount) {
       serverRecords[entity] = await selectRecords(testServer.database, simulation.user.id, entity);
     const today = getDateInTimeZone(testServer.clock.nowMs, DEFAULT_TIME_ZONE);
     for (const checkInvariant of INVARIANTS) await checkInvariant({ ...simulation, serverRecords, today });
+    for (const { entity } of simulation.userWrites) editedEntities.add(entity);
   });
-  return fc.assert(property, {
+  await fc.assert(property, {
     seed: SEED,
     numRuns: historyCount,
     unbiased: true,
     endOnFailure: !process.env.SYNC_SHRINK,
   });
+  return editedEntities;
 }
 
 const options = { timeout: 120_000 + HISTORY_COUNT * 5_000 };
-it('holds every invariant across random histories of three devices', options, () => checkHistories(3, HISTORY_COUNT));
+it('holds every invariant across random histories of three devices, which edit every entity', options, async () => {
+  expect(await checkHistories(3, HISTORY_COUNT)).toEqual(new Set(ENTITY_NAMES));
+});
 it('holds every invariant across random histories of one device', options, () =>
   checkHistories(1, Math.ceil(HISTORY_COUNT / 5)),
 );

@@ -3,14 +3,14 @@ import { users } from '../auth/tables';
 import { retireUserId } from '../auth/user-ids';
 import { requestGrantRevocation } from '../calendar/links';
 import type { ServerContext } from '../context';
-import { runTransaction } from '../database/connection';
+import { runUserTransaction } from '../database/user-transaction';
 import { lockUser } from '../groups/group-lifecycle';
 import { releaseMemberships } from '../groups/release-memberships';
 import { notifyUsers } from '../sync/change-notifications';
 
 /** Every personal row and session cascades from the user's row. */
 export async function deleteAccount({ database, logger, getNowMs }: ServerContext, userId: string): Promise<void> {
-  await runTransaction(database, async (transaction) => {
+  await runUserTransaction(database, userId, async (transaction) => {
     await lockUser(transaction, userId);
     await releaseMemberships(transaction, userId, getNowMs());
     await requestGrantRevocation(transaction, userId);

@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/http-error';
-import { authenticateToken } from './sessions';
+import { createTokenAuthenticator } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -22,9 +22,10 @@ export function getBearerToken(request: FastifyRequest): string {
 
 /** Guards every route of `server`. It runs before the request body is read. */
 export function requireSession(server: FastifyInstance, context: ServerContext): void {
+  const authenticateToken = createTokenAuthenticator(context);
   server.decorateRequest('userId', '');
   server.addHook('onRequest', async (request) => {
-    const userId = await authenticateToken(context, getBearerToken(request));
+    const userId = await authenticateToken(getBearerToken(request));
     if (!userId) throw createUnauthorizedError();
     request.userId = userId;
   });

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { eq, lt } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import { createSessionToken } from '../account/session-token';
 import type { ServerContext } from '../context';
 import { sessions } from './tables';
@@ -27,19 +27,29 @@ export async function createSession(context: SessionContext, userId: string): Pr
   return token;
 }
 
-/** Returns the id of the token's user, or null. It extends the expiry at most once a day. */
-export async function authenticateToken({ database, getNowMs }: ServerContext, token: string): Promise<string | null> {
-  const matchesToken = eq(sessions.tokenHash, hashToken(token));
-  const [session] = await database.select().from(sessions).where(matchesToken);
-  const remainingMs = session ? Date.parse(session.expiresAt) - getNowMs() : 0;
-  if (!session || remainingMs <= 0) return null;
-  if (remainingMs < SESSION_LIFETIME_MS - DAY_MS) {
-    await database
-      .update(sessions)
-      .set({ expiresAt: computeExpiry(getNowMs()) })
-      .where(matchesToken);
-  }
-  return session.userId;
+/** The returned function resolves to the id of the token's user, or null. It extends the expiry at most once a day. */
+export function createTokenAuthenticator({
+  database,
+  getNowMs,
+}: ServerContext): (token: string) => Promise<string | null> {
+  const sessionQuery = database
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session');
+
+  return async (token) => {
+    const [session] = await sessionQuery.execute({ tokenHash: hashToken(token) });
+    const remainingMs = session ? Date.parse(session.expiresAt) - getNowMs() : 0;
+    if (!session || remainingMs <= 0) return null;
+    if (remainingMs < SESSION_LIFETIME_MS - DAY_MS) {
+      await database
+        .update(sessions)
+        .set({ expiresAt: computeExpiry(getNowMs()) })
+        .where(eq(sessions.tokenHash, session.tokenHash));
+    }
+    return session.userId;
+  };
 }
 
 export async function deleteSession({ database }: ServerContext, token: string): Promise<void> {

@@ -9,8 +9,9 @@ import {
 } from '@libreta/domain';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
-import { runTransaction, type QueryRunner } from '../database/connection';
+import type { QueryRunner } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
+import { runUserTransaction } from '../database/user-transaction';
 import { RecordWriter } from '../sync/record-writer';
 import type { Identity } from './google-verifier';
 import { users } from './tables';
@@ -56,7 +57,7 @@ async function upsertUserRow(
 
 /** Finds the user by `identity.subject`, or creates it together with its preferences and default categories. */
 export function upsertUser(context: ServerContext, identity: Identity, device: DeviceSettings): Promise<User> {
-  return runTransaction(context.database, async (transaction) => {
+  return runUserTransaction(context.database, identity.subject, async (transaction) => {
     const nowMs = context.getNowMs();
     const { id, displayName, createdAt, lastSyncedAt } = await upsertUserRow(transaction, identity, nowMs);
     return RecordWriter.runLocked(transaction, id, nowMs, async (writer) => {

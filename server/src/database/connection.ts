@@ -31,6 +31,9 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   return drizzle(pool, { casing: 'snake_case' });
 }
 
+/** Each Drizzle instance converts every column name once, so one is kept for the life of its client. */
+const connectionsByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
 /** Runs `work` on one connection of the pool. */
 async function runOnConnection<Result>(
   database: Database,
@@ -41,7 +44,9 @@ async function runOnConnection<Result>(
     throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`, { cause });
   });
   try {
-    return await work(drizzle(client, { casing: 'snake_case' }));
+    const connection = connectionsByClient.get(client) ?? drizzle(client, { casing: 'snake_case' });
+    connectionsByClient.set(client, connection);
+    return await work(connection);
   } finally {
     client.release();
   }

@@ -2,7 +2,7 @@ import { validateValue } from '@libreta/domain';
 import { createImportedEntries, groupImportSchema, type GroupImport } from '@libreta/domain/import';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
-import { runTransaction } from '../database/connection';
+import { runUserTransaction } from '../database/user-transaction';
 import { createGroup } from '../groups/group-lifecycle';
 import { toGroupDetail } from '../groups/group-state';
 import type { GroupWriter } from '../groups/group-writer';
@@ -26,7 +26,7 @@ async function populateGroup(writer: GroupWriter, input: GroupImport): Promise<v
 export function registerGroupImportRoute(server: FastifyInstance, { database, getNowMs }: ServerContext): void {
   server.post('/groups/import', ROUTE_OPTIONS, ({ userId, body }) => {
     const input = validateValue(groupImportSchema, body);
-    return runTransaction(database, (transaction) =>
+    return runUserTransaction(database, userId, (transaction) =>
       createGroup(transaction, userId, input, getNowMs(), async (writer, isNewGroup) => {
         if (isNewGroup) await populateGroup(writer, input);
         return toGroupDetail(writer);

@@ -1,7 +1,8 @@
 import { guestNameSchema, guestSchema, joinRequestSchema, membershipSchema, validateValue } from '@libreta/domain';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
-import { readSnapshot, runTransaction } from '../database/connection';
+import { readSnapshot } from '../database/connection';
+import { runUserTransaction } from '../database/user-transaction';
 import { toGroupDetail } from './group-state';
 import { joinGroup, previewJoin } from './join';
 import { addGuests, removeMember, renameGuest, undoGuestClaim, updateMembership } from './members';
@@ -21,7 +22,9 @@ export function registerMemberRoutes(server: FastifyInstance, context: ServerCon
   });
   server.post('/groups/join', JOIN_ROUTE_OPTIONS, ({ userId, body }) => {
     const joinRequest = validateValue(joinRequestSchema, body);
-    return runTransaction(database, (transaction) => joinGroup(transaction, userId, joinRequest, getNowMs()));
+    return runUserTransaction(database, userId, (transaction) =>
+      joinGroup(transaction, userId, joinRequest, getNowMs()),
+    );
   });
 
   server.post(

@@ -1,7 +1,7 @@
 import { groupNameSchema, newGroupSchema, validateValue } from '@libreta/domain';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
-import { runTransaction } from '../database/connection';
+import { runUserTransaction } from '../database/user-transaction';
 import { registerEntryRoutes } from './entry-routes';
 import { createGroup, deleteGroup, renameGroup, replaceJoinCode } from './group-lifecycle';
 import { listGroupSummaries, toGroupDetail } from './group-state';
@@ -14,7 +14,7 @@ export function registerGroupRoutes(server: FastifyInstance, context: ServerCont
   server.get('/groups', async ({ userId }) => ({ groups: await listGroupSummaries(database, userId) }));
   server.post('/groups', GROUP_ROUTE_OPTIONS, ({ userId, body }) => {
     const input = validateValue(newGroupSchema, body);
-    return runTransaction(database, (transaction) =>
+    return runUserTransaction(database, userId, (transaction) =>
       createGroup(transaction, userId, input, getNowMs(), toGroupDetail),
     );
   });

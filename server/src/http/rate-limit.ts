@@ -15,13 +15,15 @@ interface WindowState {
   ttl: number;
 }
 
-async function countRequest(context: ServerContext, key: string, windowMs: number): Promise<WindowState> {
-  const nowMs = context.getNowMs();
+function createRequestCounter({
+  database,
+  getNowMs,
+}: ServerContext): (key: string, windowMs: number) => Promise<WindowState> {
   const { keyHash, requestCount, expiresAt } = rateLimitCounters;
-  const isExpired = sql`${expiresAt} <= ${new Date(nowMs).toISOString()}`;
-  const counters = await context.database
+  const isExpired = sql`${expiresAt} <= ${sql.placeholder('now')}`;
+  const countQuery = database
     .insert(rateLimitCounters)
-    .values({ keyHash: hash('sha256', key), requestCount: 1, expiresAt: new Date(nowMs + windowMs).toISOString() })
+    .values({ keyHash: sql.placeholder('keyHash'), requestCount: 1, expiresAt: sql.placeholder('expiresAt') })
     .onConflictDoUpdate({
       target: keyHash,
       set: {
@@ -29,9 +31,19 @@ async function countRequest(context: ServerContext, key: string, windowMs: numbe
         expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${expiresAt} end`,
       },
     })
-    .returning();
-  const counter = getOnlyRow(counters);
-  return { current: counter.requestCount, ttl: Date.parse(counter.expiresAt) - nowMs };
+    .returning()
+    .prepare('count_request');
+
+  return async (key, windowMs) => {
+    const nowMs = getNowMs();
+    const counters = await countQuery.execute({
+      keyHash: hash('sha256', key),
+      now: new Date(nowMs).toISOString(),
+      expiresAt: new Date(nowMs + windowMs).toISOString(),
+    });
+    const counter = getOnlyRow(counters);
+    return { current: counter.requestCount, ttl: Date.parse(counter.expiresAt) - nowMs };
+  };
 }
 
 /**
@@ -39,11 +51,13 @@ async function countRequest(context: ServerContext, key: string, windowMs: numbe
  * `config.rateLimit` has its own counter, which routes with the same `groupId` share.
  */
 export async function registerRateLimit(server: FastifyInstance, context: ServerContext): Promise<void> {
+  const countRequest = createRequestCounter(context);
+
   class PostgresStore implements FastifyRateLimitStore {
     private scope = '';
 
     incr(key: string, callback: (error: Error | null, state?: WindowState) => void, windowMs: number): void {
-      countRequest(context, `${this.scope} ${key}`, windowMs).then((state) => callback(null, state), callback);
+      countRequest(`${this.scope} ${key}`, windowMs).then((state) => callback(null, state), callback);
     }
 
     child(routeOptions: object): PostgresStore {

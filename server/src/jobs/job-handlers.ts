@@ -5,7 +5,8 @@ import { revokeCalendarGrant } from '../calendar/links';
 import type { ServerDependencies } from '../create-server';
 import { syncShareMovements } from '../groups/share-movements';
 import { deleteExpiredRateLimits } from '../http/rate-limit';
-import { enqueueDueRules, postDueRules } from '../recurring/post-due-rules';
+import { enqueueDueRules } from '../recurring/enqueue-due-rules';
+import { postDueRules } from '../recurring/post-due-rules';
 
 /** A handler may run more than once for one payload, so it must be idempotent. */
 export type JobHandler<Payload = never> = (dependencies: ServerDependencies, payload: Payload) => Promise<unknown>;

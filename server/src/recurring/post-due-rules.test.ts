@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { v5 as createUuidV5 } from 'uuid';
 import { beforeEach, expect, it } from 'vitest';
-import { buildRule } from '../../../test/support/records';
+import { buildMovement, buildRule, buildTemplate } from '../../../test/support/records';
 import { createTestServer, TEST_START_MS } from '../../../test/support/test-server';
 import { enqueueJobs } from '../jobs/enqueue-jobs';
+import { writeUserRecords } from '../sync/record-writer';
 import { recurringRules } from '../sync/tables';
 import { postDueRules } from './post-due-rules';
 
@@ -73,4 +75,33 @@ it('skips a deleted account, and posts for the rest of a batch when one user fai
   await setTemplate(failingUser.rule.template);
   await postDueRules(dependencies, payload);
   expect(await failingUser.listDates()).toEqual(['2027-04-01']);
+});
+
+it('posts for the rest of a batch while one user is locked, and for that user afterwards', async () => {
+  const [lockedUser, user] = [await createUserWithRule(), await createUserWithRule()];
+  clock.nowMs = Date.parse('2027-04-01T12:00Z');
+  const { jobPromise } = await writeUserRecords(dependencies, lockedUser.id, async () => {
+    const jobPromise = postDueRules(dependencies, { userIds: [lockedUser.id, user.id] });
+    await expect.poll(user.listDates, { timeout: 30_000 }).toEqual(['2027-04-01']);
+    return { jobPromise };
+  });
+  await jobPromise;
+  expect(await lockedUser.listDates()).toEqual(['2027-04-01']);
+});
+
+it('keeps apart users whose rules share an id, over several pages, and leaves an edited occurrence alone', async () => {
+  const users = [await testServer.signIn(), await testServer.signIn(), await testServer.signIn()];
+  const rules = Array.from({ length: 500 }, () => buildRule({ startDate: '2027-04-01' }));
+  for (const user of users) {
+    const template = buildTemplate({ note: user.name });
+    await user.seedRecords({ recurringRules: rules.map((rule) => ({ ...rule, template })) });
+  }
+  const editedMovement = buildMovement({ id: createUuidV5('2027-04-01', rules[0].id), note: users[0].name });
+  await users[0].seedRecords({ movements: [editedMovement] });
+
+  await runScheduledJob('2027-04-01T12:00Z');
+  for (const user of users) {
+    expect((await user.pullRecords('movements')).map(({ note }) => note)).toEqual(Array(500).fill(user.name));
+  }
+  expect((await users[0].pullRecords('movements'))[0]).toMatchObject(editedMovement);
 });

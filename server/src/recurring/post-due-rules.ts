@@ -1,86 +1,101 @@
 import {
-  addDaysToDate,
-  getDateInTimeZone,
   getErrorCode,
+  groupByKey,
   produceRuleMovements,
   reconcileGeneratedRecords,
-  splitIntoChunks,
   type CalendarDate,
+  type EntityName,
+  type EntityRecord,
 } from '@libreta/domain';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
-import { enqueueJobs } from '../jobs/enqueue-jobs';
-import { selectRecords } from '../sync/entity-tables';
-import { writeUserRecords, type RecordWriter } from '../sync/record-writer';
+import { runTransaction } from '../database/connection';
+import { BatchWriter } from '../sync/batch-writer';
+import { selectOwnedRecords, type OwnedRecord } from '../sync/entity-tables';
+import { writeUserRecords } from '../sync/record-writer';
 import { preferences, recurringRules } from '../sync/tables';
-import { updateRuleProgress } from './rule-progress';
+import { updateRuleProgress, type UserRules } from './rule-progress';
+import { createTodayResolver } from './today-resolver';
 
-const USERS_PER_QUERY = 10_000;
-const USERS_PER_JOB = 100;
+/** About 1,000 ordinary rules. It bounds memory, and the time for which a page blocks the process's requests. */
+const MAX_PAGE_BYTES = 500_000;
 
-/** Enqueues `post_due_rules` for the users who have a rule that is due in their own time zone. */
-export async function enqueueDueRules({ database, getNowMs }: ServerContext): Promise<void> {
-  const nowMs = getNowMs();
-  // Zones are resolved here: PostgreSQL lacks some names that `Intl` accepts, and inverts the sign of offsets.
-  const datesByTimeZone: Record<string, CalendarDate> = {};
-  const getToday = (timeZone: string): CalendarDate =>
-    (datesByTimeZone[timeZone] ??= getDateInTimeZone(nowMs, timeZone));
-  const isDueInAnyZone = lte(recurringRules.nextDueDate, addDaysToDate(getToday('UTC'), 1));
+function groupByOwner<Name extends EntityName>(rows: OwnedRecord<Name>[]): Map<string, EntityRecord<Name>[]> {
+  const groups = [...groupByKey(rows, ({ userId }) => userId)];
+  return new Map(groups.map(([userId, userRows]) => [userId, userRows.map(({ record }) => record)]));
+}
 
-  let lastUserId: string | undefined;
-  do {
-    const candidates = await database
-      .select({
-        userId: recurringRules.userId,
-        timeZone: preferences.timeZone,
-        dueDate: sql<CalendarDate>`min(${recurringRules.nextDueDate})`,
-      })
-      .from(recurringRules)
-      .innerJoin(preferences, eq(preferences.userId, recurringRules.userId))
-      .where(and(isDueInAnyZone, lastUserId ? gt(recurringRules.userId, lastUserId) : undefined))
-      .groupBy(recurringRules.userId, preferences.timeZone)
-      .orderBy(recurringRules.userId)
-      .limit(USERS_PER_QUERY);
-    const dueUserIds = candidates
-      .filter(({ dueDate, timeZone }) => dueDate <= getToday(timeZone))
-      .map(({ userId }) => userId);
-    await enqueueJobs(
-      database,
-      splitIntoChunks(dueUserIds, USERS_PER_JOB).map((userIds) => ({
-        name: 'post_due_rules',
-        payload: { userIds },
-        key: `post_due_rules:${userIds[0]}`,
-      })),
-    );
-    lastUserId = candidates[USERS_PER_QUERY - 1]?.userId;
-  } while (lastUserId);
+/** Reads the next page of due rules. Users with no rule in the page are left out. */
+async function readDueRules(
+  { transaction }: BatchWriter,
+  owners: { userId: string; today: CalendarDate }[],
+): Promise<UserRules[]> {
+  const isInPage = sql`(user_id, id) in (
+    select user_id, id from (
+      select user_id, id, byte_count, sum(byte_count) over (order by user_id, id) as page_byte_count
+      from ${recurringRules}, json_to_recordset(${JSON.stringify(owners)}) as owner("userId" uuid, today date)
+      where user_id = owner."userId" and next_due_date <= owner.today
+    ) as due
+    where page_byte_count <= greatest(${MAX_PAGE_BYTES}, byte_count)
+  )`;
+  const rulesByUserId = groupByOwner(await selectOwnedRecords(transaction, 'recurringRules', isInPage));
+  return owners.flatMap((owner) => {
+    const rules = rulesByUserId.get(owner.userId);
+    return rules ? { ...owner, rules } : [];
+  });
 }
 
 /** Writes only the occurrences after `lastPostedDate`, so the cost does not grow with a rule's age. */
-async function postUserRules(writer: RecordWriter): Promise<void> {
-  const today = await writer.getToday();
-  const rules = await selectRecords(
-    writer.transaction,
-    writer.userId,
-    'recurringRules',
-    lte(recurringRules.nextDueDate, today),
+async function writeOccurrences(batch: BatchWriter, ruleLists: UserRules[]): Promise<void> {
+  const producedRows = ruleLists.flatMap(({ userId, today, rules }) =>
+    rules
+      .flatMap((rule) => produceRuleMovements(rule, today, rule.lastPostedDate))
+      .map((record) => ({ userId, record })),
   );
-  if (rules.length === 0) return;
-  const producedMovements = rules.flatMap((rule) => produceRuleMovements(rule, today, rule.lastPostedDate));
-  const producedIds = producedMovements.map(({ id }) => id);
-  const storedMovements = await writer.findRecords('movements', 'id', producedIds);
-  await writer.upsertRecords('movements', reconcileGeneratedRecords('movements', producedMovements, storedMovements));
-  await updateRuleProgress(writer, rules, today);
+  const keys = JSON.stringify(producedRows.map(({ userId, record }) => ({ userId, id: record.id })));
+  const isProduced = sql`(user_id, id) in (select * from json_to_recordset(${keys}) as key("userId" uuid, id uuid))`;
+  const storedByUserId = groupByOwner(await selectOwnedRecords(batch.transaction, 'movements', isProduced));
+  const writes = [...groupByOwner<'movements'>(producedRows)].flatMap(([userId, movements]) =>
+    reconcileGeneratedRecords('movements', movements, storedByUserId.get(userId) ?? []).map((record) => ({
+      userId,
+      record,
+    })),
+  );
+  await batch.upsertRecords('movements', writes);
+}
+
+/** The rules are read under their users' locks, so a concurrent or repeated job finds none due. */
+async function postLockedUsers(batch: BatchWriter): Promise<string[]> {
+  const userIds = batch.listLockedUserIds();
+  const getToday = createTodayResolver(batch.nowMs);
+  const timeZones = await batch.transaction
+    .select({ userId: preferences.userId, timeZone: preferences.timeZone })
+    .from(preferences)
+    .where(inArray(preferences.userId, userIds));
+  const owners = timeZones.map(({ userId, timeZone }) => ({ userId, today: getToday(timeZone) }));
+  for (;;) {
+    const ruleLists = await readDueRules(batch, owners);
+    if (ruleLists.length === 0) return userIds;
+    await writeOccurrences(batch, ruleLists);
+    await updateRuleProgress(batch, ruleLists);
+  }
 }
 
 /**
- * Posts the due rules of `userIds`, one transaction per user. The rules are read under the user's lock, so a
- * concurrent or repeated job finds none due. A failure for one user is thrown after the others are posted.
+ * Posts the due rules of `userIds` in one transaction, which waits for no user's lock. The users that it skips, or all
+ * of them if it fails, then get a transaction each; a failure for one is thrown after the others are posted.
  */
 export async function postDueRules(context: ServerContext, { userIds }: { userIds: string[] }): Promise<void> {
+  const postedUserIds = await runTransaction(context.database, (transaction) =>
+    BatchWriter.runLocked(transaction, { userIds, nowMs: context.getNowMs(), skipsLocked: true }, postLockedUsers),
+  ).catch((error: unknown): string[] => {
+    context.logger.warn({ err: error }, 'Posting failed for a batch of users; retrying each');
+    return [];
+  });
+
   const errors: unknown[] = [];
-  for (const userId of userIds) {
-    await writeUserRecords(context, userId, postUserRules).catch((error: unknown) => {
+  for (const userId of userIds.filter((id) => !postedUserIds.includes(id))) {
+    await writeUserRecords(context, userId, ({ batch }) => postLockedUsers(batch)).catch((error: unknown) => {
       // `unauthorized` means that the account was deleted after the job was enqueued.
       if (getErrorCode(error) !== 'unauthorized') errors.push(error);
     });

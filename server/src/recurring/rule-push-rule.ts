@@ -66,10 +66,7 @@ export const rulePushRule: PushRule<'recurringRules'> = {
     });
   },
   async afterPush(writer, ruleIds) {
-    await updateRuleProgress(
-      writer,
-      await writer.findRecords('recurringRules', 'id', ruleIds),
-      await writer.getToday(),
-    );
+    const rules = await writer.findRecords('recurringRules', 'id', ruleIds);
+    await updateRuleProgress(writer.batch, [{ userId: writer.userId, today: await writer.getToday(), rules }]);
   },
 };

@@ -7,6 +7,11 @@ import * as tables from './tables';
 /** Each table is exported under its entity's name, so an entity without one does not compile. */
 export const ENTITY_TABLES: Pick<typeof tables, EntityName> = tables;
 
+export interface OwnedRecord<Name extends EntityName> {
+  userId: string;
+  record: EntityRecord<Name>;
+}
+
 export function getRecordColumn(entity: EntityName, field: string): PgColumn {
   const columns: Record<string, PgColumn | undefined> = getTableColumns(ENTITY_TABLES[entity]);
   const column = columns[field];
@@ -34,4 +39,18 @@ export async function selectRecords<Name extends EntityName>(
     .where(and(eq(table.userId, userId), condition))
     .orderBy(table.syncedAt);
   return rows as EntityRecord<Name>[];
+}
+
+/** Returns the records of any user that match `condition`, tombstones included. */
+export async function selectOwnedRecords<Name extends EntityName>(
+  queryRunner: QueryRunner,
+  entity: Name,
+  condition: SQL,
+): Promise<OwnedRecord<Name>[]> {
+  const table = ENTITY_TABLES[entity as EntityName];
+  const rows: unknown[] = await queryRunner
+    .select({ userId: table.userId, record: getRecordColumns(entity) })
+    .from(table)
+    .where(condition);
+  return rows as OwnedRecord<Name>[];
 }

@@ -1,88 +1,85 @@
 import {
-  appendChanges,
   ENTITY_NAMES,
   MAX_SYNC_BYTES,
   MAX_SYNC_RECORD_COUNT,
   type EntityName,
   type PullResponse,
-  type RecordChanges,
 } from '@libreta/domain';
-import { between, eq, max, sql } from 'drizzle-orm';
+import { eq, max, sql, type SQL } from 'drizzle-orm';
 import { createUnauthorizedError } from '../auth/require-session';
 import { users } from '../auth/tables';
 import { calendarLinks } from '../calendar/tables';
 import type { ServerContext } from '../context';
-import { readSnapshot, type QueryRunner } from '../database/connection';
+import { toWireValue } from '../database/columns';
 import { restores } from '../restore/tables';
 import { formatCursor } from './cursor';
-import { ENTITY_TABLES, selectRecords } from './entity-tables';
+import { ENTITY_TABLES, getRecordColumns } from './entity-tables';
 
-interface PullStatus extends Pick<PullResponse, 'calendarError' | 'restoredAt'> {
-  lastSyncedAt: number;
+/** Returns the JSON text of the `PullResponse` with the next records whose `syncedAt` is greater than `since`. */
+type PullPageReader = (userId: string, since: number) => Promise<string>;
+
+const isAfterCursor = sql`user_id = ${sql.placeholder('userId')} and synced_at > ${sql.placeholder('since')}`;
+
+/** Selects the greatest `syncedAt` of the page as `page_end`, which is null when no record follows the cursor. */
+function selectPageEnd(pageSize: number): SQL {
+  const limit = sql.raw(`limit ${pageSize}`);
+  const candidateQueries = ENTITY_NAMES.map(
+    (entity) => sql`(
+      select synced_at, byte_count from ${ENTITY_TABLES[entity]} where ${isAfterCursor} order by synced_at ${limit}
+    )`,
+  );
+  return sql`
+    select max(synced_at) as page_end from (
+      select synced_at, byte_count, sum(byte_count) over (order by synced_at rows unbounded preceding) as page_byte_count
+      from (${sql.join(candidateQueries, sql` union all `)}) as candidates
+      order by synced_at ${limit}
+    ) as sized
+    where page_byte_count <= greatest(${MAX_SYNC_BYTES}, byte_count)
+  `;
 }
 
-async function readPullStatus(snapshot: QueryRunner, userId: string): Promise<PullStatus> {
-  const [row] = await snapshot
+/** Selects the text `"<entity>":[<record>,…]`, or null when the page has no record of `entity`. */
+function selectChangeList(entity: EntityName): SQL {
+  const fields = Object.entries(getRecordColumns(entity)).map(
+    ([field, column]) => sql`${toWireValue(column)} as ${sql.identifier(field)}`,
+  );
+  return sql`(
+    select ${`"${entity}":[`} || string_agg(row_to_json(record)::text, ',') || ']' from (
+      select ${sql.join(fields, sql`, `)} from ${ENTITY_TABLES[entity]}
+      where ${isAfterCursor} and synced_at <= page_end order by synced_at
+    ) as record
+  )`;
+}
+
+/**
+ * A page is one prepared statement, and so one snapshot. PostgreSQL serializes the records: decoding and encoding them
+ * here would take several times as long, and block the process's other requests meanwhile.
+ */
+export function createPullPageReader({ database, getNowMs, pullPageSize }: ServerContext): PullPageReader {
+  const pageQuery = database
     .select({
       lastSyncedAt: users.lastSyncedAt,
       isCalendarRevoked: calendarLinks.isRevoked,
       restoredAt: sql`(select ${max(restores.restoredAt)} from ${restores})`.mapWith(restores.restoredAt),
+      pageEnd: sql`coalesce(page_end, ${users.lastSyncedAt})`.mapWith(Number),
+      changeLists: sql<string>`concat_ws(',', ${sql.join(ENTITY_NAMES.map(selectChangeList), sql`, `)})`,
     })
     .from(users)
     .leftJoin(calendarLinks, eq(calendarLinks.userId, users.id))
-    .where(eq(users.id, userId));
-  if (!row) throw createUnauthorizedError();
-  return {
-    lastSyncedAt: row.lastSyncedAt,
-    calendarError: row.isCalendarRevoked ? 'calendar_revoked' : undefined,
-    restoredAt: row.restoredAt ?? undefined,
-  };
-}
+    .crossJoin(sql`(${selectPageEnd(pullPageSize ?? MAX_SYNC_RECORD_COUNT)}) as page`)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('read_pull_page');
 
-/** Returns each entity that has records in the page after `since`, with its greatest `syncedAt` in that page. */
-async function measurePage(
-  snapshot: QueryRunner,
-  userId: string,
-  since: number,
-  pageSize: number,
-): Promise<Map<EntityName, number>> {
-  const candidateQueries = ENTITY_NAMES.map(
-    (entity) => sql`(
-      select ${entity}::text as entity, synced_at, byte_count from ${ENTITY_TABLES[entity]}
-      where user_id = ${userId} and synced_at > ${since} order by synced_at limit ${pageSize}
-    )`,
-  );
-  const { rows } = await snapshot.execute<{ entity: EntityName; last_synced_at: string }>(sql`
-    select entity, max(synced_at) as last_synced_at from (
-      select entity, synced_at, byte_count, sum(byte_count) over (order by synced_at) as page_byte_count
-      from (${sql.join(candidateQueries, sql` union all `)}) as candidates
-      order by synced_at limit ${pageSize}
-    ) as page
-    where page_byte_count <= greatest(${MAX_SYNC_BYTES}, byte_count) group by entity
-  `);
-  return new Map(rows.map((row) => [row.entity, Number(row.last_synced_at)]));
-}
-
-/** Reads the next page of records whose `syncedAt` is greater than `since`. */
-export function readPullPage(context: ServerContext, userId: string, since: number): Promise<PullResponse> {
-  return readSnapshot(context.database, async (snapshot) => {
-    const { lastSyncedAt, ...status } = await readPullStatus(snapshot, userId);
-    const changes: RecordChanges = {};
-    let pageEnd = since;
-    if (lastSyncedAt > since) {
-      const pageEnds = await measurePage(snapshot, userId, since, context.pullPageSize ?? MAX_SYNC_RECORD_COUNT);
-      pageEnd = pageEnds.size > 0 ? Math.max(...pageEnds.values()) : lastSyncedAt;
-      for (const entity of pageEnds.keys()) {
-        const isInPage = between(ENTITY_TABLES[entity].syncedAt, since + 1, pageEnd);
-        appendChanges(changes, entity, await selectRecords(snapshot, userId, entity, isInPage));
-      }
-    }
-    return {
-      ...status,
-      changes,
-      nextCursor: formatCursor(pageEnd),
-      hasMore: pageEnd < lastSyncedAt,
-      serverTime: new Date(context.getNowMs()).toISOString(),
+  return async (userId, since) => {
+    const [page] = await pageQuery.execute({ userId, since });
+    if (!page) throw createUnauthorizedError();
+    const status: Omit<PullResponse, 'changes'> = {
+      nextCursor: formatCursor(Math.max(page.pageEnd, since)),
+      hasMore: page.pageEnd < page.lastSyncedAt,
+      serverTime: new Date(getNowMs()).toISOString(),
+      calendarError: page.isCalendarRevoked ? 'calendar_revoked' : undefined,
+      restoredAt: page.restoredAt ?? undefined,
     };
-  });
+    return `{"changes":{${page.changeLists}},${JSON.stringify(status).slice(1)}`;
+  };
 }

@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import { HttpError } from '../http/http-error';
 import { parseCursor } from './cursor';
 import { registerEventsRoute } from './events-route';
-import { readPullPage } from './pull';
+import { createPullPageReader } from './pull';
 import { applyPush, type ReceivedPush } from './push';
 
 function isChangeLists(value: unknown): value is ReceivedPush['changes'] {
@@ -27,9 +27,11 @@ export async function registerSyncRoutes(server: FastifyInstance, context: Serve
     return applyPush(context, request.userId, push);
   });
 
-  server.get<{ Querystring: { since?: unknown } }>('/sync/pull', (request) =>
-    readPullPage(context, request.userId, parseCursor(request.query.since)),
-  );
+  const readPullPage = createPullPageReader(context);
+  server.get<{ Querystring: { since?: unknown } }>('/sync/pull', async ({ userId, query }, reply) => {
+    const pageJson = await readPullPage(userId, parseCursor(query.since));
+    return reply.type('application/json').send(pageJson);
+  });
 
   await registerEventsRoute(server, context);
 }

@@ -1,6 +1,14 @@
-import { MAX_AMOUNT_MINOR, MAX_SYNC_BYTES, MAX_SYNC_RECORD_COUNT } from '@libreta/domain';
+import { completeRecord, MAX_AMOUNT_MINOR, MAX_SYNC_BYTES, MAX_SYNC_RECORD_COUNT } from '@libreta/domain';
 import { describe, expect, it } from 'vitest';
-import { buildCategory, buildMovement, buildNote, buildRule, buildTask } from '../../../test/support/records';
+import {
+  buildCategory,
+  buildMealEntry,
+  buildMovement,
+  buildNote,
+  buildRule,
+  buildTask,
+  buildWalk,
+} from '../../../test/support/records';
 import { createTestServer } from '../../../test/support/test-server';
 
 const LATER_TIMESTAMP = '2027-02-01T12:00:00.000Z';
@@ -110,6 +118,20 @@ describe('pull', () => {
       ids.push(...[page.changes.movements ?? [], page.changes.notes ?? []].flat().map(({ id }) => id));
     }
     expect([ids.length, new Set(ids).size]).toEqual([5_009, 5_009]);
+  });
+
+  it('returns text, numbers, nested values and timestamps exactly as they were pushed', async () => {
+    const user = await signIn();
+    const timestamps = { updatedAt: '9999-12-31T23:59:59.990Z', createdAt: '1970-01-01T00:00:00.001Z' };
+    const changes = {
+      movements: [buildMovement({ ...timestamps, note: '"\\\n\u0001\u2028ñ😀},', amountMinor: MAX_AMOUNT_MINOR })],
+      mealEntries: [buildMealEntry({ grams: 0.1 + 0.2, kcalPer100g: 1e-7 })],
+      walks: [buildWalk({ points: [{ lat: -34.603722123456, lng: 1e-7, t: 1_800_000_000_000 }] })],
+    };
+    await user.seedRecords(changes);
+    for (const [entity, [record]] of Object.entries(changes)) {
+      expect(await user.pullRecords(entity)).toEqual([completeRecord(entity, record, undefined)]);
+    }
   });
 
   it('refuses a malformed cursor', async () => {

@@ -1,7 +1,7 @@
 import { extractNoteText, RECORD_COLORS } from '@libreta/domain';
 import { NoteSession } from '@libreta/mobile/src/features/notes/session/note-session';
 import { expect } from 'vitest';
-import { chooseRecord, createRecordId, defineUpdate } from './define-edits';
+import { chooseRecord, createRecordId, defineCreation, defineUpdate } from './define-edits';
 
 const COLORS = Object.values(RECORD_COLORS).map(({ light }) => light);
 
@@ -56,7 +56,17 @@ async function typeAndSaveNote(edit) {
   await saveOpenNote(edit);
 }
 
+async function moveNote(edit) {
+  const folder = await chooseRecord(edit, 'noteFolders');
+  await defineUpdate('notes', () => ({ folderId: folder?.id ?? null }))(edit);
+}
+
 export const NOTE_EDITS = {
+  createFolder: defineCreation('noteFolders', () => ({ name: 'Home', color: COLORS[0] })),
+  renameOrDeleteFolder: defineUpdate('noteFolders', ({ choice }) =>
+    choice % 3 ? { name: `Folder ${choice}` } : { deleted: true },
+  ),
+  moveNote,
   openNote,
   typeInNote,
   typeAndSaveNote,

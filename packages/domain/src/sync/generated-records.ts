@@ -13,7 +13,7 @@ export interface RecordGenerator<Source extends EntityName = EntityName, Target 
   targetEntity: Target;
   /** The field of a produced record that holds the id of its source. */
   sourceIdField: string;
-  /** Sources reconciled at once; it bounds the number of produced records held in memory. */
+  /** Sources read at once. */
   batchSize: number;
   produceRecords(source: EntityRecord<Source>, today: CalendarDate): EntityRecord<Target>[];
 }
@@ -78,6 +78,23 @@ export interface RecordRepository {
   upsertRecords<Name extends EntityName>(entity: Name, records: readonly EntityRecord<Name>[]): Promise<void>;
 }
 
+/** Produced records are written once this many have accumulated, which bounds memory and the time between awaits. */
+const FLUSH_RECORD_COUNT = 2_000;
+
+async function writeProducedRecords(
+  repository: RecordRepository,
+  { targetEntity, sourceIdField }: RecordGenerator,
+  sourceIds: readonly string[],
+  producedRecords: readonly EntityRecord[],
+): Promise<void> {
+  const linkedRecords = await repository.findRecords(targetEntity, sourceIdField, sourceIds);
+  // An edit may have cleared `sourceIdField`; such a record still owns its id.
+  const linkedIds = new Set(linkedRecords.map((record) => record.id));
+  const unlinkedIds = producedRecords.map((record) => record.id).filter((id) => !linkedIds.has(id));
+  const storedRecords = linkedRecords.concat(await repository.findRecords(targetEntity, 'id', unlinkedIds));
+  await repository.upsertRecords(targetEntity, reconcileGeneratedRecords(targetEntity, producedRecords, storedRecords));
+}
+
 /** Reconciles what the records `sourceIds` of `sourceEntity` produce. A source that is absent produces nothing. */
 export async function reconcileSources(
   repository: RecordRepository,
@@ -87,18 +104,18 @@ export async function reconcileSources(
 ): Promise<void> {
   const generator = RECORD_GENERATORS.find((candidate) => candidate.sourceEntity === sourceEntity);
   if (!generator) return;
-  const { targetEntity, sourceIdField, batchSize } = generator;
-  for (const batchIds of splitIntoChunks(sourceIds, batchSize)) {
-    const sources = await repository.findRecords(sourceEntity, 'id', batchIds);
-    const producedRecords = sources.flatMap((source) => generator.produceRecords(source, today));
-    const linkedRecords = await repository.findRecords(targetEntity, sourceIdField, batchIds);
-    // An edit may have cleared `sourceIdField`; such a record still owns its id.
-    const linkedIds = new Set(linkedRecords.map((record) => record.id));
-    const unlinkedIds = producedRecords.map((record) => record.id).filter((id) => !linkedIds.has(id));
-    const storedRecords = linkedRecords.concat(await repository.findRecords(targetEntity, 'id', unlinkedIds));
-    await repository.upsertRecords(
-      targetEntity,
-      reconcileGeneratedRecords(targetEntity, producedRecords, storedRecords),
-    );
+
+  for (const batchIds of splitIntoChunks([...new Set(sourceIds)], generator.batchSize)) {
+    const sources = indexById(await repository.findRecords(sourceEntity, 'id', batchIds));
+    const pendingIds: string[] = [];
+    const pendingRecords: EntityRecord[] = [];
+    for (const id of batchIds) {
+      const source = sources.get(id);
+      pendingIds.push(id);
+      if (source) pendingRecords.push(...generator.produceRecords(source, today));
+      if (pendingRecords.length >= FLUSH_RECORD_COUNT || id === batchIds.at(-1)) {
+        await writeProducedRecords(repository, generator, pendingIds.splice(0), pendingRecords.splice(0));
+      }
+    }
   }
 }
