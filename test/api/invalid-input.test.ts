@@ -93,3 +93,9 @@ it('the jobs that the accepted mutations enqueued succeed', async () => {
   );
   expect(rows).toEqual([]);
 });
+
+it.each(routes.filter((route) => route.includes(':groupId')))('%s hides the group from a non-member', async (route) => {
+  const request = { ...(await createValidRequest(route, signIn)), headers: (await signIn()).headers };
+  const response = await injectRequest(server, route, request);
+  expect([response.statusCode, response.json().code]).toEqual([404, 'group_not_found']);
+});

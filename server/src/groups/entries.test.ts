@@ -142,3 +142,41 @@ it('pages entries and activities newest first without gaps', async () => {
     'cursor_invalid',
   );
 });
+
+it('totals the live expenses by payer, with the share of the caller and without payments', async () => {
+  const group = await createApiGroup(owner, ['B', 'C']);
+  const [first, second, third] = group.memberIds;
+  await group.addExpense(first, 100);
+  await group.addExpense(second, 60, [second, third]);
+  await group.addPayment(third, first, 33);
+  await owner.requestBody('DELETE', `${group.path}/expenses/${(await group.addExpense(third, 900)).id}`);
+  expect(await owner.requestBody('GET', `${group.path}/totals`)).toEqual({
+    spentMinor: 160,
+    shareMinor: 34,
+    paidMinorByMemberId: { [first]: 100, [second]: 60 },
+  });
+});
+
+it('searches the expenses of the current groups of the caller, ignoring case and accents', async () => {
+  const [user, otherUser] = [await signIn(), await signIn()];
+  const [group, formerGroup] = [await createApiGroup(user, ['B']), await createApiGroup(otherUser, [user])];
+  for (const [{ addExpense, memberIds }, description, amountMinor] of [
+    [group, 'LIMÓN y puré', 150_000],
+    [group, 'Limonada 50%', 100],
+    [formerGroup, 'Limón', 100],
+    [await createApiGroup(otherUser), 'Limón', 100],
+  ]) {
+    await addExpense(memberIds[0], amountMinor, [memberIds[0]], { description });
+  }
+  await user.requestBody('DELETE', `${formerGroup.path}/members/${formerGroup.memberIds[1]}`);
+
+  for (const [q, expectedDescriptions] of [
+    ['limon', ['Limonada 50%', 'LIMÓN y puré']],
+    ['PURE 1.500', ['LIMÓN y puré']],
+    ['%', ['Limonada 50%']],
+    [' ', []],
+  ]) {
+    const { expenses } = await user.requestBody('GET', `/groups/expenses?${new URLSearchParams({ q })}`);
+    expect(expenses.map(({ description }) => description)).toEqual(expectedDescriptions);
+  }
+});

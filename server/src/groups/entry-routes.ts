@@ -1,25 +1,31 @@
 import {
   createPaymentEntry,
+  createTextField,
   expenseEditSchema,
   groupPaymentSchema,
   sharedExpenseSchema,
   validateValue,
 } from '@libreta/domain';
 import type { FastifyInstance } from 'fastify';
+import { object, string } from 'yup';
 import type { ServerContext } from '../context';
-import { getLiveEntry, readEntryPage, toEntryResponse } from './read-entries';
+import { getLiveEntry, matchGroupEntries, readEntryPage, toEntryResponse } from './read-entries';
+import { readGroupTotals } from './read-totals';
 import { createReadHandler, createWriteHandler, GROUP_ROUTE_OPTIONS } from './route-handlers';
+import { searchExpenses } from './search-expenses';
 import { addEntry, deleteEntry, editExpense, toExpenseEntry } from './write-entries';
 
 const ENTRY_KINDS_BY_COLLECTION = { entries: undefined, expenses: 'expense', payments: 'payment' } as const;
+const searchQuerySchema = object({ q: createTextField(10_000).optional(), cursor: string() });
 
 export function registerEntryRoutes(server: FastifyInstance, context: ServerContext): void {
   for (const [collection, kind] of Object.entries(ENTRY_KINDS_BY_COLLECTION)) {
     server.get(
       `/groups/:groupId/${collection}`,
       createReadHandler(context, async ({ group }, { query }, snapshot) => {
-        const { entries, nextCursor } = await readEntryPage(snapshot, group.id, String(query.cursor ?? ''), kind);
-        return { [collection]: entries, nextCursor };
+        const cursor = String(query.cursor ?? '');
+        const { entries, nextCursor } = await readEntryPage(snapshot, matchGroupEntries(group.id, kind), cursor);
+        return { [collection]: entries.map(toEntryResponse), nextCursor };
       }),
     );
     if (!kind) continue;
@@ -36,6 +42,16 @@ export function registerEntryRoutes(server: FastifyInstance, context: ServerCont
       ),
     );
   }
+
+  server.get('/groups/expenses', ({ userId, query }) => {
+    const { q = '', cursor = '' } = validateValue(searchQuerySchema, { ...(query as object) });
+    return searchExpenses(context.database, userId, q, cursor);
+  });
+
+  server.get(
+    '/groups/:groupId/totals',
+    createReadHandler(context, (state, _request, snapshot) => readGroupTotals(snapshot, state)),
+  );
 
   server.post(
     '/groups/:groupId/expenses',

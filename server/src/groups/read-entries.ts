@@ -26,6 +26,11 @@ export function matchEntry(groupId: string, id: string): SQL | undefined {
   return and(eq(groupEntries.groupId, groupId), eq(groupEntries.id, id));
 }
 
+/** Without `kind` it matches expenses and payments. */
+export function matchGroupEntries(groupId: string, kind?: GroupEntry['kind']): SQL | undefined {
+  return and(eq(groupEntries.groupId, groupId), kind && eq(groupEntries.kind, kind));
+}
+
 /** The result can be a tombstone. */
 export async function findEntry(queryRunner: QueryRunner, groupId: string, id: string): Promise<EntryRow | undefined> {
   const [entry] = isRecordId(id) ? await queryRunner.select().from(groupEntries).where(matchEntry(groupId, id)) : [];
@@ -53,29 +58,21 @@ function matchEntriesAfter(cursor: string): SQL {
   return sql`(${groupEntries.date}, ${groupEntries.sequenceNumber}) < (${date}, ${sequenceNumber})`;
 }
 
-/** Reads the entries of `kind`, or of both kinds, newest first. An empty `cursor` gives the first page. */
+/** Reads a page of the live entries that match `condition`, newest first. An empty `cursor` gives the first page. */
 export async function readEntryPage(
   queryRunner: QueryRunner,
-  groupId: string,
+  condition: SQL | undefined,
   cursor: string,
-  kind?: GroupEntry['kind'],
-): Promise<GroupPage<'entries', GroupEntry>> {
+): Promise<GroupPage<'entries', EntryRow>> {
   const rows = await queryRunner
     .select()
     .from(groupEntries)
-    .where(
-      and(
-        eq(groupEntries.groupId, groupId),
-        not(groupEntries.deleted),
-        kind && eq(groupEntries.kind, kind),
-        cursor ? matchEntriesAfter(cursor) : undefined,
-      ),
-    )
+    .where(and(condition, not(groupEntries.deleted), cursor ? matchEntriesAfter(cursor) : undefined))
     .orderBy(desc(groupEntries.date), desc(groupEntries.sequenceNumber))
     .limit(PAGE_SIZE + 1);
   const lastRow = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
   return {
-    entries: rows.slice(0, PAGE_SIZE).map(toEntryResponse),
+    entries: rows.slice(0, PAGE_SIZE),
     nextCursor: lastRow ? `${lastRow.date}_${lastRow.sequenceNumber}` : null,
   };
 }
