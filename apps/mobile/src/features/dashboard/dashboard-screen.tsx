@@ -67,13 +67,17 @@ function WideContent(): ReactNode {
   );
 }
 
+/** A component of its own, so that a change of focus renders nothing else. */
+function HeaderStatusBar(): ReactNode {
+  return useIsFocused() && <StatusBar style="dark" />;
+}
+
 export function DashboardScreen(): ReactNode {
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const isFocused = useIsFocused();
   return (
     <>
-      {isFocused && !isWide && <StatusBar style="dark" />}
+      {!isWide && <HeaderStatusBar />}
       <View style={[{ height: useSafeAreaInsets().top }, !isWide && styles.statusBarBackground]} />
       <Screen title={useTranslate()('title')} level="tab" hasHeader={false} maxWidth={MAX_WIDTH}>
         {isWide ? <WideContent /> : <PhoneContent />}

@@ -1,6 +1,6 @@
 import { CASH_FLOWS } from '@libreta/domain';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Button, EmptyState, Text } from '../../ui';
 import { DistributionCard } from './distribution-card';
 import { MonthResultsCard } from './month-results-card';
@@ -16,7 +16,7 @@ interface ReportProps {
   hasHeading: boolean;
 }
 
-export function Report({ report, hasHeading }: ReportProps): ReactNode {
+export const Report = memo(function Report({ report, hasHeading }: ReportProps): ReactNode {
   const t = useTranslate();
   const { totals, previousTotals, topCategories, monthResults, view } = report;
   return (
@@ -49,4 +49,4 @@ export function Report({ report, hasHeading }: ReportProps): ReactNode {
       {CASH_FLOWS.some((flow) => previousTotals[flow] !== 0) && <PeriodComparison report={report} />}
     </>
   );
-}
+});

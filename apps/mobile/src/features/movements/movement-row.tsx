@@ -7,6 +7,7 @@ import {
 } from '@libreta/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import isEqual from 'react-fast-compare';
 import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
@@ -80,6 +81,7 @@ interface MovementRowProps {
   hasDate?: boolean;
 }
 
+/** Compared by value, because an insertion gives each later movement of a query's result a new identity. */
 export const MovementRow = memo(function MovementRow({ movement, hasDate }: MovementRowProps): ReactNode {
   const t = useTranslate();
   const today = useToday();
@@ -97,6 +99,6 @@ export const MovementRow = memo(function MovementRow({ movement, hasDate }: Move
       onPress={() => router.push(getMovementPath(movement))}
     />
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({ amounts: { alignItems: 'flex-end' } });
