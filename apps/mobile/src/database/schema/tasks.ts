@@ -29,6 +29,9 @@ export const tasks = sqliteTable(
     index('tasks_status_date').on(table.deleted, table.status, table.date),
     index('tasks_status_priority').on(table.deleted, table.status, sql`priority desc`, table.date),
     index('tasks_status_completion').on(table.deleted, table.status, table.completedAt),
+    index('tasks_open_series')
+      .on(table.deleted, table.status)
+      .where(sql`repeat <> 'none'`),
     index('tasks_previous')
       .on(table.previousTaskId)
       .where(sql`previous_task_id is not null`),

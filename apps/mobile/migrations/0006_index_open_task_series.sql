@@ -1,0 +1,1 @@
+CREATE INDEX `tasks_open_series` ON `tasks` (`deleted`,`status`) WHERE repeat <> 'none';
