@@ -26,11 +26,17 @@ export interface DeviceLocation {
 }
 
 interface Position {
-  coords: { latitude: number; longitude: number; accuracy: number | null };
+  coords: { latitude: number; longitude: number; accuracy: number | null; speed: number | null };
   timestamp: number;
 }
 
 /** An unknown accuracy becomes 0, which the track filter drops. */
 export function toLocationFix({ coords, timestamp }: Position): LocationFix {
-  return { lat: coords.latitude, lng: coords.longitude, t: Math.round(timestamp), accuracyM: coords.accuracy ?? 0 };
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    t: Math.round(timestamp),
+    accuracyM: coords.accuracy ?? 0,
+    speedMPerS: coords.speed ?? undefined,
+  };
 }

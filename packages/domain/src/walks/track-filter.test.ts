@@ -88,6 +88,34 @@ it('gains no distance from the drift of a stationary phone', () => {
   expect(computeTrackDistance(fixes)).toBe(0);
 });
 
+it('gains no distance in half an hour from a drift of three times the reported accuracy', () => {
+  const fixes = buildFixes(1_800, { stepMs: 1_000 }).map((fix, index) => ({
+    ...fix,
+    ...offsetCoordinates(15 * Math.sin(index / 50), 12 * Math.sin(index / 83) + (index % 97 > 60 ? 6 : 0)),
+  }));
+  expect(computeTrackDistance(fixes)).toBe(0);
+});
+
+it('loses no distance to a wait at each corner', () => {
+  const fixes = [0, 1, 2].flatMap((blockIndex) => {
+    const blockStart = { startM: blockIndex * 103.5, stepMs: 1_000 };
+    return [
+      ...buildFixes(50, { ...blockStart, startMs: blockIndex * 120_000, stepM: 0 }),
+      ...buildFixes(69, { ...blockStart, startMs: blockIndex * 120_000 + 51_000, stepM: 1.5 }),
+    ];
+  });
+  expect(Math.abs(computeTrackDistance(fixes) - 310.5)).toBeLessThan(8);
+});
+
+it('counts laps of a small yard after a rest when the receiver reports a walking speed', () => {
+  const laps = buildFixes(120, { startMs: 61_000, stepMs: 1_000 }).map((fix, index) => ({
+    ...fix,
+    ...offsetCoordinates(1.5 * (12 - Math.abs(12 - (index % 24)))),
+    speedMPerS: 1.5,
+  }));
+  expect(computeTrackDistance([...buildFixes(60, { stepM: 0, stepMs: 1_000 }), ...laps])).toBeCloseTo(180);
+});
+
 it('ignores repeated and out-of-order fixes', () => {
   const fixes = buildFixes(10);
   expect(computeTrackDistance([...fixes.slice(0, 6), fixes[5], fixes[1], ...fixes.slice(6)])).toBeCloseTo(100);

@@ -5,6 +5,8 @@ export interface LocationFix extends Coordinates {
   /** Epoch milliseconds. */
   t: number;
   accuracyM: number;
+  /** The receiver's own measurement, where it reports one. */
+  speedMPerS?: number;
 }
 
 const MAX_ACCURACY_M = 30;
@@ -17,6 +19,13 @@ const MAX_OUTLIER_RUN_MS = 10_000;
 const MIN_RIDE_DISTANCE_M = 2 * MAX_ACCURACY_M;
 /** Above the distance that a bus covers under walking speed while it brakes for a stop and pulls away. */
 const MIN_DISPLACEMENT_AFTER_RIDE_M = 30;
+/** A receiver is stationary once it has gained no distance for this long and for this many fixes. */
+const MIN_STATIONARY_DURATION_MS = 15_000;
+const MIN_STATIONARY_FIX_COUNT = 5;
+/** Above the drift of a stationary receiver that has a poor signal, whatever accuracy it reports. */
+const MIN_STATIONARY_DISPLACEMENT_M = 30;
+/** The reported speed comes from the Doppler shift, which does not drift with the position. */
+const MIN_MOVING_SPEED_M_PER_S = 0.8;
 
 /** A run of consecutive fixes above walking speed. */
 interface Jump {
@@ -35,6 +44,8 @@ export interface TrackState {
   isAnchorRecorded: boolean;
   /** True from the end of a ride until the track gains distance again. */
   isAfterRide: boolean;
+  /** The fixes since the track last gained distance. Absent while there are none. */
+  idleRun?: { startedAtMs: number; fixCount: number };
   jump: Jump | null;
 }
 
@@ -65,12 +76,29 @@ function createEmptyStep(state: TrackState | null): TrackStep {
   return { state, addedDistanceM: 0, addedPoints: [] };
 }
 
+function isStationary({ idleRun, previousFix }: TrackState, { speedMPerS = 0 }: LocationFix): boolean {
+  if (!idleRun || speedMPerS >= MIN_MOVING_SPEED_M_PER_S) return false;
+  return (
+    idleRun.fixCount >= MIN_STATIONARY_FIX_COUNT && previousFix.t - idleRun.startedAtMs >= MIN_STATIONARY_DURATION_MS
+  );
+}
+
+function getMinDisplacementM(state: TrackState, fix: LocationFix): number {
+  if (state.isAfterRide) return MIN_DISPLACEMENT_AFTER_RIDE_M;
+  if (isStationary(state, fix)) return MIN_STATIONARY_DISPLACEMENT_M;
+  return Math.max(MIN_DISPLACEMENT_M, state.anchorFix.accuracyM, fix.accuracyM);
+}
+
 function extendSegment(state: TrackState, fix: LocationFix): TrackStep {
-  const { anchorFix, isAnchorRecorded, isAfterRide } = state;
-  const minDisplacementM = isAfterRide ? MIN_DISPLACEMENT_AFTER_RIDE_M : MIN_DISPLACEMENT_M;
+  const { anchorFix, isAnchorRecorded, idleRun = { startedAtMs: anchorFix.t, fixCount: 0 } } = state;
   const displacementM = computeDistanceM(anchorFix, fix);
-  if (displacementM < Math.max(minDisplacementM, anchorFix.accuracyM, fix.accuracyM)) {
-    return createEmptyStep({ ...state, previousFix: fix, jump: null });
+  if (displacementM < getMinDisplacementM(state, fix)) {
+    return createEmptyStep({
+      ...state,
+      previousFix: fix,
+      idleRun: { ...idleRun, fixCount: idleRun.fixCount + 1 },
+      jump: null,
+    });
   }
   const startPoints = isAnchorRecorded ? [] : [{ ...toWalkPoint(anchorFix), isSegmentStart: true }];
   return {
@@ -90,9 +118,12 @@ function isOutlierRun({ originFix, fixCount }: Jump, lastJumpFix: LocationFix, f
   return fixCount === 1 && !(continuesFromJump && computeDistanceM(originFix, lastJumpFix) >= MIN_RIDE_DISTANCE_M);
 }
 
-function startSegmentAfterJump({ previousFix, isAfterRide }: TrackState, { originFix, fixCount }: Jump): TrackState {
+function startSegmentAfterJump(
+  { previousFix, isAfterRide, idleRun }: TrackState,
+  { originFix, fixCount }: Jump,
+): TrackState {
   const isTrackedRide = fixCount > 1 && computeDistanceM(originFix, previousFix) >= MIN_RIDE_DISTANCE_M;
-  return { ...startSegment(previousFix), isAfterRide: isAfterRide || isTrackedRide };
+  return { ...startSegment(previousFix), isAfterRide: isAfterRide || isTrackedRide, idleRun };
 }
 
 /** Applies the accuracy, speed and displacement filters to one `fix`. A null `state` starts a segment. */
