@@ -1,7 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+  withEntitlementsPlist,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
+// Expo loads this file without transpiling its imports, so a test compares these with the theme's tokens.
 const BRAND_FILL = '#C6F12E';
+const BRAND_TEXT = { light: '#4A6100', dark: '#C9E76B' };
+const DARK_BACKGROUND = '#0B0C0A';
 
 /** Paths of the server's origin that open in the phone app. */
 const APP_LINK_PATHS = ['/auth/app', '/join/'];
@@ -46,6 +56,25 @@ function removeUnusedIosCapabilities(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Colors Android's date and time pickers, alert buttons and selection handles, which are teal by default. */
+function setAndroidAccentColor(config: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+  const name = 'colorAccent';
+  const configWithLightColor = withAndroidColors(config, (colors) => {
+    colors.modResults = Colors.assignColorValue(colors.modResults, { name, value: BRAND_TEXT.light });
+    return colors;
+  });
+  const configWithColors = withAndroidColorsNight(configWithLightColor, (colors) => {
+    colors.modResults = Colors.assignColorValue(colors.modResults, { name, value: BRAND_TEXT.dark });
+    return colors;
+  });
+  return withAndroidStyles(configWithColors, (styles) => {
+    const item = { add: true, parent: Styles.getAppThemeGroup(), name, value: `@color/${name}` };
+    styles.modResults = Styles.assignStylesValue(styles.modResults, item);
+    return styles;
+  });
+}
+
 /** `appDirectory` is the path of this directory from the Expo project that uses the configuration. */
 export function createAppConfig(appDirectory: string, applicationId: string): ExpoConfig {
   const { protocol, hostname: host } = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost');
@@ -53,7 +82,7 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
   const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   const assetsDirectory = `${appDirectory}/assets`;
 
-  return removeUnusedIosCapabilities({
+  const config: ExpoConfig = {
     name: 'Libreta',
     slug: 'libreta',
     scheme: 'libreta',
@@ -110,7 +139,12 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',
-        { image: `${assetsDirectory}/adaptive-icon.png`, imageWidth: 200, backgroundColor: BRAND_FILL },
+        {
+          image: `${assetsDirectory}/adaptive-icon.png`,
+          imageWidth: 200,
+          backgroundColor: BRAND_FILL,
+          dark: { image: `${assetsDirectory}/splash-icon-dark.png`, backgroundColor: DARK_BACKGROUND },
+        },
       ],
       ['expo-notifications', { icon: `${assetsDirectory}/logo.png` }],
       [
@@ -135,7 +169,8 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
       'expo-web-browser',
       '@react-native-community/datetimepicker',
     ],
-  });
+  };
+  return setAndroidAccentColor(removeUnusedIosCapabilities(config));
 }
 
 export default createAppConfig('.', process.env.APPLICATION_ID ?? 'ar.libreta.app');

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, it } from 'vitest';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../scripts/expo-command.mts';
+import { COLORS } from '../ui/theme/tokens';
 
 const { stdout } = await promisify(execFile)(
   process.execPath,
@@ -46,8 +47,25 @@ it('declares only the iOS capabilities that a feature uses, with the location te
     'com.apple.developer.associated-domains': ['applinks:libreta.example', 'webcredentials:libreta.example'],
   });
   expect(infoPlist.UIBackgroundModes).toEqual(['location']);
+  // A build phase of expo-dev-launcher removes its local network text from a release build.
+  expect(
+    Object.keys(infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+  ).toEqual(['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription']);
   expect(config.locales).toEqual({
     en: { ios: { NSLocationWhenInUseUsageDescription: expect.stringContaining('walk') } },
     es: { ios: { NSLocationWhenInUseUsageDescription: expect.stringContaining('caminata') } },
   });
+});
+
+it.each([
+  ['light', 'colors', COLORS.light.brandFill],
+  ['dark', 'colorsNight', COLORS.dark.background],
+])("gives Android's dialogs and splash screen the colors of the %s theme", (colorScheme, modName, splashColor) => {
+  const { android } = config._internal.modResults;
+  const colors = Object.fromEntries(android[modName].resources.color.map(({ $, _: value }) => [$.name, value]));
+  expect(colors).toMatchObject({ colorAccent: COLORS[colorScheme].brandText, splashscreen_background: splashColor });
+  const appTheme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+  expect(appTheme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
 });
