@@ -13,6 +13,7 @@ import {
   startWalk,
   updateActiveWalk,
 } from './active-walk-store';
+import { createFixQueue } from './fix-queue';
 import { createHeadlessRecorder } from './headless-recorder';
 
 const testServer = await createTestServer();
@@ -66,6 +67,44 @@ it('bounds the live route, and leaves no point behind after a discard', async ()
   await startWalk(device, randomUUID());
   await finishWalk(device);
   expect(await device.listRecords('walks')).toMatchObject([{ distanceM: 0, points: [] }]);
+});
+
+function createMemoryBackup() {
+  let storedFixes = [];
+  return {
+    readFixes: async () => storedFixes,
+    writeFixes: async (fixes) => void (storedFixes = structuredClone(fixes)),
+    removeFixes: async () => void (storedFixes = []),
+  };
+}
+
+it('commits a burst of fixes in one transaction', async () => {
+  const { database } = (await createRecordingDevice()).device;
+  const onCommit = vi.fn();
+  database.subscribeToChanges(onCommit);
+  const queue = createFixQueue(database, createMemoryBackup());
+  await Promise.all(advanceWalk(60).map((fix) => queue.addFixes([fix])));
+  expect(onCommit).toHaveBeenCalledTimes(1);
+  expect(await readLiveRoute(database.reader)).toHaveLength(61);
+});
+
+it('keeps uncommitted fixes across a failed write and a restart, and counts each once', async () => {
+  const { database } = (await createRecordingDevice()).device;
+  const backup = createMemoryBackup();
+  const queue = createFixQueue(database, backup);
+  const addFixesWithFailure = (fixes) => {
+    vi.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('disk full'));
+    return expect(queue.addFixes(fixes)).rejects.toThrow('disk full');
+  };
+  const fixes = advanceWalk(30);
+  await addFixesWithFailure(fixes.slice(0, 10));
+  await queue.addFixes(fixes.slice(10, 15));
+  await addFixesWithFailure(fixes.slice(12, 25));
+  queue.backUpFixes();
+
+  await createFixQueue(database, backup).addFixes(fixes.slice(25));
+  expect(await readActiveWalk(database.reader)).toMatchObject({ pointCount: 31, distanceM: expect.closeTo(300) });
+  expect(await backup.readFixes()).toEqual([]);
 });
 
 it('records without the app, and stops the updates once paused or signed out', async () => {

@@ -14,6 +14,8 @@ import { activeWalk, activeWalkPoints, type LocalDatabase, type Reader, type Tra
 import { writeRecords, type Replica } from '../../sync';
 
 const MAX_LIVE_POINT_COUNT = 600;
+/** Keeps a statement under SQLite's limit of 32,766 parameters. */
+const MAX_INSERT_ROW_COUNT = 1_000;
 
 export async function readActiveWalk(reader: Reader): Promise<ActiveWalk | null> {
   const [walk] = await reader.select().from(activeWalk);
@@ -51,24 +53,28 @@ export function updateActiveWalk(
   });
 }
 
-/** Commits `fixes` together with the filter's state. Resolves to whether a walk is still recording. */
-export function recordFixes(database: LocalDatabase, fixes: readonly LocationFix[]): Promise<boolean> {
-  return database.runTransaction(async (transaction) => {
-    let walk = await readActiveWalk(transaction);
-    if (!walk?.interval) return false;
-    for (const fix of fixes) {
-      const firstPointIndex = walk.pointCount;
-      const step = addFixToWalk(walk, fix);
-      const segmentIndex = step.walk.segmentCount - 1;
-      for (const [offset, { lat, lng, t }] of step.addedPoints.entries()) {
-        const pointIndex = firstPointIndex + offset;
-        await transaction.insert(activeWalkPoints).values({ pointIndex, segmentIndex, lat, lng, t });
-      }
-      walk = step.walk;
+/** Stores the points that `fixes` add, with the filter's state. Resolves to whether a walk is still recording. */
+export async function applyFixes(transaction: Transaction, fixes: readonly LocationFix[]): Promise<boolean> {
+  let walk = await readActiveWalk(transaction);
+  if (!walk?.interval) return false;
+  const rows: (typeof activeWalkPoints.$inferInsert)[] = [];
+  for (const fix of fixes) {
+    const step = addFixToWalk(walk, fix);
+    for (const [offset, { lat, lng, t }] of step.addedPoints.entries()) {
+      rows.push({ pointIndex: walk.pointCount + offset, segmentIndex: step.walk.segmentCount - 1, lat, lng, t });
     }
-    await transaction.update(activeWalk).set(walk);
-    return walk.interval !== null;
-  });
+    walk = step.walk;
+  }
+  for (let index = 0; index < rows.length; index += MAX_INSERT_ROW_COUNT) {
+    await transaction.insert(activeWalkPoints).values(rows.slice(index, index + MAX_INSERT_ROW_COUNT));
+  }
+  await transaction.update(activeWalk).set(walk);
+  return walk.interval !== null;
+}
+
+/** Runs `applyFixes` in a transaction of its own. */
+export function recordFixes(database: LocalDatabase, fixes: readonly LocationFix[]): Promise<boolean> {
+  return database.runTransaction((transaction) => applyFixes(transaction, fixes));
 }
 
 async function clearActiveWalk(transaction: Transaction): Promise<void> {
