@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { buildFixes, offsetCoordinates } from '../support/tracks';
-import { pressDialogButton } from './support/actions';
 import { expect, signIn, test } from './support/fixtures';
+import { activateWithKeyboard } from './support/keyboard';
 import { deliverFixes, installPositionSimulator, waitForWatchCount } from './support/simulated-positions';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
+/** Every flow in this file uses the keyboard alone. */
+function pressButton(scope, name) {
+  return activateWithKeyboard(scope.getByRole('button', { name, exact: true }));
 }
 
 function setAccuracy(context, accuracy) {
@@ -39,7 +40,7 @@ test('denied, unavailable and approximate location each get an explanation and a
   await expect(page.getByRole('button', { name: 'Try again' })).toBeHidden();
 
   await pressButton(page, 'Stop');
-  await pressDialogButton(page, 'Save a walk with no distance?', 'Discard');
+  await pressButton(page.getByRole('dialog', { name: 'Save a walk with no distance?' }), 'Discard');
   await expect(page.getByText('No walks yet')).toBeVisible();
 });
 
@@ -61,8 +62,12 @@ test('a walk survives reloads and other screens, then syncs, exports and is dele
   await expect(page.getByTestId('live-distance')).toHaveText('0.60 km');
   await expect(page.getByRole('img', { name: 'Map of the route' })).toBeVisible();
   await page.goto('/more');
+  await waitForWatchCount(page, 1);
+  // SQLite's worker receives no more statements, so these fixes are still queued at the reload.
+  await page.evaluate(() => (Worker.prototype.postMessage = () => undefined));
   await deliverFixes(page, fixes.slice(7));
-  await page.getByRole('link', { name: /Walk in progress/ }).click();
+  await page.reload();
+  await activateWithKeyboard(page.getByRole('link', { name: /Walk in progress/ }));
   await pressButton(page, 'Pause');
   await waitForWatchCount(page, 0);
 
@@ -89,9 +94,10 @@ test('a walk survives reloads and other screens, then syncs, exports and is dele
 
   await pressButton(page, 'Back');
   await expect(page.getByTestId('week-distance')).toHaveText('1.50 km');
-  await page.getByTestId('walk-row').click();
+  await expect(page.getByRole('heading', { name: /\d{4} · 1\.50\skm/ })).toBeVisible();
+  await activateWithKeyboard(page.getByTestId('walk-row'));
   await pressButton(page, 'Delete');
-  await pressDialogButton(page, 'Delete this walk?', 'Delete');
+  await pressButton(page.getByRole('dialog', { name: 'Delete this walk?' }), 'Delete');
   await expect(page.getByText('No walks yet')).toBeVisible();
   await expect.poll(() => user.pullRecords('walks')).toMatchObject([{ deleted: true, points: [], previewPoints: [] }]);
 });

@@ -12,10 +12,11 @@ import {
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatNumber, useCommonTranslate } from '../../i18n';
 import type { LocationProblem } from '../../platform/location.types';
 import { useAccount } from '../../state';
-import { askChoice, Button, Notice, Row, runAction, type ColorToken } from '../../ui';
+import { askChoice, Button, Notice, Row, runAction, useFontScale, type ColorToken } from '../../ui';
 import { discardWalk, finishWalk, readActiveWalk, updateActiveWalk } from './active-walk-store';
 import { LocationProblemCard } from './location-problem-card';
 import { RouteMap } from './map/route-map';
@@ -25,8 +26,9 @@ import type { LocationAccessState } from './use-location-access';
 import { WalkStats } from './walk-stats';
 
 const NO_POINTS: WalkPoint[] = [];
-/** The share of the window's height that leaves the numbers and the buttons in view. */
-const MAP_HEIGHT_RATIO = 0.42;
+/** The header, the numbers and the buttons. The map takes the rest of the window, which puts the buttons by the thumb. */
+const SURROUNDING_HEIGHT = 330;
+const MAP_HEIGHTS = { min: 200, max: 560 };
 const STATUS_COLORS: Record<RecordingStatus, ColorToken> = {
   recording: 'success',
   paused: 'textSecondary',
@@ -47,6 +49,12 @@ function useNowMs(): number {
     return () => clearInterval(timer);
   }, [getDeviceNowMs]);
   return nowMs;
+}
+
+function useMapHeight(): number {
+  const { top, bottom } = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - top - bottom - SURROUNDING_HEIGHT * useFontScale();
+  return Math.round(Math.min(Math.max(freeHeight, MAP_HEIGHTS.min), MAP_HEIGHTS.max));
 }
 
 function findProblem({ access, problem }: LocationAccessState, status: RecordingStatus): LocationProblem | undefined {
@@ -104,7 +112,7 @@ export function LiveWalk({ walk, location }: LiveWalkProps): ReactNode {
   const status = getRecordingStatus(walk, nowMs);
   const problem = findProblem(location, status);
   const points = useLiveRoute().data;
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const mapHeight = useMapHeight();
   const isWaiting = status === 'waiting' || status === 'approximate';
   return (
     <>

@@ -4,6 +4,7 @@ import { and, count, desc, gte, sql } from 'drizzle-orm';
 import { activeWalk, activeWalkPoints, isLive, walks } from '../../database';
 import { createPage, definePagedQuery, defineQuery, defineRecordQuery } from '../../state';
 import { readActiveWalk, readLiveRoute } from './active-walk-store';
+import { getWalkMonth } from './walk-format';
 
 const PAGE_SIZE = 30;
 
@@ -50,4 +51,15 @@ export const useWeekTotals = defineQuery('walkWeekTotals', [walks], async ({ dat
     .from(walks)
     .where(and(isLive(walks), gte(walks.startedAt, startOfISOWeek(toLocalDate(today)).toISOString())));
   return totals ?? { walkCount: 0, distanceM: 0, durationS: 0 };
+});
+
+/** Meters by month key. It groups outside SQL, so that its months are those of the list's sections. */
+export const useDistanceByMonth = defineQuery('walkDistanceByMonth', [walks], async ({ database }) => {
+  const { startedAt, distanceM } = walks;
+  const distanceByMonth: Record<string, number> = {};
+  for (const walk of await database.reader.select({ startedAt, distanceM }).from(walks).where(isLive(walks))) {
+    const month = getWalkMonth(walk);
+    distanceByMonth[month] = (distanceByMonth[month] ?? 0) + walk.distanceM;
+  }
+  return distanceByMonth;
 });

@@ -4,22 +4,15 @@ import type { ReactNode } from 'react';
 import { useCommonTranslate, useDateFormatter } from '../../i18n';
 import { shareFile } from '../../platform/files';
 import { useAccount, useToday } from '../../state';
-import { writeRecords, type Replica } from '../../sync';
 import { Button, confirmDestructiveAction, MissingState, QueryView, runAction, Screen } from '../../ui';
 import { RouteMap } from './map/route-map';
+import { deleteWalk } from './mutations';
 import { useStoredWalk } from './queries';
 import { useTranslate } from './translations';
 import { formatTimeOfDay, getWalkDate } from './walk-format';
 import { WalkStats } from './walk-stats';
 
 const MAP_HEIGHT = 360;
-
-/** The tombstone drops the route, so that no replica keeps where the user walked. */
-function deleteWalk(replica: Replica, id: string): Promise<void> {
-  return writeRecords(replica, (writer) =>
-    writer.updateRecord('walks', id, { deleted: true, points: [], previewPoints: [] }),
-  );
-}
 
 function exportWalk(walk: Walk): Promise<void> {
   return shareFile({

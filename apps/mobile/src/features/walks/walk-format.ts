@@ -1,4 +1,4 @@
-import { computePace, toCalendarDate, type CalendarDate } from '@libreta/domain';
+import { computePace, getMonthKey, toCalendarDate, type CalendarDate } from '@libreta/domain';
 import { format } from 'date-fns/format';
 import { formatNumber } from '../../i18n';
 
@@ -19,6 +19,13 @@ export function formatDuration(durationS: number): string {
   return hours > 0 ? `${hours}:${padDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+/** Returns `53 min` or `1 h 5 min`, which cannot be mistaken for a time of day or a pace beside it. */
+export function formatRoundedDuration(durationS: number): string {
+  const minuteCount = Math.max(1, Math.round(durationS / 60));
+  const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60];
+  return [hours > 0 && `${hours}\u00A0h`, minutes > 0 && `${minutes}\u00A0min`].filter(Boolean).join('\u00A0');
+}
+
 export function formatPace(distanceM: number, durationS: number): string {
   // Rounded like a stored walk, so that the pace does not change on saving.
   const secondsPerKilometer = computePace(Math.round(distanceM), Math.floor(durationS));
@@ -31,4 +38,8 @@ export function formatTimeOfDay(timestamp: string): string {
 
 export function getWalkDate({ startedAt }: { startedAt: string }): CalendarDate {
   return toCalendarDate(new Date(startedAt));
+}
+
+export function getWalkMonth(walk: { startedAt: string }): string {
+  return getMonthKey(getWalkDate(walk));
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Column, LargeQuantity, Row, Text, type ColorToken } from '../../ui';
 import { useTranslate } from './translations';
 import { formatDuration, formatKilometers, formatPace } from './walk-format';
@@ -14,7 +15,7 @@ interface WalkStatsProps {
 
 function Statistic({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Column accessible isFlexible>
+    <Column accessible style={styles.statistic}>
       <Text variant="footnote" color="textSecondary">
         {label}
       </Text>
@@ -35,10 +36,12 @@ export function WalkStats({ caption, captionColor, distanceM, durationS, testID 
         </Text>
         <LargeQuantity value={formatKilometers(distanceM)} unit="km" testID={testID} />
       </Column>
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <Statistic label={t('time')} value={formatDuration(durationS)} />
         <Statistic label={t('pace')} value={formatPace(distanceM, durationS)} />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ statistic: { minWidth: '45%', maxWidth: '100%' } });

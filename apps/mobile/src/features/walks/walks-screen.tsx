@@ -1,90 +1,49 @@
-import { getMonthKey } from '@libreta/domain';
-import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { capitalizeText, useDateFormatter } from '../../i18n';
-import { useAccount, useToday } from '../../state';
-import { Button, EmptyState, ListRow, PagedList, QueryView, runAction, Screen, Text } from '../../ui';
-import { startWalk } from './active-walk-store';
+import { PagedList, QueryView, Screen } from '../../ui';
 import { LiveWalk } from './live-walk';
-import { LocationProblemCard } from './location-problem-card';
-import { RouteThumbnail } from './map/route-thumbnail';
-import { useActiveWalk, useWalkPages, useWalkPhase, useWeekTotals, type ListedWalk } from './queries';
+import { useActiveWalk, useDistanceByMonth, useWalkPages } from './queries';
+import { StartPanel } from './start-panel';
 import { useTranslate } from './translations';
-import { useLocationAccess, type LocationAccessState } from './use-location-access';
-import { formatDistance, formatDuration, formatPace, formatTimeOfDay, getWalkDate } from './walk-format';
-import { WalkStats } from './walk-stats';
-
-function WeekOverview({ problem, requestAccess }: LocationAccessState): ReactNode {
-  const t = useTranslate();
-  const account = useAccount();
-  const startRecording = async (): Promise<unknown> => (await requestAccess()) && startWalk(account, randomUUID());
-  return (
-    <>
-      <QueryView query={useWeekTotals(useToday())}>
-        {({ walkCount, ...totals }) => (
-          <WalkStats {...totals} testID="week-distance" caption={t('weekCaption', { count: walkCount })} />
-        )}
-      </QueryView>
-      {problem ? (
-        <LocationProblemCard problem={problem} requestAccess={requestAccess} />
-      ) : (
-        <Button label={t('start')} icon="play" onPress={() => runAction(startRecording)} />
-      )}
-    </>
-  );
-}
+import { useLocationAccess } from './use-location-access';
+import { formatDistance, getWalkMonth } from './walk-format';
+import { WalkRow } from './walk-row';
 
 /** Holds the queries that change with every fix, so that the history below does not render with them. */
-function RecorderPanel(): ReactNode {
+function RecorderPanel({ hasHistory }: { hasHistory: boolean | undefined }): ReactNode {
   const location = useLocationAccess();
   return (
     <QueryView query={useActiveWalk()}>
-      {(walk) => (walk ? <LiveWalk walk={walk} location={location} /> : <WeekOverview {...location} />)}
+      {(walk) =>
+        walk ? (
+          <LiveWalk walk={walk} location={location} />
+        ) : (
+          hasHistory !== undefined && <StartPanel location={location} hasHistory={hasHistory} />
+        )
+      }
     </QueryView>
   );
 }
 
-function NoWalksState(): ReactNode {
-  const t = useTranslate();
-  if (useWalkPhase().data !== 'idle') return null;
-  return <EmptyState icon="walk-outline" title={t('emptyTitle')} message={t('emptyMessage')} />;
-}
-
-function WalkRow({ walk }: { walk: ListedWalk }): ReactNode {
-  const day = useDateFormatter().formatDay(getWalkDate(walk), useToday());
-  return (
-    <ListRow
-      testID="walk-row"
-      role="link"
-      leading={<RouteThumbnail points={walk.previewPoints} />}
-      title={`${day}, ${formatTimeOfDay(walk.startedAt)}`}
-      subtitle={`${formatDuration(walk.durationS)} · ${formatPace(walk.distanceM, walk.durationS)}`}
-      value={
-        <Text variant="heading" isTabular>
-          {formatDistance(walk.distanceM)}
-        </Text>
-      }
-      onPress={() => router.push(`/walks/${walk.id}`)}
-    />
-  );
-}
-
-function getWalkMonth(walk: ListedWalk): string {
-  return getMonthKey(getWalkDate(walk));
-}
-
 export function WalksScreen(): ReactNode {
   const { formatDate } = useDateFormatter();
+  const query = useWalkPages();
+  const distanceByMonth = useDistanceByMonth().data;
+  const formatMonthTitle = (month: string): string => {
+    const name = capitalizeText(formatDate(`${month}-01`, 'monthYear'));
+    const distanceM = distanceByMonth?.[month];
+    return distanceM === undefined ? name : `${name} · ${formatDistance(distanceM)}`;
+  };
   return (
     <Screen title={useTranslate()('title')} level="section" isScrollable={false}>
       <PagedList
-        query={useWalkPages()}
-        header={<RecorderPanel />}
+        query={query}
+        header={<RecorderPanel hasHistory={query.error ? true : query.data && query.data.length > 0} />}
         renderRow={(walk) => <WalkRow walk={walk} />}
         getSectionKey={getWalkMonth}
-        formatSectionTitle={(month) => capitalizeText(formatDate(`${month}-01`, 'monthYear'))}
-        emptyState={<NoWalksState />}
+        formatSectionTitle={formatMonthTitle}
+        // `StartPanel` draws the empty state, around its button.
+        emptyState={<></>}
       />
     </Screen>
   );

@@ -30,12 +30,12 @@ export const RouteMap = memo(function RouteMap({ points, height, emptyText, isLi
   return (
     <View
       testID="route-map"
-      style={[styles.frame, { height }]}
+      style={[styles.frame, { minHeight: height }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {route && <RouteLayer {...route} isLive={isLive} />}
       {points.length === 0 && (
-        <Column isFlexible gap="sm" style={styles.emptyContent}>
+        <Column gap="sm" style={styles.emptyContent}>
           <Icon name="navigate-outline" size={28} color="textTertiary" />
           <Text variant="secondary" color="textSecondary" style={styles.emptyText}>
             {emptyText}
@@ -48,6 +48,6 @@ export const RouteMap = memo(function RouteMap({ points, height, emptyText, isLi
 
 const useStyles = defineStyles((colors) => ({
   frame: { borderRadius: RADII.card, backgroundColor: colors.surface, overflow: 'hidden' },
-  emptyContent: { alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
+  emptyContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
   emptyText: { textAlign: 'center' },
 }));

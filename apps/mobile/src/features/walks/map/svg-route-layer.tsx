@@ -11,6 +11,8 @@ import { chooseScaleBar, type Size } from './viewport';
 const MAX_SCALE_BAR_WIDTH = 96;
 const MARKER_SIZE = 14;
 const LEGEND_INSET = SPACING.lg;
+/** Larger text would cover the route. */
+const LEGEND_TEXT_PROPS = { variant: 'caption', color: 'textSecondary', maxFontSizeMultiplier: 1.2 } as const;
 
 /** Returns grid lines `cellSize` apart, aligned with the scale bar. */
 function buildGridPath({ width, height }: Size, cellSize: number): string {
@@ -43,7 +45,7 @@ export function SvgRouteLayer({ points, viewport, isLive }: RouteLayerProps): Re
       })}
       <Row isSpread style={styles.legend}>
         <View>
-          <Text variant="caption" color="textSecondary" testID="scale-bar">
+          <Text {...LEGEND_TEXT_PROPS} testID="scale-bar">
             {distanceM < 1_000 ? `${formatNumber(distanceM)} m` : `${formatNumber(distanceM / 1_000)} km`}
           </Text>
           <View style={[styles.scaleBar, { width: barWidth }]} />
@@ -52,9 +54,7 @@ export function SvgRouteLayer({ points, viewport, isLive }: RouteLayerProps): Re
           {markers.map(({ label, style }) => (
             <Row key={label} gap="xs">
               <View style={style} />
-              <Text variant="caption" color="textSecondary">
-                {label}
-              </Text>
+              <Text {...LEGEND_TEXT_PROPS}>{label}</Text>
             </Row>
           ))}
         </Row>
