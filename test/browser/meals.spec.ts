@@ -2,6 +2,7 @@ import { addDaysToDate } from '@libreta/domain';
 import { buildMealEntry } from '../support/records';
 import { pressDialogButton } from './support/actions';
 import { expect, getToday, signIn, test } from './support/fixtures';
+import { activateWithKeyboard, fillWithKeyboard } from './support/keyboard';
 
 test('a day is logged by copying, editing, searching and deleting', async ({ page, user }) => {
   const yesterdayEntry = { date: addDaysToDate(getToday(), -1), source: 'search', grams: 100, kcalPer100g: 250 };
@@ -10,10 +11,10 @@ test('a day is logged by copying, editing, searching and deleting', async ({ pag
   const dayTotal = page.getByTestId('day-calories');
   await expect(dayTotal).toHaveText('0 kcal');
   await page.getByRole('button', { name: /Copy from yesterday/ }).click();
-  await page.getByRole('button', { name: /^Tarta/ }).click();
+  await page.getByRole('link', { name: /^Tarta/ }).click();
   await page.getByLabel('Grams').fill('150');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('button', { name: /^Tarta/ })).toContainText('375 kcal');
+  await expect(page.getByRole('link', { name: /^Tarta/ })).toContainText('375 kcal');
   await expect(dayTotal).toHaveText('375 kcal');
 
   await page.getByRole('button', { name: 'Add food: Breakfast' }).click();
@@ -28,7 +29,7 @@ test('a day is logged by copying, editing, searching and deleting', async ({ pag
   await page.getByRole('button', { name: 'Previous day' }).click();
   await expect(dayTotal).toHaveText('250 kcal');
   await page.getByRole('radio', { name: /510/ }).click();
-  await page.getByRole('button', { name: /^Tarta 150/ }).click();
+  await page.getByRole('link', { name: /^Tarta 150/ }).click();
   await pressDialogButton(page, 'Edit food', 'Delete');
   await pressDialogButton(page, 'Delete “Tarta”?', 'Delete');
   await expect(dayTotal).toHaveText('135 kcal');
@@ -47,7 +48,7 @@ test('a slow, failing or offline search offers manual entry and the recent foods
   await searchBox.fill('slow');
   await expect(failureNotice).toBeVisible();
   await searchBox.fill('milanesa');
-  await expect(page.getByTestId('food-row').first()).toContainText(/approximate.*≈/);
+  await expect(page.getByTestId('food-row').first()).toContainText('≈');
   await searchBox.fill('Guiso de la abuela');
   await expect(failureNotice).toBeVisible();
 
@@ -72,4 +73,43 @@ test('a slow, failing or offline search offers manual entry and the recent foods
   await page.getByLabel('Grams (optional)').fill('200');
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('day-calories')).toHaveText('720 kcal');
+});
+
+test('several foods are logged in one visit, edited and deleted with the keyboard alone', async ({ page, user }) => {
+  const date = addDaysToDate(getToday(), -2);
+  await user.seedRecords({
+    mealEntries: [buildMealEntry({ date }), buildMealEntry({ date: addDaysToDate(date, -1), name: 'Flan', kcal: 200 })],
+  });
+  await signIn(page, user, '/meals');
+  const activateControl = (role, name) => activateWithKeyboard(page.getByRole(role, { name, exact: true }).last());
+  await activateControl('button', 'Add food: Lunch');
+  await activateControl('radio', 'Snack');
+  for (const [name, addedCount] of [
+    ['Flan', 1],
+    ['Tarta', 2],
+    ['Tarta', 1],
+  ]) {
+    await activateControl('checkbox', `Add ${name}`);
+    await expect(page.getByRole('button', { name: `Done · ${addedCount}` })).toBeVisible();
+    await expect(page.getByTestId('recent-food-row')).toHaveText([/Tarta/, /Flan/]);
+  }
+  await fillWithKeyboard(page.getByRole('searchbox'), 'manzana');
+  await activateControl('checkbox', 'Add Apple');
+  await expect(page.getByRole('button', { name: 'Done · 2' })).toBeVisible();
+  // The row of a food that was just logged edits that entry.
+  await activateWithKeyboard(page.getByTestId('food-row').first());
+  await fillWithKeyboard(page.getByLabel('Grams'), '100\n');
+  await expect(page.getByTestId('meal-snack').getByRole('link')).toHaveText([/Flan200/, /Apple100\sg52/]);
+
+  await activateControl('link', /^Flan/);
+  await activateControl('button', 'Delete');
+  await activateWithKeyboard(
+    page.getByRole('dialog', { name: 'Delete “Flan”?' }).getByRole('button', { name: 'Delete' }),
+  );
+  await expect(page.getByTestId('day-calories')).toHaveText('52 kcal');
+  await page.setViewportSize({ width: 320, height: 568 });
+  const earlierDay = page.getByRole('radio', { name: /250/ });
+  await activateWithKeyboard(earlierDay);
+  await expect(page.getByTestId('day-calories')).toHaveText('250 kcal');
+  expect((await earlierDay.boundingBox()).width).toBeGreaterThanOrEqual(44);
 });

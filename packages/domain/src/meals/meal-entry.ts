@@ -29,3 +29,7 @@ export const mealEntryDefinition = {
   schema: mealEntrySchema,
   defaults: { grams: null, foodId: null, kcalPer100g: null },
 } satisfies EntityDefinition<MealEntry>;
+
+export function sumKcal(entries: readonly MealEntry[]): number {
+  return entries.reduce((total, { kcal }) => total + kcal, 0);
+}

@@ -1,4 +1,4 @@
-import { getDraftKcal, getMealDraftSchema, isApproximateFood, MEALS, parseQuantity } from '@libreta/domain';
+import { getDraftKcal, getMealDraftSchema, isApproximateFood, parseQuantity } from '@libreta/domain';
 import { useState, type ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
 import { useAccount, useRecordId, useToday } from '../../state';
@@ -8,13 +8,13 @@ import {
   DateRow,
   FormScreen,
   ListGroup,
-  SegmentedControl,
   Text,
   TextButton,
   TextField,
   useForm,
 } from '../../ui';
 import type { FoodSelection } from './food-selection';
+import { MealControl } from './meal-control';
 import { formatKcal, toQuantityText } from './meal-format';
 import { deleteMealEntries, saveMealEntry, type MealSlot } from './mutations';
 import { PortionPicker } from './portion-picker';
@@ -70,11 +70,7 @@ export function EntryForm({ selection, date, meal, entryId, onChangeFood }: Entr
       submitLabel={kcal === null ? undefined : `${tCommon('save')} · ${formatKcal(kcal, foodId)}`}
       onDelete={entryId ? confirmAndDelete : undefined}
     >
-      <SegmentedControl
-        label={t('meal')}
-        options={MEALS.map((value) => ({ value, label: t(value) }))}
-        {...form.getFieldProps('meal')}
-      />
+      <MealControl {...form.getFieldProps('meal')} />
       <TextField label={tCommon('name')} autoFocus={name === ''} {...form.getFieldProps('name')} />
       {kcalPer100g === null && (
         <TextField

@@ -8,17 +8,32 @@ import type { FoodSelection } from './food-selection';
 import { useStoredMealEntry } from './queries';
 import { useTranslate } from './translations';
 import { useDateParam } from './use-date-param';
+import { useQuickAdd } from './use-quick-add';
 
 export function NewMealEntryScreen(): ReactNode {
   const date = useDateParam();
   const params = useLocalSearchParams();
-  const [meal] = useState(() => MEALS.find((value) => value === params.meal) ?? suggestMeal(new Date().getHours()));
+  const [meal, setMeal] = useState(
+    () => MEALS.find((value) => value === params.meal) ?? suggestMeal(new Date().getHours()),
+  );
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<FoodSelection | null>(null);
+  const quickAdd = useQuickAdd({ date, meal });
   return selection ? (
-    <EntryForm selection={selection} date={date} meal={meal} onChangeFood={() => setSelection(null)} />
+    <EntryForm
+      selection={selection}
+      date={date}
+      meal={meal}
+      entryId={quickAdd.findEntryId(selection)}
+      onChangeFood={() => setSelection(null)}
+    />
   ) : (
-    <FoodSearch searchText={searchText} onSearchTextChange={setSearchText} onSelect={setSelection} />
+    <FoodSearch
+      searchField={{ value: searchText, onChange: setSearchText }}
+      mealField={{ value: meal, onChange: setMeal }}
+      quickAdd={quickAdd}
+      onSelect={setSelection}
+    />
   );
 }
 

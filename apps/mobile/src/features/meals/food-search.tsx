@@ -1,26 +1,27 @@
-import { computeKcal, isApproximateFood, MAX_FOOD_QUERY_LENGTH, type Food } from '@libreta/domain';
-import type { ReactNode } from 'react';
+import { MAX_FOOD_QUERY_LENGTH, type Meal, type MealEntry } from '@libreta/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCommonTranslate, useLanguage } from '../../i18n';
 import {
   Button,
   Column,
-  ListGroup,
-  ListRow,
+  ErrorNotice,
+  goBack,
   LoadingIndicator,
   ModalScreen,
   Notice,
-  QueryView,
+  Row,
   SearchField,
-  Section,
   Text,
   useDebouncedValue,
   useIsWideLayout,
+  type FieldProps,
 } from '../../ui';
-import { EntryRow } from './entry-row';
-import { createFoodSelection, createManualSelection, type FoodSelection } from './food-selection';
-import { formatGrams, formatKcal } from './meal-format';
+import { createDefaultServing, createManualSelection } from './food-selection';
+import { MealControl } from './meal-control';
 import { useFoodSearch, useRecentFoods } from './queries';
 import { filterByName } from './read-meals';
+import { ServingList, type ServingActions } from './serving-list';
 import { useTranslate } from './translations';
 
 const SEARCH_DELAY_MS = 200;
@@ -30,28 +31,11 @@ const MAX_MATCHING_RECENT_COUNT = 3;
 /** Limits how far the search field of a centered dialog moves as the results change. */
 const DIALOG_LIST_MIN_HEIGHT = 520;
 
-interface FoodListProps {
+interface FoodListProps extends ServingActions {
   searchText: string;
-  onSelect: (selection: FoodSelection) => void;
 }
 
-function FoodRow({ food, onSelect }: { food: Food } & Pick<FoodListProps, 'onSelect'>): ReactNode {
-  const t = useTranslate();
-  const [portion] = food.portions;
-  const grams = portion?.grams ?? 100;
-  const details = [portion?.label, formatGrams(grams), isApproximateFood(food.id) && t('approximate')];
-  return (
-    <ListRow
-      testID="food-row"
-      title={food.name}
-      subtitle={details.filter(Boolean).join(' · ')}
-      value={formatKcal(computeKcal(food.kcalPer100g, grams), food.id)}
-      onPress={() => onSelect(createFoodSelection(food))}
-    />
-  );
-}
-
-function SearchResults({ searchText, onSelect }: FoodListProps): ReactNode {
+function SearchResults({ searchText, ...actions }: FoodListProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const query = { q: useDebouncedValue(searchText, SEARCH_DELAY_MS), language: useLanguage() };
@@ -62,72 +46,78 @@ function SearchResults({ searchText, onSelect }: FoodListProps): ReactNode {
   if (error || !foods) return <LoadingIndicator />;
   if (foods.length === 0) return <Notice message={t('noMatches')} />;
   return (
-    <Section title={t('results')}>
-      <ListGroup>
-        {foods.map((food) => (
-          <FoodRow key={food.id} food={food} onSelect={onSelect} />
-        ))}
-      </ListGroup>
-    </Section>
+    <>
+      <ServingList title={t('results')} servings={foods.map(createDefaultServing)} {...actions} />
+      <Text variant="footnote" color="textSecondary">
+        {t('dataCredit')}
+      </Text>
+    </>
   );
 }
 
-function RecentFoods({ searchText, onSelect }: FoodListProps): ReactNode {
+function RecentFoods({ searchText, ...actions }: FoodListProps): ReactNode {
   const t = useTranslate();
+  const { data, error, isFetching, refetch } = useRecentFoods();
+  // Read once, because logging a food would move its row to the top, away from the finger.
+  const [recentEntries, setRecentEntries] = useState<MealEntry[]>();
+  if (!recentEntries) {
+    if (data && !isFetching) setRecentEntries(data);
+    return <ErrorNotice error={error} onRetry={refetch} />;
+  }
   const maxCount = searchText ? MAX_MATCHING_RECENT_COUNT : MAX_RECENT_COUNT;
   return (
-    <QueryView query={useRecentFoods()}>
-      {(recentEntries) => {
-        const entries = filterByName(recentEntries, searchText).slice(0, maxCount);
-        if (entries.length === 0) return null;
-        return (
-          <Section title={t('recent')}>
-            <ListGroup>
-              {entries.map((entry) => (
-                <EntryRow key={entry.id} entry={entry} onPress={() => onSelect(entry)} />
-              ))}
-            </ListGroup>
-          </Section>
-        );
-      }}
-    </QueryView>
+    <ServingList
+      title={t('recent')}
+      servings={filterByName(recentEntries, searchText).slice(0, maxCount)}
+      {...actions}
+    />
   );
 }
 
-interface FoodSearchProps extends FoodListProps {
-  onSearchTextChange: (searchText: string) => void;
+interface FoodSearchProps extends ServingActions {
+  searchField: FieldProps<string>;
+  mealField: FieldProps<Meal>;
 }
 
-export function FoodSearch({ searchText, onSearchTextChange, onSelect }: FoodSearchProps): ReactNode {
+export function FoodSearch({ searchField, mealField, ...actions }: FoodSearchProps): ReactNode {
   const t = useTranslate();
+  const tCommon = useCommonTranslate();
   const isWide = useIsWideLayout();
-  const listProps = { searchText: searchText.trim(), onSelect };
-  return (
-    <ModalScreen
-      title={t('addFood')}
-      footer={
+  const searchText = searchField.value.trim();
+  const { addedCount, error } = actions.quickAdd;
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Row gap="sm" isWrapping>
         <Button
           label={t('enterManually')}
-          icon="create-outline"
+          icon={addedCount > 0 ? undefined : 'create-outline'}
           variant="secondary"
-          onPress={() => onSelect(createManualSelection(searchText))}
+          containerStyle={styles.footerButton}
+          onPress={() => actions.onSelect(createManualSelection(searchText))}
         />
-      }
-    >
-      <SearchField
-        autoFocus
-        label={t('searchFoods')}
-        maxLength={MAX_FOOD_QUERY_LENGTH}
-        value={searchText}
-        onChange={onSearchTextChange}
-      />
-      <Column gap="lg" style={isWide && { minHeight: DIALOG_LIST_MIN_HEIGHT }}>
-        <RecentFoods {...listProps} />
-        {listProps.searchText !== '' && <SearchResults {...listProps} />}
-        <Text variant="footnote" color="textSecondary">
-          {t(listProps.searchText ? 'dataCredit' : 'searchHint')}
-        </Text>
+        {addedCount > 0 && (
+          <Button label={`${tCommon('done')} · ${addedCount}`} containerStyle={styles.footerButton} onPress={goBack} />
+        )}
+      </Row>
+    </>
+  );
+  return (
+    <ModalScreen title={t('addFood')} footer={footer}>
+      <MealControl {...mealField} />
+      <SearchField autoFocus label={t('searchFoods')} maxLength={MAX_FOOD_QUERY_LENGTH} {...searchField} />
+      <Column gap="lg" style={isWide && styles.dialogList}>
+        <RecentFoods searchText={searchText} {...actions} />
+        {searchText ? (
+          <SearchResults searchText={searchText} {...actions} />
+        ) : (
+          <Text variant="footnote" color="textSecondary">
+            {t('searchHint')}
+          </Text>
+        )}
       </Column>
     </ModalScreen>
   );
 }
+
+const styles = StyleSheet.create({ dialogList: { minHeight: DIALOG_LIST_MIN_HEIGHT }, footerButton: { flexGrow: 1 } });

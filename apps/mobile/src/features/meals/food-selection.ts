@@ -1,4 +1,4 @@
-import type { Food, FoodPortion, MealEntry } from '@libreta/domain';
+import { computeKcal, type Food, type FoodPortion, type MealEntry } from '@libreta/domain';
 
 /** What the entry form starts from: a search result, an earlier entry or a typed name. */
 export interface FoodSelection extends Pick<MealEntry, 'name' | 'grams' | 'source' | 'foodId' | 'kcalPer100g'> {
@@ -7,8 +7,13 @@ export interface FoodSelection extends Pick<MealEntry, 'name' | 'grams' | 'sourc
   portions?: FoodPortion[];
 }
 
-export function createFoodSelection({ id, name, kcalPer100g, portions }: Food): FoodSelection {
-  return { name, source: 'search', foodId: id, kcalPer100g, portions, grams: portions[0]?.grams ?? 100, kcal: null };
+/** A selection whose calories are known, so that it can be logged without the form. */
+export type Serving = FoodSelection & { kcal: number };
+
+/** Returns the food's first portion, or 100 g when it has none. */
+export function createDefaultServing({ id, name, kcalPer100g, portions }: Food): Serving {
+  const grams = portions[0]?.grams ?? 100;
+  return { name, source: 'search', foodId: id, kcalPer100g, portions, grams, kcal: computeKcal(kcalPer100g, grams) };
 }
 
 export function createManualSelection(name: string): FoodSelection {

@@ -1,14 +1,12 @@
-import type { MealEntry } from '@libreta/domain';
+import { sumKcal, type MealEntry } from '@libreta/domain';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
 import { useAccount, useToday } from '../../state';
-import { Column, Icon, IconButton, ListGroup, ListRow, Row, runAction, showToast, Text } from '../../ui';
-import { EntryRow } from './entry-row';
-import { formatKcal } from './meal-format';
+import { Column, getLinkProps, Icon, IconButton, ListGroup, ListRow, Row, runAction, showToast, Text } from '../../ui';
+import { formatGrams, formatKcal } from './meal-format';
 import { copyPreviousMeal, deleteMealEntries, type MealSlot } from './mutations';
-import { sumKcal } from './read-meals';
 import { useTranslate } from './translations';
 
 interface MealSectionProps extends MealSlot {
@@ -62,7 +60,13 @@ export function MealSection(props: MealSectionProps): ReactNode {
       </Row>
       <ListGroup>
         {entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} onPress={() => router.push(`/meals/${entry.id}`)} />
+          <ListRow
+            key={entry.id}
+            title={entry.name}
+            subtitle={entry.grams === null ? undefined : formatGrams(entry.grams)}
+            value={formatKcal(entry.kcal, entry.foodId)}
+            {...getLinkProps(`/meals/${entry.id}`)}
+          />
         ))}
         {entries.length === 0 && previousEntries.length > 0 && <CopyMealRow {...props} />}
       </ListGroup>

@@ -1,15 +1,14 @@
 import { addDaysToDate, MEALS, type CalendarDate } from '@libreta/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { formatNumber, useCommonTranslate, useDateFormatter } from '../../i18n';
+import { useCommonTranslate, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
-import { Button, Card, Column, LargeQuantity, PeriodStepper, QueryView, Screen, Text, TextButton } from '../../ui';
+import { Button, Column, PeriodStepper, QueryView, Screen, TextButton } from '../../ui';
+import { DaySummary } from './day-summary';
 import { MealSection } from './meal-section';
 import { useDayLog } from './queries';
-import { sumKcal } from './read-meals';
 import { useTranslate } from './translations';
 import { useDateParam } from './use-date-param';
-import { WeekBars } from './week-bars';
 
 export function MealsScreen(): ReactNode {
   const t = useTranslate();
@@ -34,20 +33,7 @@ export function MealsScreen(): ReactNode {
       <QueryView query={useDayLog(selectedDate)}>
         {({ date, entries, previousEntries }) => (
           <>
-            <Card>
-              <Column>
-                <Text variant="footnote" weight="semibold" color="textSecondary">
-                  {t('dayTotal')}
-                </Text>
-                <LargeQuantity value={formatNumber(sumKcal(entries))} unit="kcal" testID="day-calories" />
-                {entries.length === 0 && (
-                  <Text variant="secondary" color="textSecondary">
-                    {t('emptyDay')}
-                  </Text>
-                )}
-              </Column>
-              <WeekBars selectedDate={date} onSelectDate={selectDate} />
-            </Card>
+            <DaySummary date={date} entries={entries} onSelectDate={selectDate} />
             <Button
               label={t('addFood')}
               icon="add"

@@ -55,7 +55,3 @@ export function filterByName(entries: readonly MealEntry[], searchText: string):
   const terms = listSearchTerms(searchText);
   return entries.filter(({ name }) => terms.every((term) => normalizeSearchText(name).includes(term)));
 }
-
-export function sumKcal(entries: readonly MealEntry[]): number {
-  return entries.reduce((total, { kcal }) => total + kcal, 0);
-}

@@ -3,18 +3,25 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { capitalizeText, formatNumber, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
-import { defineStyles, RADII, Row, SPACING, Text, Touchable } from '../../ui';
+import { defineStyles, MIN_TARGET_SIZE, RADII, Row, SPACING, Text, Touchable } from '../../ui';
 import { formatKcal } from './meal-format';
 import { useKcalByDate } from './queries';
 import { useTranslate } from './translations';
 
 const DAY_COUNT = 7;
+/** Below this width a day is narrower than a touch target. */
+export const MIN_WEEK_BARS_WIDTH = DAY_COUNT * MIN_TARGET_SIZE;
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 3;
 
 interface WeekBarsProps {
   selectedDate: CalendarDate;
   onSelectDate: (date: CalendarDate) => void;
+}
+
+/** A day has room for four digits. */
+function formatBarLabel(kcal: number): string {
+  return kcal < 10_000 ? formatNumber(kcal) : `${Math.round(kcal / 1_000)}k`;
 }
 
 /** The last seven days. The window moves a whole week at a time, so a bar stays in place when it is selected. */
@@ -54,7 +61,7 @@ export function WeekBars({ selectedDate, onSelectDate }: WeekBarsProps): ReactNo
             style={styles.column}
             onPress={() => onSelectDate(date)}
           >
-            {kcal > 0 && <Text {...labelProps}>{formatNumber(kcal)}</Text>}
+            {kcal > 0 && <Text {...labelProps}>{formatBarLabel(kcal)}</Text>}
             <View style={[styles.bar, isSelected && styles.selectedBar, { height }]} />
             <Text {...labelProps}>{capitalizeText(formatDate(date, 'weekdayShort'))}</Text>
           </Touchable>
@@ -65,7 +72,7 @@ export function WeekBars({ selectedDate, onSelectDate }: WeekBarsProps): ReactNo
 }
 
 const useStyles = defineStyles((colors) => ({
-  chart: { alignItems: 'stretch', marginHorizontal: -SPACING.md },
+  chart: { alignItems: 'stretch', marginHorizontal: -SPACING.lg },
   slot: { flex: 1 },
   column: {
     flexGrow: 1,
