@@ -1,12 +1,18 @@
 import { expect, it } from 'vitest';
 import { buildLinkHtml, FORMATTED_NOTE_HTML } from '../../../../test/support/note-samples';
 import { normalizeEditorHtml, parseLinkAddress } from './note-links';
-import { extractNoteText } from './note-text';
+import { extractNoteExcerpt, extractNoteText } from './note-text';
 
 it('extracts the words of a body, joined across inline formats and separated across blocks', () => {
   expect(extractNoteText('<p>yer<strong>ba</strong></p><ul><li><p>&lt;b&gt;&nbsp;&amp;lt;</p></li></ul>')).toBe(
     'yerba <b> &lt;',
   );
+});
+
+it('separates the lines of an excerpt, and cuts it between code points', () => {
+  const bodyHtml = '<p>Comprar:</p><p></p><ul><li><p>Pan</p></li><li><p>Dulce de leche<br>Yerba</p></li></ul>';
+  expect(extractNoteExcerpt(bodyHtml)).toBe('Comprar: Pan · Dulce de leche · Yerba');
+  expect(extractNoteExcerpt(`<p>a${'🧉'.repeat(500)}</p>`)).toBe(`a${'🧉'.repeat(159)}`);
 });
 
 it.each([

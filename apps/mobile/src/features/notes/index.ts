@@ -1,4 +1,5 @@
 export { deleteNoteWithUndo } from './delete-note-with-undo';
+export { ListedNoteOptions } from './list/listed-note-options';
 export { NoteRow } from './list/note-row';
 export { updateNote } from './mutations';
 export { NoteOptionsSheet } from './note-options-sheet';

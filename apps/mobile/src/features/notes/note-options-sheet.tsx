@@ -1,19 +1,9 @@
 import type { Note } from '@libreta/domain';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../state';
-import {
-  Button,
-  ColorPicker,
-  ErrorNotice,
-  IconTile,
-  ListGroup,
-  SelectRow,
-  Sheet,
-  SwitchRow,
-  type SheetProps,
-} from '../../ui';
+import { Button, ColorPicker, ErrorNotice, ListGroup, Sheet, SwitchRow, type SheetProps } from '../../ui';
+import { FolderPicker } from './folders/folder-picker';
 import { updateNote } from './mutations';
-import { useNoteFolder, useNoteFolders } from './queries';
 import type { NoteProperties } from './session/note-edits';
 import { useTranslate } from './translations';
 
@@ -27,11 +17,6 @@ export function NoteOptionsSheet({ note, onChange, onDelete, ...sheetProps }: No
   const t = useTranslate();
   const account = useAccount();
   const [error, setError] = useState<unknown>(null);
-  const folderOptions = (useNoteFolders().data ?? []).map(({ id, name, color }) => ({
-    value: id,
-    label: name,
-    leading: <IconTile icon="folder-outline" color={color} />,
-  }));
   const reportOutcome = (write: Promise<void>): void => void write.then(() => setError(null), setError);
   const deleteNote = (): void => {
     sheetProps.onClose();
@@ -47,18 +32,9 @@ export function NoteOptionsSheet({ note, onChange, onDelete, ...sheetProps }: No
           value={note.pinned}
           onChange={(pinned) => reportOutcome(onChange({ pinned }))}
         />
-        <SelectRow<string | null>
-          icon="folder-outline"
-          label={t('folder')}
-          options={[
-            ...folderOptions,
-            { value: null, label: t('noFolder'), leading: <IconTile icon="remove-outline" /> },
-          ]}
-          value={useNoteFolder(note.folderId)?.id ?? null}
-          onChange={(folderId) => reportOutcome(onChange({ folderId }))}
-        />
       </ListGroup>
       <ColorPicker value={note.color} onChange={(color) => reportOutcome(onChange({ color }))} />
+      <FolderPicker value={note.folderId} onChange={(folderId) => reportOutcome(onChange({ folderId }))} />
       <ErrorNotice error={error} />
       {note.conflictOfNoteId !== null && (
         <Button

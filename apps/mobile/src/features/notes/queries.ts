@@ -1,6 +1,6 @@
 import type { Note, NoteFolder } from '@libreta/domain';
 import { localValues, noteFolders, notes } from '../../database';
-import { createPage, definePagedQuery, defineQuery } from '../../state';
+import { createPage, definePagedQuery, defineQuery, defineRecordQuery } from '../../state';
 import {
   countNotesByFolder,
   findConflictingNoteId,
@@ -12,6 +12,8 @@ import {
 import { listOversizedNoteIds } from './session/oversized-edits';
 
 const PAGE_SIZE = 60;
+
+export const useStoredNote = defineRecordQuery('notes');
 
 export const useNotePages = definePagedQuery(
   'notePages',

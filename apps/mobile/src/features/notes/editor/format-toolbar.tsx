@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform, ScrollView, View, type TextStyle } from 'react-native';
+import { useKeyboardHeight } from '../../../platform/keyboard';
 import {
   defineStyles,
   Icon,
+  IconButton,
   MIN_TARGET_SIZE,
   RADII,
   Row,
@@ -40,16 +42,20 @@ const FOCUS_RETAINING_PROPS = Platform.select({ web: { onMouseDown: (event: Even
 const ACTIVE_ATTRIBUTE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 interface FormatToolbarProps {
+  ref: Ref<View>;
   /** Null until the editor reports its first selection. */
   formatState: FormatState | null;
   onPress: (name: ToolName) => void;
+  onHideKeyboard: () => void;
 }
 
-export function FormatToolbar({ formatState, onPress }: FormatToolbarProps): ReactNode {
+export function FormatToolbar({ ref, formatState, onPress, onHideKeyboard }: FormatToolbarProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const marginBottom = useBottomInset() + SPACING.md;
+  // An iPhone's keyboard has no key that closes it, and TenTap removes the WebView's own button.
+  const hasHideButton = useKeyboardHeight() > 0 && Platform.OS === 'ios';
   const activeTools: ToolFlags = { ...formatState?.activeFormats, link: Boolean(formatState?.linkHref) };
   const disabledTools: ToolFlags = {
     link: !formatState?.canLink,
@@ -71,7 +77,7 @@ export function FormatToolbar({ formatState, onPress }: FormatToolbarProps): Rea
         {icon ? (
           <Icon name={icon} size={22} color={color} />
         ) : (
-          <Text aria-hidden variant="heading" color={color} style={glyphStyle}>
+          <Text aria-hidden variant="heading" color={color} maxFontSizeMultiplier={1.3} style={glyphStyle}>
             {glyph}
           </Text>
         )}
@@ -80,9 +86,16 @@ export function FormatToolbar({ formatState, onPress }: FormatToolbarProps): Rea
   });
 
   return (
-    <View role="toolbar" aria-label={t('formatting')} {...FOCUS_RETAINING_PROPS} style={[styles.bar, { marginBottom }]}>
+    <View
+      ref={ref}
+      tabIndex={-1}
+      role="toolbar"
+      aria-label={t('formatting')}
+      {...FOCUS_RETAINING_PROPS}
+      style={[styles.bar, { marginBottom }]}
+    >
       {isWide ? (
-        <Row isWrapping style={styles.wrappedButtons}>
+        <Row isFlexible isWrapping style={styles.wrappedButtons}>
           {buttons}
         </Row>
       ) : (
@@ -90,14 +103,30 @@ export function FormatToolbar({ formatState, onPress }: FormatToolbarProps): Rea
           {buttons}
         </ScrollView>
       )}
+      {hasHideButton && (
+        <IconButton
+          icon="chevron-down"
+          label={t('hideKeyboard')}
+          containerStyle={styles.hideButton}
+          onPress={onHideKeyboard}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  bar: { marginHorizontal: SPACING.lg, borderRadius: RADII.list, backgroundColor: colors.surface, overflow: 'hidden' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADII.list,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
   wrappedButtons: { justifyContent: 'center', padding: SPACING.xs },
-  scrollingButtons: { gap: 3, padding: SPACING.xs },
+  hideButton: { borderLeftWidth: 1, borderLeftColor: colors.border, borderRadius: 0 },
+  scrollingButtons: { flexGrow: 1, justifyContent: 'center', gap: 3, padding: SPACING.xs },
   button: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useCommonTranslate } from '../../../i18n';
 import { Button, Column, ErrorNotice, Sheet, TextField, useForm } from '../../../ui';
+import { closeSheetForm } from '../close-sheet-form';
 import { useTranslate } from '../translations';
 
 interface LinkSheetProps {
@@ -21,7 +22,7 @@ export function LinkSheet({ href, onChange, onClose }: LinkSheetProps): ReactNod
     onComplete: onClose,
   });
   return (
-    <Sheet isVisible title={t('link')} onClose={onClose}>
+    <Sheet isVisible title={t('link')} onClose={() => void closeSheetForm(form, onClose)}>
       <TextField
         label={t('linkAddress')}
         autoFocus

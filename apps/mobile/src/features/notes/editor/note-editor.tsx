@@ -75,11 +75,17 @@ export function NoteEditor({ noteId, isNew, onOpenNote, onClose }: NoteEditorPro
               onPress={onClose}
             />
           </Row>
-          <Text variant="heading" headingLevel={isWide ? 2 : 1} numberOfLines={1} style={styles.folderName}>
+          <Text
+            variant="heading"
+            headingLevel={isWide ? 2 : 1}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.folderName}
+          >
             {folder?.name ?? t('note')}
           </Text>
           <Row style={[styles.headerSide, styles.headerActions]}>
-            <Text testID="save-status" variant="footnote" color="textSecondary">
+            <Text testID="save-status" variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.1}>
               {saveStatus === 'unedited' || error || isOversized ? '' : t(saveStatus)}
             </Text>
             {status === 'ready' && (

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, type View } from 'react-native';
 import { Column, QueryView, SPACING } from '../../../ui';
 import type { FormatState, RichTextEditorHandle } from '../rich-text/rich-text-editor.types';
 import { useEditorModule } from '../rich-text/use-editor-module';
@@ -23,6 +23,13 @@ export function NoteFields({ session, state, isNew }: NoteFieldsProps): ReactNod
   const [formatState, setFormatState] = useState<FormatState | null>(null);
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const openLinkSheet = useCallback(() => setIsLinkSheetOpen(true), []);
+  const toolbarRef = useRef<View>(null);
+  const focusToolbar = useCallback(() => toolbarRef.current?.focus(), []);
+  const hideKeyboard = (): void => {
+    // `Keyboard.dismiss` blurs only the title; the body's focus is inside the WebView.
+    Keyboard.dismiss();
+    editorRef.current?.blur();
+  };
 
   return (
     <>
@@ -43,10 +50,13 @@ export function NoteFields({ session, state, isNew }: NoteFieldsProps): ReactNod
             onChange={session.changeBody}
             onFormatStateChange={setFormatState}
             onLinkShortcut={openLinkSheet}
+            onEscape={focusToolbar}
           />
           <FormatToolbar
+            ref={toolbarRef}
             formatState={formatState}
             onPress={(name) => (name === 'link' ? openLinkSheet() : editorRef.current?.runCommand(name))}
+            onHideKeyboard={hideKeyboard}
           />
         </>
       ) : (

@@ -14,25 +14,16 @@ import {
 } from '../../../ui';
 import { useNoteCounter, useNoteFolders } from '../queries';
 import { useTranslate } from '../translations';
-import { FolderForm } from './folder-form';
+import { FolderFormSheet } from './folder-form-sheet';
 
 type FoldersSheetProps = FieldProps<string | null> & Pick<SheetProps, 'isVisible' | 'onClose'>;
 
-/** Lists the note folders, to open one, and shows in its place the form that creates or edits one. */
+/** Lists the note folders, to open, edit or create one. */
 export function FoldersSheet({ value, onChange, isVisible, onClose }: FoldersSheetProps): ReactNode {
   const t = useTranslate();
   const foldersQuery = useNoteFolders();
   const countNotes = useNoteCounter();
   const [form, setForm] = useState<{ folder?: NoteFolder } | null>(null);
-  const closeForm = (): void => setForm(null);
-
-  if (form) {
-    return (
-      <Sheet isVisible={isVisible} title={t(form.folder ? 'editFolder' : 'newFolder')} onClose={closeForm}>
-        <FolderForm folder={form.folder} onComplete={closeForm} />
-      </Sheet>
-    );
-  }
 
   const renderRow = (folder?: NoteFolder): ReactNode => {
     const folderId = folder?.id ?? null;
@@ -50,7 +41,7 @@ export function FoldersSheet({ value, onChange, isVisible, onClose }: FoldersShe
         trailingControl={
           folder && (
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               color="textSecondary"
               label={t('editNamedFolder', { name: folder.name })}
               onPress={() => setForm({ folder })}
@@ -67,6 +58,7 @@ export function FoldersSheet({ value, onChange, isVisible, onClose }: FoldersShe
         {(folders) => <ListGroup>{[undefined, ...folders].map(renderRow)}</ListGroup>}
       </QueryView>
       <Button label={t('newFolder')} icon="add" variant="secondary" onPress={() => setForm({})} />
+      {form && <FolderFormSheet folder={form.folder} onClose={() => setForm(null)} />}
     </Sheet>
   );
 }

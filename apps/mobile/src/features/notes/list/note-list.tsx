@@ -1,49 +1,28 @@
 import { useState, type ReactNode } from 'react';
-import { defineRecordQuery, useAccount } from '../../../state';
 import {
   Button,
   EmptyState,
   IconButton,
   PagedList,
-  runAction,
   Screen,
   SearchField,
   useDebouncedValue,
   useIsWideLayout,
 } from '../../../ui';
-import { deleteNoteWithUndo } from '../delete-note-with-undo';
-import { FolderChips } from '../folders/folder-chips';
+import { FolderFilter } from '../folders/folder-filter';
 import { FoldersSheet } from '../folders/folders-sheet';
-import { updateNote } from '../mutations';
-import { NoteOptionsSheet } from '../note-options-sheet';
 import { useNoteFolders, useNotePages, useOversizedNoteIds } from '../queries';
 import { useTranslate } from '../translations';
+import { ListedNoteOptions } from './listed-note-options';
 import { NoteRow } from './note-row';
 import { useNoteFilter } from './use-note-filter';
 
 const SEARCH_DELAY_MS = 60;
 
-const useStoredNote = defineRecordQuery('notes');
-
 interface NoteListProps {
   selectedNoteId?: string;
   onOpenNote: (noteId: string) => void;
   onCreateNote: () => void;
-}
-
-function ListedNoteOptions({ noteId, onClose }: { noteId: string; onClose: () => void }): ReactNode {
-  const account = useAccount();
-  const note = useStoredNote(noteId).currentData;
-  if (!note) return null;
-  return (
-    <NoteOptionsSheet
-      isVisible
-      note={note}
-      onChange={(changedProperties) => updateNote(account, noteId, changedProperties)}
-      onDelete={() => runAction(() => deleteNoteWithUndo(account, noteId))}
-      onClose={onClose}
-    />
-  );
 }
 
 export function NoteList({ selectedNoteId, onOpenNote, onCreateNote }: NoteListProps): ReactNode {
@@ -110,7 +89,7 @@ export function NoteList({ selectedNoteId, onOpenNote, onCreateNote }: NoteListP
               value={filter.searchText}
               onChange={(text) => changeFilter({ searchText: text })}
             />
-            {folders.length > 0 && <FolderChips folders={folders} {...folderChoice} />}
+            {folders.length > 0 && <FolderFilter folders={folders} {...folderChoice} />}
           </>
         }
         emptyState={emptyState}

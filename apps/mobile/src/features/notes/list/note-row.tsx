@@ -2,7 +2,7 @@ import { getDateInTimeZone } from '@libreta/domain';
 import { memo, type ReactNode } from 'react';
 import { useDateFormatter } from '../../../i18n';
 import { usePreferences, useToday } from '../../../state';
-import { Column, defineStyles, IconButton, IconTile, Row, SPACING, Text, Touchable } from '../../../ui';
+import { Column, defineStyles, IconButton, IconTile, Row, SPACING, Text, Touchable, useFontScale } from '../../../ui';
 import type { ListedNote } from '../read-notes';
 import { useTranslate } from '../translations';
 
@@ -20,6 +20,7 @@ export const NoteRow = memo(function NoteRow(props: NoteRowProps): ReactNode {
   const { note, folderName, isSelected, isOversized, onOpen, onOpenOptions } = props;
   const t = useTranslate();
   const styles = useStyles();
+  const lineCount = useFontScale() > 1 ? 2 : 1;
   const date = getDateInTimeZone(Date.parse(note.updatedAt), usePreferences().timeZone);
   const dayLabel = useDateFormatter().formatDay(date, useToday());
   const [title = t('untitled'), excerpt] = [note.title.trim(), note.excerpt].filter(Boolean);
@@ -29,6 +30,8 @@ export const NoteRow = memo(function NoteRow(props: NoteRowProps): ReactNode {
     <Row style={[styles.row, isSelected && styles.selectedRow]}>
       <Touchable
         testID="note-row"
+        role="link"
+        href={`/notes/${note.id}`}
         aria-current={isSelected ? 'page' : undefined}
         feedback="tint"
         containerStyle={styles.main}
@@ -38,13 +41,13 @@ export const NoteRow = memo(function NoteRow(props: NoteRowProps): ReactNode {
       >
         <IconTile icon={note.conflictOfNoteId ? 'copy-outline' : 'document-text-outline'} color={note.color} />
         <Column isFlexible>
-          <Text numberOfLines={1}>{title}</Text>
+          <Text numberOfLines={lineCount}>{title}</Text>
           {excerpt !== undefined && (
             <Text variant="footnote" color="textSecondary" numberOfLines={1}>
               {excerpt}
             </Text>
           )}
-          <Text variant="footnote" color={warning ? 'warning' : 'textTertiary'} numberOfLines={1}>
+          <Text variant="footnote" color={warning ? 'warning' : 'textTertiary'} numberOfLines={lineCount}>
             {[warning, dayLabel, folderName].filter(Boolean).join(' · ')}
           </Text>
         </Column>

@@ -3,15 +3,18 @@ import { FONT_FAMILIES, MIN_TARGET_SIZE, SPACING, TEXT_VARIANTS, type Colors } f
 const SYSTEM_FONTS = 'system-ui, -apple-system, Roboto, sans-serif';
 const CHECKBOX_SIZE = 20;
 
-/** The style sheet of both editors. A WebView cannot read the app's fonts and uses the system's. */
-export function createEditorCss(colors: Colors): string {
+/**
+ * The style sheet of both editors. A WebView cannot read the app's fonts and uses the system's.
+ * The padding is `!important` because on Android TenTap sets an inline `padding-bottom` of 0.
+ */
+export function createEditorCss(colors: Colors, fontScale: number): string {
   const { body, title, cardTitle } = TEXT_VARIANTS;
   const checkboxMargin = (MIN_TARGET_SIZE - CHECKBOX_SIZE) / 2;
   const taskItem = '.ProseMirror ul[data-type="taskList"] > li';
   return `
     .ProseMirror {
-      box-sizing: border-box; padding: ${SPACING.xs}px ${SPACING.xl}px ${SPACING.xxl}px; outline: none;
-      font: ${body.fontSize}px/1.5 ${FONT_FAMILIES.regular}, ${SYSTEM_FONTS}; font-synthesis: style;
+      box-sizing: border-box; padding: ${SPACING.xs}px ${SPACING.xl}px ${SPACING.xxl}px !important; outline: none;
+      font: ${body.fontSize * fontScale}px/1.5 ${FONT_FAMILIES.regular}, ${SYSTEM_FONTS}; font-synthesis: style;
       letter-spacing: ${body.letterSpacing}px; overflow-wrap: anywhere;
       color: ${colors.textPrimary}; caret-color: ${colors.brandText};
     }
@@ -22,8 +25,8 @@ export function createEditorCss(colors: Colors): string {
     .ProseMirror :is(h1, h2, h3, h4, h5, h6) {
       margin: ${SPACING.lg}px 0 ${SPACING.sm}px; font-size: inherit; line-height: 1.3;
     }
-    .ProseMirror h1 { font-size: ${title.fontSize + 2}px; }
-    .ProseMirror h2 { font-size: ${cardTitle.fontSize}px; }
+    .ProseMirror h1 { font-size: ${(title.fontSize + 2) * fontScale}px; }
+    .ProseMirror h2 { font-size: ${cardTitle.fontSize * fontScale}px; }
     .ProseMirror > :first-child { margin-top: 0; }
     .ProseMirror a { color: ${colors.brandText}; }
     .ProseMirror blockquote {
@@ -34,7 +37,7 @@ export function createEditorCss(colors: Colors): string {
     }
     .ProseMirror ul[data-type="taskList"] { padding: 0; list-style: none; }
     ${taskItem} { display: flex; align-items: flex-start; }
-    ${taskItem} > div { flex: 1; min-width: 0; padding-top: 9px; }
+    ${taskItem} > div { flex: 1; min-width: 0; padding-top: max(0px, ${MIN_TARGET_SIZE / 2}px - 0.75em); }
     ${taskItem} > label {
       display: flex; flex: none; margin: 0 0 0 -${checkboxMargin}px; padding: ${checkboxMargin}px;
       cursor: pointer; user-select: none;

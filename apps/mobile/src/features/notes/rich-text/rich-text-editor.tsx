@@ -7,8 +7,9 @@ import {
   type CoreMessages,
 } from '@10play/tentap-editor';
 import { memo, useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import type { WebViewMessageEvent } from 'react-native-webview';
-import { useColors } from '../../../ui';
+import { useColors, useFontScale } from '../../../ui';
 import { createEditorCss } from './editor-css';
 import { preserveSpaces } from './preserve-spaces';
 import type { RichTextEditorProps } from './rich-text-editor.types';
@@ -36,7 +37,9 @@ function TenTapPage({
   onReset,
 }: RichTextEditorProps & { onReset: () => void }): ReactNode {
   const colors = useColors();
-  const css = createEditorCss(colors);
+  const fontScale = useFontScale();
+  // Android's WebView applies the system's font scale by itself.
+  const css = createEditorCss(colors, Platform.OS === 'android' ? 1 : fontScale);
   const [initialOptions] = useState(() => ({
     initialContent: preserveSpaces(getHtml()),
     bridgeExtensions: [...SCHEMA_BRIDGES, PlaceholderBridge.configureExtension({ placeholder }).configureCSS(css)],

@@ -28,6 +28,7 @@ export interface RichTextEditorHandle {
   /** Links the selection to `href`; null removes its link. */
   setLink(href: string | null): void;
   focus(): void;
+  blur(): void;
 }
 
 export interface RichTextEditorProps {
@@ -41,4 +42,6 @@ export interface RichTextEditorProps {
   onChange: (serializeHtml: () => string) => void;
   onFormatStateChange: (formatState: FormatState) => void;
   onLinkShortcut: () => void;
+  /** Must move the focus out of the body, because inside a list Tab indents instead. */
+  onEscape: () => void;
 }

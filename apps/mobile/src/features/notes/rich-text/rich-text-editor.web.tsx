@@ -7,6 +7,7 @@ import { EditorContent, useEditor, useEditorState, type UseEditorOptions } from 
 import StarterKit from '@tiptap/starter-kit';
 import { clsx } from 'clsx';
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useFontScale } from '../../../ui/theme/font-scale';
 import { useColors, useIsWideLayout } from '../../../ui/theme/theme';
 import { SPACING } from '../../../ui/theme/tokens';
 import { convertPastedHtml } from './convert-pasted-html';
@@ -27,6 +28,7 @@ function createEditorOptions({
   getHtml,
   onChange,
   onLinkShortcut,
+  onEscape,
 }: Omit<RichTextEditorProps, 'ref'>) {
   return {
     content: preserveSpaces(getHtml()),
@@ -53,6 +55,7 @@ function createEditorOptions({
       scrollMargin: SPACING.xxl,
       transformPastedHTML: convertPastedHtml,
       handleKeyDown(_view, event) {
+        if (event.key === 'Escape') onEscape();
         const isLinkShortcut = event.key === 'k' && (event.ctrlKey || event.metaKey);
         if (!isLinkShortcut) return false;
         event.stopPropagation();
@@ -99,7 +102,7 @@ export function RichTextEditor({ ref, ...props }: RichTextEditorProps): ReactNod
 
   return (
     <>
-      <style>{CONTAINER_CSS + createEditorCss(useColors())}</style>
+      <style>{CONTAINER_CSS + createEditorCss(useColors(), useFontScale())}</style>
       <EditorContent editor={editor} className={clsx('note-body', useIsWideLayout() && 'note-body-wide')} />
     </>
   );

@@ -61,5 +61,6 @@ export function createEditorHandle(editor: EditorBridge): RichTextEditorHandle {
     // TenTap removes a link for an empty string and ignores null.
     setLink: (href) => editor.setLink(href ?? ''),
     focus: () => editor.focus(null),
+    blur: () => editor.blur(),
   };
 }

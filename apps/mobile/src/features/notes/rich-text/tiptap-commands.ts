@@ -38,6 +38,7 @@ export function createEditorHandle(editor: Editor): RichTextEditorHandle {
     runCommand: (command) => void COMMANDS[command](editor.chain().focus()).run(),
     // The `focus` command waits for the next frame, and keys pressed until then would go elsewhere.
     focus: () => editor.view.focus(),
+    blur: () => editor.view.dom.blur(),
     setLink(href) {
       const hasTarget = !editor.state.selection.empty || editor.isActive('link');
       const chain = editor.chain().focus().extendMarkRange('link');

@@ -2,29 +2,57 @@ import { noteFolderSchema, RECORD_COLORS, type NoteFolder } from '@libreta/domai
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../../i18n';
 import { useAccount, useRecordId } from '../../../state';
-import { Button, ColorPicker, Column, confirmDestructiveAction, ErrorNotice, TextField, useForm } from '../../../ui';
+import {
+  Button,
+  ColorPicker,
+  Column,
+  confirmDestructiveAction,
+  ErrorNotice,
+  Sheet,
+  TextField,
+  useForm,
+} from '../../../ui';
+import { closeSheetForm } from '../close-sheet-form';
 import { deleteNoteFolder, saveNoteFolder } from '../mutations';
+import { useNoteFolders } from '../queries';
 import { useTranslate } from '../translations';
 
 const folderFormSchema = noteFolderSchema.pick(['name', 'color']);
 
-export function FolderForm({ folder, onComplete }: { folder?: NoteFolder; onComplete: () => void }): ReactNode {
+interface FolderFormSheetProps {
+  /** Absent for a new folder. */
+  folder?: NoteFolder;
+  onSave?: (folderId: string) => void;
+  onClose: () => void;
+}
+
+function findUnusedColor(folders: readonly NoteFolder[]): string {
+  const isUnused = ({ light }: { light: string }): boolean => !folders.some(({ color }) => color === light);
+  return (Object.values(RECORD_COLORS).find(isUnused) ?? RECORD_COLORS.blue).light;
+}
+
+/** Render it inside the sheet that opens it: iOS presents a modal only from the topmost one. */
+export function FolderFormSheet({ folder, onSave, onClose }: FolderFormSheetProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const account = useAccount();
   const id = useRecordId(folder?.id);
+  const folders = useNoteFolders().data ?? [];
   const form = useForm({
     schema: folderFormSchema,
-    initialValues: { name: folder?.name ?? '', color: folder?.color ?? RECORD_COLORS.blue.light },
-    onSubmit: (values) => saveNoteFolder(account, { id, ...values }),
-    onComplete,
+    initialValues: { name: folder?.name ?? '', color: folder?.color ?? findUnusedColor(folders) },
+    async onSubmit(values) {
+      await saveNoteFolder(account, { id, ...values });
+      onSave?.(id);
+    },
+    onComplete: onClose,
   });
   const confirmAndDelete = async (name: string): Promise<unknown> =>
     (await confirmDestructiveAction({ title: t('deleteFolderTitle', { name }), message: t('deleteFolderMessage') })) &&
     deleteNoteFolder(account, id);
 
   return (
-    <>
+    <Sheet isVisible title={t(folder ? 'editFolder' : 'newFolder')} onClose={() => void closeSheetForm(form, onClose)}>
       <TextField label={tCommon('name')} autoFocus onSubmitEditing={form.submit} {...form.getFieldProps('name')} />
       <ColorPicker {...form.getFieldProps('color')} />
       <ErrorNotice error={form.error} />
@@ -38,6 +66,6 @@ export function FolderForm({ folder, onComplete }: { folder?: NoteFolder; onComp
           />
         )}
       </Column>
-    </>
+    </Sheet>
   );
 }
