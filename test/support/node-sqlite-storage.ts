@@ -1,9 +1,9 @@
 import { createSqliteStorage } from '@libreta/mobile/src/database/sql-connection';
 import Database from 'better-sqlite3';
 
-/** The app's storage over real SQLite, in memory unless `getFilePath` names a file for each database. */
-export function createNodeSqliteStorage(getFilePath = (_databaseName) => ':memory:') {
-  return createSqliteStorage({
+/** Real SQLite, in memory unless `getFilePath` names a file for each database. */
+export function createNodeSqliteDriver(getFilePath = (_databaseName) => ':memory:') {
+  return {
     deleteDatabase: async () => undefined,
     async openDatabase(databaseName) {
       const database = new Database(getFilePath(databaseName));
@@ -20,5 +20,9 @@ export function createNodeSqliteStorage(getFilePath = (_databaseName) => ':memor
         },
       };
     },
-  });
+  };
+}
+
+export function createNodeSqliteStorage(getFilePath) {
+  return createSqliteStorage(createNodeSqliteDriver(getFilePath));
 }

@@ -30,10 +30,12 @@ export const expoSqliteDriver: SqliteDriver = {
           const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
           const rows = await result.getAllAsync();
           const isSmall = parameters.every((value) => String(value).length <= MAX_CACHED_PARAMETER_LENGTH);
-          if (isSmall && cachedStatements.size < MAX_CACHED_STATEMENT_COUNT) cachedStatements.set(sql, statement);
+          // An overlapping run of the same text may have cached its own statement.
+          const hasFreeEntry = !cachedStatements.has(sql) && cachedStatements.size < MAX_CACHED_STATEMENT_COUNT;
+          if (isSmall && hasFreeEntry) cachedStatements.set(sql, statement);
           return rows;
         } finally {
-          if (!cachedStatements.has(sql)) await statement.finalizeAsync();
+          if (cachedStatements.get(sql) !== statement) await statement.finalizeAsync();
         }
       },
     };

@@ -3,6 +3,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import { createTabChannel } from '../platform/tabs';
 import { applyMigrations } from './migrate';
+import { createReadBatcher } from './read-batcher';
 import type { SqlConnection, SqlExecutor, SqlValue } from './sql-connection';
 
 export type Transaction = Omit<BaseSQLiteDatabase<'async', SqliteRemoteResult>, 'transaction'>;
@@ -47,14 +48,15 @@ async function runSqlTransaction<Result>(execute: SqlExecutor, work: () => Promi
 /** Migrates the database behind `connection` and wraps it for Drizzle. */
 export async function openLocalDatabase(connection: SqlConnection, databaseName: string): Promise<LocalDatabase> {
   await connection((execute) => runSqlTransaction(execute, () => applyMigrations(execute)));
+  const { executeRead, runExclusive } = createReadBatcher(connection);
   const changeChannel = createTabChannel<string[]>(`${databaseName}.changes`);
 
   return {
-    reader: createQueryBuilder((sql, parameters) => connection((execute) => execute(sql, parameters))),
+    reader: createQueryBuilder(executeRead),
     subscribeToChanges: (listener) => changeChannel.subscribe(listener),
     async runTransaction(work) {
       const writtenTables = new Set<string>();
-      const result = await connection((execute) => {
+      const result = await runExclusive((execute) => {
         const transaction = createQueryBuilder((sql, parameters) => {
           const tableName = WRITE_STATEMENT.exec(sql)?.[1];
           if (tableName) writtenTables.add(tableName);

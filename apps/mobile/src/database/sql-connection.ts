@@ -6,7 +6,7 @@ export type SqlValue = string | number | null;
 export type SqlExecutor = (sql: string, parameters?: SqlValue[]) => Promise<SqlValue[][]>;
 
 /**
- * Gives `work` exclusive use of the database. All access is serialized, because expo-sqlite shares one
+ * Queues `work` and then gives it exclusive use of the database, because expo-sqlite shares one
  * connection between queries and transactions. On web `work` runs again if the hosting tab closes meanwhile.
  */
 export type SqlConnection = <Result>(work: (execute: SqlExecutor) => Promise<Result>) => Promise<Result>;
@@ -29,22 +29,32 @@ export function getDatabaseName(userId: string): string {
   return `libreta-${userId}.db`;
 }
 
-/** Opens each database once and queues all access to it, for a process that is the files' only user. */
-export function createSqliteStorage(driver: SqliteDriver): SqliteStorage {
-  const mutex = new Mutex();
+/** Returns a driver that opens each database once, and closes it before deleting it. Its calls must not overlap. */
+export function cacheOpenDatabases(driver: SqliteDriver): SqliteDriver {
   const openDatabases = new Map<string, Awaited<ReturnType<SqliteDriver['openDatabase']>>>();
   return {
-    openConnection: (databaseName) =>
-      mutex.runExclusive(async (): Promise<SqlConnection> => {
-        const database = openDatabases.get(databaseName) ?? (await driver.openDatabase(databaseName));
-        openDatabases.set(databaseName, database);
-        return (work) => mutex.runExclusive(() => work(database.execute));
-      }),
-    deleteDatabase: (databaseName) =>
-      mutex.runExclusive(async () => {
-        await openDatabases.get(databaseName)?.close();
-        openDatabases.delete(databaseName);
-        await driver.deleteDatabase(databaseName);
-      }),
+    async openDatabase(databaseName) {
+      const database = openDatabases.get(databaseName) ?? (await driver.openDatabase(databaseName));
+      openDatabases.set(databaseName, database);
+      return database;
+    },
+    async deleteDatabase(databaseName) {
+      await openDatabases.get(databaseName)?.close();
+      openDatabases.delete(databaseName);
+      await driver.deleteDatabase(databaseName);
+    },
+  };
+}
+
+/** Queues all access to the databases of `driver`, for a process that is the files' only user. */
+export function createSqliteStorage(driver: SqliteDriver): SqliteStorage {
+  const { openDatabase, deleteDatabase } = cacheOpenDatabases(driver);
+  const mutex = new Mutex();
+  return {
+    async openConnection(databaseName) {
+      const { execute } = await mutex.runExclusive(() => openDatabase(databaseName));
+      return (work) => mutex.runExclusive(() => work(execute));
+    },
+    deleteDatabase: (databaseName) => mutex.runExclusive(() => deleteDatabase(databaseName)),
   };
 }

@@ -12,18 +12,16 @@ function runLease<Result>(
   return runWithAccessLock(async () => {
     for (;;) {
       const lease = { id: crypto.randomUUID(), commandCount: 0, isBroken: false };
-      try {
-        return await work((command) =>
-          sendToHost({ ...command, leaseId: lease.id, isLeaseStart: lease.commandCount++ === 0 }).catch(
-            (error: Error) => {
-              lease.isBroken ||= error.message === HOST_CHANGED;
-              throw error;
-            },
-          ),
-        );
-      } catch (error) {
-        if (!lease.isBroken) throw error;
-      }
+      const result = work((command) =>
+        sendToHost({ ...command, leaseId: lease.id, isLeaseStart: lease.commandCount++ === 0 }).catch(
+          (error: Error) => {
+            lease.isBroken ||= error.message === HOST_CHANGED;
+            throw error;
+          },
+        ),
+      );
+      await Promise.allSettled([result]);
+      if (!lease.isBroken) return result;
     }
   });
 }

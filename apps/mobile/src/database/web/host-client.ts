@@ -1,5 +1,4 @@
 import { expoSqliteDriver } from '../expo-sqlite-driver';
-import { createSqliteStorage } from '../sql-connection';
 import { createHost, type Host } from './host';
 import { HOST_CHANGED, type HostMessage, type HostRequest, type HostResult } from './host-protocol';
 import { waitForSqliteFiles } from './wait-for-files';
@@ -32,7 +31,7 @@ channel.onmessage = ({ data: message }: MessageEvent<HostMessage>) => {
 async function serveAsHost(): Promise<never> {
   // Where the browser denies file storage, the first open reports it.
   await waitForSqliteFiles().catch(() => undefined);
-  localHost = createHost(createSqliteStorage(expoSqliteDriver));
+  localHost = createHost(expoSqliteDriver);
   postMessage({ kind: 'ready' });
   rejectPendingRequests();
   return new Promise(() => undefined);
