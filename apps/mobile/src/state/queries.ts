@@ -5,6 +5,7 @@ import { useCallback, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import * as schema from '../database/schema';
 import type { Account } from './account';
+import { useResultSelector } from './use-result-selector';
 
 interface QueryError {
   code: string;
@@ -22,6 +23,7 @@ export interface QueryResult<Data> {
   /** The result for the current argument only. */
   currentData?: Data;
   error?: unknown;
+  /** False while a write reruns a local query whose result is already on screen. */
   isFetching: boolean;
   refetch: () => unknown;
 }
@@ -96,7 +98,11 @@ export function defineQuery<Data, Argument = void>(
       }),
     }),
   });
-  return endpoints[name]?.useQuery as (argument: unknown) => QueryResult<Data>;
+  const { useQuery } = endpoints[name] as (typeof endpoints)[string];
+
+  return function useLocalQuery(argument) {
+    return useQuery(argument, { selectFromResult: useResultSelector(argument) }) as QueryResult<Data>;
+  };
 }
 
 /** Like `defineQuery`, for a query that waits for the server. */
@@ -137,7 +143,9 @@ export function definePagedQuery<Item, Cursor, Argument = void>(
   const { useInfiniteQuery } = endpoints[name] as (typeof endpoints)[string];
 
   return function usePagedQuery(argument) {
-    const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(argument);
+    const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(argument, {
+      selectFromResult: useResultSelector<{ pages: Page<unknown, unknown>[] }>(argument),
+    });
     return {
       data: useMemo(() => data?.pages.flatMap((page) => page.items as Item[]), [data]),
       fetchNextPage: useCallback(() => void (hasNextPage && fetchNextPage()), [hasNextPage, fetchNextPage]),
