@@ -1,4 +1,3 @@
-import type { Session } from '@libreta/domain';
 import { use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { FirstSyncStatus, useDeviceTimeZone } from '../features/account';
@@ -12,17 +11,10 @@ import { useTasksWidget } from '../features/widget';
 import { deleteCachedFiles } from '../platform/files';
 import { useDataRemover, useHasCompletedPull, usePreferences } from '../state';
 import { AccountContext } from '../state/account';
-import { openAccount, type EndSession, type OpenAccount } from '../state/open-account';
-import type { AppServices } from '../state/services';
+import { openAccount, type AccountOptions, type OpenAccount } from '../state/open-account';
 import { DialogHost, ErrorNotice, LoadingIndicator, ToastHost } from '../ui';
 import { ApplyAppearanceContext } from './appearance-provider';
 import { StartupScreen } from './startup-screen';
-
-export interface AccountProviderProps extends PropsWithChildren {
-  services: AppServices;
-  session: Session;
-  endSession: EndSession;
-}
 
 /** What runs for as long as a user is signed in, whichever screen is open. */
 function AccountEffects(): null {
@@ -58,12 +50,18 @@ function FirstSyncGate({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-export function AccountProvider({ services, session, endSession, children }: AccountProviderProps): ReactNode {
+export function AccountProvider({
+  services,
+  session,
+  endSession,
+  isNewSession,
+  children,
+}: PropsWithChildren<AccountOptions>): ReactNode {
   const [state, setState] = useState<{ openedAccount?: OpenAccount; error?: unknown }>({});
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    const stopPromise = openAccount(services, session, endSession).then(
+    const stopPromise = openAccount({ services, session, endSession, isNewSession }).then(
       (openedAccount) => {
         setState({ openedAccount });
         return openedAccount.start();
@@ -71,7 +69,7 @@ export function AccountProvider({ services, session, endSession, children }: Acc
       (error: unknown) => setState({ error }),
     );
     return () => void stopPromise.then((stopAccount) => stopAccount?.());
-  }, [services, session, endSession, attemptCount]);
+  }, [services, session, endSession, isNewSession, attemptCount]);
 
   if (!state.openedAccount) {
     return (

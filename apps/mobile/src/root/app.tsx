@@ -46,6 +46,8 @@ function SessionGate({ services, signInFooter }: AppProps): ReactNode {
   const { Component, hasFailed, retryLoad } = useSignedInApp(Boolean(session));
   const areFontsReady = useAreFontsReady();
   const isAwaitingSignIn = session === null && Boolean(Component);
+  const [hasShownSignIn, setHasShownSignIn] = useState(false);
+  if (session === null && !hasShownSignIn) setHasShownSignIn(true);
 
   useEffect(() => {
     // SQLite starts while the user signs in. The signed-in app reports any failure to open it.
@@ -57,7 +59,16 @@ function SessionGate({ services, signInFooter }: AppProps): ReactNode {
 
   if (!areFontsReady || session === undefined) return null;
   if (!session) return <SignInScreen onSignIn={signIn} footer={signInFooter} />;
-  if (Component) return <Component key={session.token} services={services} session={session} endSession={endSession} />;
+  if (Component)
+    return (
+      <Component
+        key={session.token}
+        services={services}
+        session={session}
+        endSession={endSession}
+        isNewSession={hasShownSignIn}
+      />
+    );
   return <StartupScreen>{hasFailed && <ErrorNotice error={{ code: 'offline' }} onRetry={retryLoad} />}</StartupScreen>;
 }
 

@@ -4,12 +4,16 @@ import type { ReactNode } from 'react';
 import '../features/dashboard';
 import '../features/shell';
 import { browserPage } from '../platform/browser-page';
-import { AccountProvider, type AccountProviderProps } from './account-provider';
+import type { AccountOptions } from '../state/open-account';
+import { preloadIconFont } from '../ui/basics/icon';
+import { AccountProvider } from './account-provider';
+
+preloadIconFont();
 
 const routeModules = require.context('../../app', true, /\.tsx?$/);
 
 /** The router mounts only after sign-in, so a link that was opened while signed out is still the address. */
-export function SignedInApp(props: AccountProviderProps): ReactNode {
+export function SignedInApp(props: AccountOptions): ReactNode {
   return (
     <AccountProvider {...props}>
       <ExpoRoot context={routeModules} location={browserPage?.getUrl()} />

@@ -14,7 +14,7 @@ it.each([
     sessionStorage: {},
     sqliteStorage: createNodeSqliteStorage(),
   };
-  const { account } = await openAccount(services, SESSION, endSession);
+  const { account } = await openAccount({ services, session: SESSION, endSession });
   if (isStopped) account.syncEngine.stop();
   await expect(account.api.request('GET', '/groups')).rejects.toMatchObject({ code: 'unauthorized' });
   await new Promise((resolve) => setTimeout(resolve));

@@ -6,6 +6,7 @@ import { getDatabaseName } from '../database/sql-connection';
 import { subscribeToForeground, subscribeToNetworkChange } from '../platform/app-lifecycle';
 import {
   createApiClient,
+  fetchPullPage,
   postDueOccurrences,
   readSyncState,
   renewCopiedDeviceId,
@@ -31,9 +32,19 @@ export interface OpenAccount {
 /** `unauthorized` keeps the local data and the current address for the user's next sign-in. */
 export type EndSession = (reason: 'unauthorized' | 'signed_out') => Promise<void>;
 
+export interface AccountOptions {
+  services: AppServices;
+  session: Session;
+  endSession: EndSession;
+  /** The user has just signed in, so the device probably holds none of their records. */
+  isNewSession: boolean;
+}
+
 async function readSnapshot({ database, getDeviceNowMs }: Replica, userId: string): Promise<AccountSnapshot> {
-  const { today, hasCompletedPull } = await readSyncState(database.reader, getDeviceNowMs());
-  const storedPreferences = await findLiveRecord(database.reader, 'preferences', userId);
+  const [{ today, hasCompletedPull }, storedPreferences] = await Promise.all([
+    readSyncState(database.reader, getDeviceNowMs()),
+    findLiveRecord(database.reader, 'preferences', userId),
+  ]);
   const emptyRecord = { id: userId, updatedAt: EPOCH_TIMESTAMP, deleted: false };
   return {
     today,
@@ -72,12 +83,19 @@ function startAccount(account: Account, store: Store): () => void {
 }
 
 /** Opens the database of the session's user and builds everything that depends on it. It needs no network. */
-export async function openAccount(
-  services: AppServices,
-  session: Session,
-  endSession: EndSession,
-): Promise<OpenAccount> {
+export async function openAccount({
+  services,
+  session,
+  endSession,
+  isNewSession,
+}: AccountOptions): Promise<OpenAccount> {
   const { token, user } = session;
+  const getDeviceNowMs = (): number => Date.now();
+  // The first page downloads while the database is created. The first sync cycle handles its failure.
+  const prefetchedPage = isNewSession
+    ? fetchPullPage({ api: createApiClient({ ...services, token }), getDeviceNowMs }, null)
+    : undefined;
+  prefetchedPage?.catch(() => undefined);
   const databaseName = getDatabaseName(user.id);
   const expireSession = (): Promise<void> => removeExternalCopies(user).then(() => endSession('unauthorized'));
   const removeLocalData = async (): Promise<void> => {
@@ -99,7 +117,7 @@ export async function openAccount(
         void (code === 'account_deleted' ? account.removeFromDevice().catch(expireSession) : expireSession());
       },
     }),
-    getDeviceNowMs: () => Date.now(),
+    getDeviceNowMs,
   };
   const installationId = await services.sessionStorage.readInstallationId?.();
   if (installationId) await renewCopiedDeviceId(client.database, installationId);
@@ -107,7 +125,7 @@ export async function openAccount(
     ...client,
     user,
     services,
-    syncEngine: new SyncEngine(client, user.id, (state) => store.dispatch(setConnectionState(state))),
+    syncEngine: new SyncEngine(client, user.id, (state) => store.dispatch(setConnectionState(state)), prefetchedPage),
     dataRemovers: new Set(),
     removeFromDevice() {
       removalPromise ??= removeLocalData().catch((error: unknown) => {

@@ -1,6 +1,7 @@
 export * from './api-client';
 export * from './device-id';
 export { countOutboxEntries, readBaseVersions } from './outbox';
+export { fetchPullPage } from './pull-changes';
 export { READ_CHUNK_SIZES } from './push-batch';
 export * from './record-writer';
 export { postDueOccurrences } from './server-records';

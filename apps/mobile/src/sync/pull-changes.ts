@@ -10,13 +10,17 @@ export const SYNC_TIMEOUT_MS = 90_000;
 /** Smaller differences are not stored. */
 const CLOCK_TOLERANCE_MS = 1_000;
 
-interface PullPage extends PullResponse {
+export interface PullPage extends PullResponse {
   /** The server read its clock between the request and the response, so the offset lies between these bounds. */
   minClockOffsetMs: number;
   maxClockOffsetMs: number;
 }
 
-async function fetchPullPage(client: SyncClient, since: string | null, signal?: AbortSignal): Promise<PullPage> {
+export async function fetchPullPage(
+  client: Omit<SyncClient, 'database'>,
+  since: string | null,
+  signal?: AbortSignal,
+): Promise<PullPage> {
   const options = { query: { since: since ?? undefined }, signal, timeoutMs: SYNC_TIMEOUT_MS };
   const requestMs = client.getDeviceNowMs();
   const response = await client.api.request<PullResponse>('GET', '/sync/pull', options);
@@ -56,9 +60,13 @@ async function applyPullPage(transaction: Transaction, page: PullPage, deviceNow
   return true;
 }
 
-/** Pulls from `cursor` until `hasMore` is false. Resolves to false when the cycle must start again with a push. */
-export async function pullChanges(client: SyncClient, cursor: string | null, signal?: AbortSignal): Promise<boolean> {
-  let pagePromise: Promise<PullPage> | null = fetchPullPage(client, cursor, signal);
+/** Stores `firstPage` and its successors. Resolves to false when the cycle must start again with a push. */
+export async function pullChanges(
+  client: SyncClient,
+  firstPage: Promise<PullPage>,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  let pagePromise: Promise<PullPage> | null = firstPage;
   while (pagePromise) {
     const page: PullPage = await pagePromise;
     // The next page downloads while this one is written.

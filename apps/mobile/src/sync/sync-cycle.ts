@@ -2,7 +2,7 @@ import { getErrorCode, groupByKey, MAX_SYNC_RECORD_COUNT, type PushResponse } fr
 import { and, isNull } from 'drizzle-orm';
 import { outbox, type Transaction } from '../database';
 import { holdsVersions, type OutboxVersion } from './outbox';
-import { pullChanges, SYNC_TIMEOUT_MS } from './pull-changes';
+import { fetchPullPage, pullChanges, SYNC_TIMEOUT_MS, type PullPage } from './pull-changes';
 import { readPushBatch } from './push-batch';
 import { applyServerRecords, postDueOccurrences } from './server-records';
 import { readSyncState, type SyncClient } from './sync-state';
@@ -51,12 +51,21 @@ async function pushChanges({ api, database }: SyncClient, deviceId: string, sign
   }
 }
 
-/** Pushes until nothing is left to send, then pulls until `hasMore` is false. One cycle may run at a time. */
-export async function runSyncCycle(client: SyncClient, signal?: AbortSignal): Promise<void> {
-  for (let isComplete = false; !isComplete;) {
-    const { deviceId, cursor } = await readSyncState(client.database.reader, client.getDeviceNowMs());
+/**
+ * Pushes until nothing is left to send, then pulls until `hasMore` is false. One cycle may run at a time.
+ * `prefetchedPage` answers a pull without a cursor, and is used only by a device that has stored nothing yet.
+ */
+export async function runSyncCycle(
+  client: SyncClient,
+  signal?: AbortSignal,
+  prefetchedPage?: Promise<PullPage>,
+): Promise<void> {
+  for (let isComplete = false; !isComplete; prefetchedPage = undefined) {
+    const { deviceId, cursor, hasCompletedPull } = await readSyncState(client.database.reader, client.getDeviceNowMs());
     await pushChanges(client, deviceId, signal);
-    isComplete = await pullChanges(client, cursor, signal);
+    const isEmpty = cursor === null && !hasCompletedPull;
+    const firstPage = (isEmpty && prefetchedPage) || fetchPullPage(client, cursor, signal);
+    isComplete = await pullChanges(client, firstPage, signal);
   }
   // The pull may have changed today, through the clock offset or the time zone.
   await postDueOccurrences(client);

@@ -5,6 +5,7 @@ import { createTabChannel, createTabLock } from '../platform/tabs';
 import type { TabChannel, TabLock } from '../platform/tabs.types';
 import { discardRejectedRecord } from './discard-rejected-record';
 import { hasSendableEntries } from './outbox';
+import type { PullPage } from './pull-changes';
 import { runSyncCycle } from './sync-cycle';
 import { readSyncState, type SyncClient } from './sync-state';
 
@@ -39,6 +40,7 @@ export class SyncEngine {
     private readonly client: SyncClient,
     userId: string,
     private readonly onConnectionState: (state: ConnectionState) => void,
+    private prefetchedPage?: Promise<PullPage>,
   ) {
     this.runWithCycleLock = createTabLock(`libreta.${userId}.cycle`);
     this.runWithLongPollLock = createTabLock(`libreta.${userId}.long-poll`);
@@ -74,8 +76,9 @@ export class SyncEngine {
     void this.syncNow();
   }
 
-  /** Calls `listener` when one of the user's groups may have changed. Returns the function that unsubscribes. */
+  /** Calls `listener` once the groups' version is known, and on each change. Returns the function that unsubscribes. */
   subscribeToGroupChanges(listener: () => void): () => void {
+    if (this.groupsVersion >= 0) listener();
     return this.groupChangeChannel.subscribe(listener);
   }
 
@@ -94,8 +97,10 @@ export class SyncEngine {
 
   private async runCycle(): Promise<boolean> {
     if (this.isStopped()) return false;
+    const { prefetchedPage } = this;
+    this.prefetchedPage = undefined;
     try {
-      await runSyncCycle(this.client, this.abortController.signal);
+      await runSyncCycle(this.client, this.abortController.signal, prefetchedPage);
     } catch (error) {
       this.onConnectionState(getErrorCode(error) === 'offline' ? 'offline' : 'failing');
       this.scheduleRetry(this.failureCount++);
@@ -111,6 +116,8 @@ export class SyncEngine {
   private async runLongPoll(): Promise<void> {
     this.isLongPolling = true;
     try {
+      // The first poll is answered at once, so a tab that waits for the lock learns the groups' version too.
+      if (this.groupsVersion < 0 && !(await this.handleNextEvents())) return;
       await this.runWithLongPollLock(async () => {
         while (!this.isStopped() && (await this.handleNextEvents())) this.longPollFailureCount = 0;
       });

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../theme/theme';
 import type { ColorToken } from '../theme/tokens';
@@ -14,16 +14,21 @@ interface IconProps {
   colorValue?: string;
 }
 
+/** Saves every icon of the first screen a second render. After a failure each icon requests the font again. */
+export function preloadIconFont(): void {
+  Ionicons.loadFont().catch(() => undefined);
+}
+
 export function isIconName(name: string): name is IconName {
   return Object.hasOwn(Ionicons.glyphMap, name);
 }
 
 /** Decorative: the control that holds it carries the label. The box keeps the layout still while the font loads. */
-export function Icon({ name, size = 20, color = 'textPrimary', colorValue }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'textPrimary', colorValue }: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Ionicons name={name} size={size} color={colorValue ?? colors[color]} style={{ lineHeight: size }} />
     </View>
   );
-}
+});
