@@ -37,8 +37,14 @@ export function RootLayout(): ReactNode {
               headerShown: false,
               presentation: getPresentation(route),
             })}
-            screenLayout={({ route, children }) =>
-              Platform.OS === 'web' ? <WebScene route={route}>{children}</WebScene> : children
+            screenLayout={({ route, navigation, children }) =>
+              Platform.OS === 'web' ? (
+                <WebScene route={route} routes={navigation.getState().routes}>
+                  {children}
+                </WebScene>
+              ) : (
+                children
+              )
             }
           />
         </View>

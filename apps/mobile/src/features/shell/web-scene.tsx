@@ -1,4 +1,3 @@
-import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { browserPage } from '../../platform/browser-page';
 import { CoverableScene } from './coverable-scene';
@@ -7,18 +6,19 @@ import { isFormRoute } from './navigation-routes';
 /** Every sidebar link adds a screen, so that Back works. Deeper ones unmount, which bounds memory and live queries. */
 const MAX_MOUNTED_SCREEN_COUNT = 4;
 
+interface WebSceneProps extends PropsWithChildren {
+  route: { key: string; name: string };
+  /** The stack's routes as of this render. `useNavigationState` lags by one, after the router has computed the URL. */
+  routes: readonly WebSceneProps['route'][];
+}
+
 /** Wraps a screen of the stack in a browser. When the screen closes, the control that opened it gets the focus. */
-export function WebScene({ route, children }: PropsWithChildren<{ route: { key: string; name: string } }>): ReactNode {
+export function WebScene({ route, routes, children }: WebSceneProps): ReactNode {
   // Captured while rendering, because an `autoFocus` field takes the focus before any effect runs.
   const [restoreFocus] = useState(() => browserPage?.captureFocus());
   useEffect(() => restoreFocus, [restoreFocus]);
-  const isDeep = useNavigationState(({ routes }) =>
-    routes.slice(0, -MAX_MOUNTED_SCREEN_COUNT).some(({ key }) => key === route.key),
-  );
-  const isCovered = useNavigationState(({ routes }) => {
-    const topScreenIndex = routes.findLastIndex((candidate) => !isFormRoute(candidate));
-    return routes.slice(0, topScreenIndex).some(({ key }) => key === route.key);
-  });
   if (isFormRoute(route)) return children;
-  return !isDeep && <CoverableScene isCovered={isCovered}>{children}</CoverableScene>;
+  const laterRoutes = routes.slice(routes.findIndex(({ key }) => key === route.key) + 1);
+  if (laterRoutes.length >= MAX_MOUNTED_SCREEN_COUNT) return null;
+  return <CoverableScene isCovered={!laterRoutes.every(isFormRoute)}>{children}</CoverableScene>;
 }
