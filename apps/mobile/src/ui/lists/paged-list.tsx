@@ -10,6 +10,9 @@ import { RADII, SPACING } from '../theme/tokens';
 import { ListCell, sortListCells } from './list-cell';
 import { Separator } from './list-group';
 
+/** FlashList's default draws the first screen two rows at a time, with a layout pass after each pair. */
+const INITIAL_DRAW_OPTIONS = { initialDrawBatchSize: 16 };
+
 interface ListEntry<Item> {
   item: Item;
   isHeader: boolean;
@@ -90,6 +93,7 @@ export function PagedList<Item extends { id: string }>({
       onCommitLayoutEffect={() => sortListCells?.(listRef.current?.getScrollableNode())}
       onEndReached={query.fetchNextPage}
       onEndReachedThreshold={3}
+      overrideProps={INITIAL_DRAW_OPTIONS}
       drawDistance={400}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
