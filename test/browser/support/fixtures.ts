@@ -6,9 +6,13 @@ export { expect };
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
-/** Chromium's line for a request that a test fails on purpose, and Playwright's for the blocked service worker. */
-const EXPECTED_LOG_PATTERN =
-  /^Failed to load resource: (net::ERR_|the server responded with a status of)|blocked by Playwright$/;
+const EXPECTED_LOG_PATTERNS = [
+  // Chromium, for a request that a test fails on purpose.
+  /^Failed to load resource: (net::ERR_|the server responded with a status of)/,
+  /^Service Worker registration blocked by Playwright$/,
+  // expo-sqlite, when it repairs the header of a journal whose removal a test interrupted with SIGKILL.
+  /^Disassociating file with bad digest\.$/,
+];
 
 export function getToday() {
   return getDateInTimeZone(Date.now(), DEFAULT_TIME_ZONE);
@@ -41,7 +45,9 @@ export const test = baseTest.extend({
     await provide((context) => {
       context.on('weberror', (webError) => messages.push(webError.error().stack ?? webError.error().message));
       context.on('console', (message) => {
-        const isProblem = ['error', 'warning'].includes(message.type()) && !EXPECTED_LOG_PATTERN.test(message.text());
+        const isProblem =
+          ['error', 'warning'].includes(message.type()) &&
+          !EXPECTED_LOG_PATTERNS.some((pattern) => pattern.test(message.text()));
         if (isProblem) messages.push(message.text());
       });
     });
