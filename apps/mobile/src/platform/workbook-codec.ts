@@ -1,34 +1,15 @@
-import { CodedError, MAX_IMPORT_BYTES } from '@libreta/domain';
-import type { ExportCell } from '@libreta/domain/import';
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { CodedError } from '@libreta/domain';
+import { createWorkbookSizeCheck, MAX_WORKBOOK_XML_BYTES, type ExportCell } from '@libreta/domain/import';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import writeXlsxFile, { type Cell } from 'write-excel-file/universal-single-thread';
 import type { ReadWorkbook, WriteWorkbook } from './workbook.types';
 
-const MAX_UNCOMPRESSED_BYTES = 8 * MAX_IMPORT_BYTES;
-const MAX_CELL_COUNT = 20_000_000;
-const MAX_ROW_NUMBER = 2 ** 20;
 /** Any number of cells can refer to one long shared string. */
 const MAX_CELL_LENGTH = 1_000;
 const COLUMN_WIDTHS = { min: 14, max: 48 };
-/** The address of a row or a cell, and the rest of its tag. */
-const ADDRESS_ATTRIBUTE = /\sr\s*=\s*["']([A-Z]*)([^"'<>]{1,99})["']([^<>]*)/g;
-
-/** read-excel-file allocates the whole rectangle up to the last row and column, however few cells have a value. */
-function countAllocatedCells(xml: string): number {
-  let [lastRowNumber, rowCount, columnCount] = [0, 0, 0];
-  for (const [, letters = '', rowText, tagEnd = ''] of xml.matchAll(ADDRESS_ATTRIBUTE)) {
-    const rowNumber = Number(rowText) || 0;
-    lastRowNumber = Math.max(lastRowNumber, rowNumber);
-    if (!letters || tagEnd.endsWith('/')) continue;
-    rowCount = Math.max(rowCount, rowNumber);
-    columnCount = Math.max(
-      columnCount,
-      [...letters].reduce((number, letter) => 26 * number + parseInt(letter, 36) - 9, 0),
-    );
-  }
-  return lastRowNumber > MAX_ROW_NUMBER ? Infinity : lastRowNumber + rowCount * columnCount;
-}
+/** A sheet that is formatted to its end has a million, and read-excel-file's time is quadratic in the row count. */
+const BLANK_ROW_ELEMENT = /<row\b[^<>]*?(?:\/>|>(?:\s*<c\b[^<>]*\/>)*\s*<\/row>)/g;
 
 /** read-excel-file inflates entries over 512 kB in a Worker, which Hermes lacks. Stored entries need no inflating. */
 function decompressArchive(bytes: Uint8Array): Uint8Array {
@@ -37,16 +18,17 @@ function decompressArchive(bytes: Uint8Array): Uint8Array {
     filter({ name, size, originalSize }) {
       if (!/\.(xml|rels)$/.test(name)) return false;
       byteCount += Math.max(size, originalSize);
-      if (byteCount <= MAX_UNCOMPRESSED_BYTES) return true;
-      throw new CodedError('file_too_large', `The archive expands past ${MAX_UNCOMPRESSED_BYTES} bytes`);
+      if (byteCount <= MAX_WORKBOOK_XML_BYTES) return true;
+      throw new CodedError('file_too_large', `The archive expands past ${MAX_WORKBOOK_XML_BYTES} bytes`);
     },
   });
-  const cellCount = Object.values(entries).reduce((count, entry) => {
+  const checkSize = createWorkbookSizeCheck();
+  for (const [name, entry] of Object.entries(entries)) {
     const xml = strFromU8(entry);
-    return xml.includes('sheetData') ? count + countAllocatedCells(xml) : count;
-  }, 0);
-  if (cellCount > MAX_CELL_COUNT)
-    throw new CodedError('file_too_large', `cellCount=${cellCount} exceeds ${MAX_CELL_COUNT}`);
+    checkSize(xml);
+    const filledXml = xml.replace(BLANK_ROW_ELEMENT, '');
+    if (filledXml.length < xml.length) entries[name] = strToU8(filledXml);
+  }
   return zipSync(entries, { level: 0 });
 }
 

@@ -72,6 +72,8 @@ function assertRecordList(entity: string, records: unknown): void {
 }
 
 export function parseBackup(text: string): Backup {
+  // Parsing some other large JSON file could exhaust memory.
+  if (!text.includes(BACKUP_FORMAT)) throw new CodedError('backup_invalid', `text lacks format=${BACKUP_FORMAT}`);
   let content: unknown;
   try {
     content = JSON.parse(text);

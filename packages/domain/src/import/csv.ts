@@ -2,13 +2,11 @@ import Papa from 'papaparse';
 import { CodedError } from '../errors';
 import { isDateCell } from './date-cell';
 import type { IncrementalTask } from './incremental-task';
-import { assertRowCount, isBlankRow, MAX_PREAMBLE_ROW_COUNT, type Table } from './table';
+import { assertTableSize, isBlankRow, MAX_PREAMBLE_ROW_COUNT, type Table } from './table';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
 const ROWS_PER_STEP = 2_000;
-/** The height of a worksheet. It bounds blank rows, which the row limit does not count. */
-const MAX_LINE_COUNT = 2 ** 20;
 /** The most text that one call of the parser receives, and so the longest row. */
 const MAX_CHUNK_LENGTH = 128 * 1024;
 /** Each malformed quote can cost a scan to the end of the chunk. */
@@ -68,7 +66,7 @@ export function* parseCsv(fileText: string): IncrementalTask<Table> {
     if (malformedIndex) result = parseLeadingRows(chunk, delimiter, malformedIndex);
     table.push(...result.data);
     filledRowCount += result.data.filter((cells) => !isBlankRow(cells)).length;
-    assertRowCount(table.length > MAX_LINE_COUNT + 1 ? table.length : filledRowCount - MAX_PREAMBLE_ROW_COUNT);
+    assertTableSize(table.length, filledRowCount);
     offset += result.meta.truncated ? result.meta.cursor : chunk.length + 1;
   }
   return table;

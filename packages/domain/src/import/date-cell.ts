@@ -40,6 +40,15 @@ const WEEKDAY_NAME = /^(?:lun|mar|mie|jue|vie|sab|dom|mon|tue|wed|thu|fri|sat|su
 const ZONED_TIMESTAMP = /^\d{4}-\d\d-\d\dT(?!00:00:00)[\d:.]+(?:Z|[+-]\d\d:\d\d)$/;
 const SPREADSHEET_EPOCH_DATE = '1899-12-30';
 
+/** The rows of a file share few dates. */
+function memoizeByText<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    if (!results.has(text)) results.set(text, compute(text));
+    return results.get(text) as Result;
+  };
+}
+
 function restrictToRange(date: string): CalendarDate | null {
   return date >= MIN_DATE && date <= MAX_DATE && isCalendarDate(date) ? date : null;
 }
@@ -82,7 +91,7 @@ export function isDateCell(cell: string): boolean {
 }
 
 /** A timestamp with an offset is dated in `timeZone`, except at midnight, which is how programs write a plain date. */
-export function parseDateCell(cell: string, dateOrder: DateOrder, timeZone: string): CalendarDate | null {
+function parseDateCell(cell: string, dateOrder: DateOrder, timeZone: string): CalendarDate | null {
   const text = cell.trim();
   const serialNumber = /^(\d{5})(?:[.,]\d+)?$/.exec(text)?.[1];
   if (serialNumber) return restrictToRange(addDaysToDate(SPREADSHEET_EPOCH_DATE, Number(serialNumber)));
@@ -91,13 +100,18 @@ export function parseDateCell(cell: string, dateOrder: DateOrder, timeZone: stri
   return Number.isNaN(epochMs) ? date : restrictToRange(getDateInTimeZone(epochMs, timeZone));
 }
 
+export function createDateCellParser(dateOrder: DateOrder, timeZone: string): (cell: string) => CalendarDate | null {
+  return memoizeByText((cell) => parseDateCell(cell, dateOrder, timeZone));
+}
+
 /** Decides one order for the whole column, from the dates that are valid in only one. A tie is day first. */
 export function* detectDateOrder(rows: Table, columnIndex: number): IncrementalTask<DateOrderDetection> {
   const counts = { dayFirst: 0, monthFirst: 0 };
   let ambiguousDate: AmbiguousDate | null = null;
+  const interpretText = memoizeByText(interpretDate);
   yield* visitIncrementally(rows, (cells) => {
     const text = cells[columnIndex]?.trim() ?? '';
-    const { dayFirst, monthFirst } = interpretDate(text);
+    const { dayFirst, monthFirst } = interpretText(text);
     if (dayFirst === monthFirst) return;
     if (dayFirst && monthFirst) ambiguousDate ??= { text, dayFirst, monthFirst };
     else counts[dayFirst ? 'dayFirst' : 'monthFirst']++;

@@ -1,4 +1,6 @@
 import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
+import { CURRENCIES, type Currency } from '../money/currency';
+import { computeMoneyTotals, MOVEMENT_EFFECTS } from '../money/movement-effects';
 import { normalizeSearchText } from '../text';
 import { visitIncrementally, type IncrementalTask } from './incremental-task';
 import type { MovementContent, StatementRow } from './statement-row';
@@ -18,6 +20,21 @@ function computeFingerprint(content: MovementContent): string {
   return [date, type, currency, amountMinor, counterAmountMinor, installmentLabel, normalizedNote].join('|');
 }
 
+/** The fingerprint of a transfer's side has the type that its sign gives, whichever descriptions count as transfers. */
+function computeRowFingerprint(row: StatementRow): string {
+  if (!row.isTransferSide) return computeFingerprint(row);
+  return computeFingerprint({ ...row, type: row.type === 'balance_increase' ? 'income' : 'expense' });
+}
+
+/** Identifies what `content` does to the balance in `currency`, which is all that one side of a transfer states. */
+function computeSideKey(content: MovementContent, currency: Currency): string {
+  return `${content.date}|${currency}|${computeMoneyTotals([content])[currency].balanceMinor}`;
+}
+
+function appendId(idsByKey: Map<string, string[]>, key: string, id: string): void {
+  if (!idsByKey.get(key)?.push(id)) idsByKey.set(key, [id]);
+}
+
 /**
  * Pairs each stored movement with at most one row of equal content, so that two identical rows stay two. Any other
  * row gets an id derived from its content and its occurrence index. That id is the same on every device and survives
@@ -29,10 +46,13 @@ export function* matchRows(
 ): IncrementalTask<RowMatch[]> {
   const unpairedFingerprints = new Map<string, string>();
   const idsByFingerprint = new Map<string, string[]>();
+  const idsBySideKey = new Map<string, string[]>();
   yield* visitIncrementally(storedMovements, (movement) => {
     const fingerprint = computeFingerprint(movement);
     unpairedFingerprints.set(movement.id, fingerprint);
-    if (!idsByFingerprint.get(fingerprint)?.push(movement.id)) idsByFingerprint.set(fingerprint, [movement.id]);
+    appendId(idsByFingerprint, fingerprint, movement.id);
+    if (MOVEMENT_EFFECTS[movement.type].result !== 0) return;
+    for (const currency of CURRENCIES) appendId(idsBySideKey, computeSideKey(movement, currency), movement.id);
   });
 
   const matches: (RowMatch & { fingerprint: string })[] = [];
@@ -45,7 +65,7 @@ export function* matchRows(
 
   // In order of certainty: equal id and content, equal content, equal id.
   yield* visitIncrementally(rows, (row) => {
-    const match = { row, id: '', fingerprint: computeFingerprint(row) };
+    const match = { row, id: '', fingerprint: computeRowFingerprint(row) };
     matches.push(match);
     if (unpairedFingerprints.get(row.sourceId) === match.fingerprint) pairMovement(match, row.sourceId);
   });
@@ -54,6 +74,13 @@ export function* matchRows(
     while (!match.id && candidateIds.length > 0) pairMovement(match, candidateIds.pop());
   });
   yield* visitIncrementally(matches, (match) => pairMovement(match, match.row.sourceId));
+
+  // A stored exchange matches two rows: that of its pesos and that of its dollars.
+  yield* visitIncrementally(matches, (match) => {
+    if (match.id || !match.row.isTransferSide) return;
+    match.id = idsBySideKey.get(computeSideKey(match.row, match.row.currency))?.pop() ?? '';
+    if (match.id) pairedIds.add(match.id);
+  });
 
   const occurrenceCounts = new Map<string, number>();
   yield* visitIncrementally(matches, (match) => {

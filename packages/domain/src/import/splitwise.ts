@@ -1,7 +1,7 @@
 import { CodedError } from '../errors';
 import { MAX_GROUP_MEMBER_COUNT } from '../limits';
 import { isAmountCell, parseAmountCell, type AmountCellError } from './amount-cell';
-import { detectDateOrder, parseDateCell, type AmbiguousDate } from './date-cell';
+import { createDateCellParser, detectDateOrder, type AmbiguousDate } from './date-cell';
 import { findBalanceError, type BalanceError, type ImportedGroupRow } from './group-import';
 import { visitIncrementally, type IncrementalTask } from './incremental-task';
 import type { StatementOptions } from './statement';
@@ -77,7 +77,7 @@ export function* readSplitwiseExport(
     throw new CodedError('too_many_members', `table has more than ${MAX_GROUP_MEMBER_COUNT} member columns`);
 
   const { ambiguousDate, dateOrder: detectedOrder } = yield* detectDateOrder(dataRows, fixedIndexes[0] ?? 0);
-  const dateOrder = (ambiguousDate && options.dateOrder) ?? detectedOrder;
+  const parseDateCell = createDateCellParser((ambiguousDate && options.dateOrder) ?? detectedOrder, options.timeZone);
   const memberNames = memberIndexes.map((index) => parseTextCell(headers[index] ?? '', MAX_NAME_LENGTH));
   const result: SplitwiseExport = { memberNames, rows: [], statedNetsByCurrency: new Map(), errors: [], ambiguousDate };
 
@@ -95,7 +95,7 @@ export function* readSplitwiseExport(
       result.statedNetsByCurrency.set(currency, netsMinor);
       return null;
     }
-    const date = parseDateCell(dateCell, dateOrder, options.timeZone);
+    const date = parseDateCell(dateCell);
     if (!date) return isSummaryRow(cells) ? null : 'date_invalid';
     if (!/^[A-Z]{3}$/.test(currency)) return 'currency_unsupported';
     const balanceError = findBalanceError({ costMinor, netsMinor });

@@ -7,7 +7,8 @@ import type { ColumnRole } from './column-roles';
 import { findNamedCurrency, parseCurrencyCell } from './currency-labels';
 import type { StatementFormat } from './statement-format';
 import { isBlankRow, parseTextCell } from './table';
-import { isPurchaseLabel, parseTypeCell } from './type-cell';
+import { isExchangeNote, isTransferNote } from './transfer-notes';
+import { isPurchaseLabel, isResultTypeLabel, parseTypeCell } from './type-cell';
 
 export type MovementContent = Pick<
   Movement,
@@ -19,6 +20,8 @@ export interface StatementRow extends MovementContent {
   categoryName: string;
   /** The id of the movement that this row was exported from; empty in files from elsewhere. */
   sourceId: string;
+  /** One account's side of an exchange or of a transfer between the user's accounts. Its type is an adjustment. */
+  isTransferSide: boolean;
 }
 
 export type StatementRowError =
@@ -42,6 +45,20 @@ const BALANCE_NOTE =
   /^(?:saldo (?:anterior|inicial|final|actual|al \d.*)|(?:sub ?)?total(?:es)?(?: (?:del? |a pagar|general|consumos|gastos|ingresos).*)?|initial_available_balance):?$/i;
 const CARD_PAYMENT_NOTE = /^su pago\b/i;
 const REVERSED_TYPES: Partial<Record<MovementType, MovementType>> = { expense: 'income', saving: 'withdrawal' };
+const TRANSFER_SIDE_TYPES: Partial<Record<MovementType, MovementType>> = {
+  expense: 'balance_decrease',
+  income: 'balance_increase',
+};
+
+type RowAmount = Pick<MovementContent, 'type' | 'amountMinor' | 'currency' | 'counterAmountMinor'>;
+
+interface AmountCell extends AmountColumn {
+  signedMinor: number | AmountCellError;
+}
+
+function getCell(cells: string[], role: ColumnRole, { columnIndexes }: StatementFormat): string {
+  return cells[columnIndexes[role] ?? cells.length]?.trim() ?? '';
+}
 
 function parseInstallmentCell(cell: string): string | null {
   const match = /^(?:c\.?\s?)?(\d{1,3})\s?(?:\/|de|of)\s?(\d{1,3})$/i.exec(cell);
@@ -67,61 +84,91 @@ function inferType(role: AmountColumn['role'], signedMinor: number, format: Stat
   return signedMinor * expenseSigns[role] >= 0 ? 'expense' : 'income';
 }
 
-export function parseStatementRow(
-  cells: string[],
-  rowNumber: number,
-  date: CalendarDate,
-  format: StatementFormat,
-): StatementRow | StatementRowError {
-  const { columnIndexes, headers } = format;
-  const getCell = (role: ColumnRole): string => cells[columnIndexes[role] ?? cells.length]?.trim() ?? '';
-  // An unquoted delimiter inside a value, such as a decimal comma, shifts every later cell.
-  if (headers.length > 0 && !isBlankRow(cells.slice(headers.length))) return 'too_many_cells';
-  if (FAILED_STATUS.test(getCell('status'))) return 'not_completed';
+/** Reads a row that has both sides of an exchange: pesos and dollars with opposite signs. */
+function readExchangeAmounts(amounts: AmountCell[], format: StatementFormat): RowAmount | 'amount_conflict' {
+  const [arsMinor = 0, usdMinor = 0] = ['amount', 'usdAmount'].map((role) =>
+    Number(amounts.find((amount) => amount.role === role)?.signedMinor),
+  );
+  if (amounts.length > 2 || !(arsMinor * usdMinor < 0)) return 'amount_conflict';
+  return {
+    type: usdMinor * format.expenseSigns.usdAmount < 0 ? 'usd_purchase' : 'usd_sale',
+    amountMinor: Math.abs(usdMinor),
+    currency: 'USD',
+    counterAmountMinor: Math.abs(arsMinor),
+  };
+}
 
+function readRowAmount(cells: string[], note: string, format: StatementFormat): RowAmount | StatementRowError {
+  const { columnIndexes } = format;
+  const typeCell = getCell(cells, 'type', format);
   const amounts = format.amountColumns
     .map(({ role, index }) => ({ role, index, signedMinor: cells[index] ? parseAmountCell(cells[index]) : 0 }))
     .filter(({ signedMinor }) => signedMinor !== 0);
   if (!amounts[0]) return 'amount_not_positive';
   const { role, index, signedMinor } = amounts[0];
   if (typeof signedMinor === 'string') return signedMinor;
-  if (amounts.length > 1) return 'amount_conflict';
+  if (amounts.length > 1)
+    return [note, typeCell].some(isExchangeNote) ? readExchangeAmounts(amounts, format) : 'amount_conflict';
 
+  const currencyCell = getCell(cells, 'currency', format);
   const columnCurrency = role === 'usdAmount' ? 'USD' : columnIndexes.usdAmount === undefined ? format.currency : 'ARS';
   const currency =
     findNamedCurrency(cells[index] ?? '') ??
     format.headerCurrencies[index] ??
-    (getCell('currency') ? parseCurrencyCell(getCell('currency')) : columnCurrency);
+    (currencyCell ? parseCurrencyCell(currencyCell) : columnCurrency);
   if (currency === 'unsupported') return 'currency_unsupported';
+  const amountMinor = Math.abs(signedMinor);
 
   const isDirectional = role !== 'amount' && role !== 'usdAmount';
-  let statedType = isDirectional ? undefined : readStatedType(getCell('type'), signedMinor, format);
-  let counterAmountMinor: number | null = null;
+  let statedType = isDirectional ? undefined : readStatedType(typeCell, signedMinor, format);
   if (statedType && MOVEMENT_EFFECTS[statedType].counterBalance !== 0) {
-    const counterMinor = parseAmountCell(getCell('counterAmount'));
+    const counterMinor = parseAmountCell(getCell(cells, 'counterAmount', format));
     if (typeof counterMinor === 'number' && counterMinor !== 0 && currency === 'USD') {
-      counterAmountMinor = Math.abs(counterMinor);
-    } else if (columnIndexes.counterAmount === undefined) statedType = undefined;
-    else return 'exchange_invalid';
+      return { type: statedType, amountMinor, currency, counterAmountMinor: Math.abs(counterMinor) };
+    }
+    if (columnIndexes.counterAmount !== undefined) return 'exchange_invalid';
+    statedType = undefined;
   }
 
-  const noteParts = [getCell('note'), getCell('detail')].map((cell) => parseTextCell(cell, MAX_NOTE_LENGTH));
-  const [note = '', detail] = new Set(noteParts.filter(Boolean));
   const type = statedType ?? inferType(role, signedMinor, format);
   if (!statedType && (note ? [note] : cells).some((cell) => BALANCE_NOTE.test(cell))) return 'balance_row';
   if (signedMinor < 0 && type === 'income' && CARD_PAYMENT_NOTE.test(note)) return 'card_payment';
-  if (signedMinor < 0 && statedType && parseTypeCell(getCell('type')) === 'income') return 'sign_conflict';
-  if (!type) return 'type_unknown';
+  if (signedMinor < 0 && statedType && parseTypeCell(typeCell) === 'income') return 'sign_conflict';
+  return type ? { type, amountMinor, currency, counterAmountMinor: null } : 'type_unknown';
+}
+
+export function parseStatementRow(
+  cells: string[],
+  rowNumber: number,
+  date: CalendarDate,
+  format: StatementFormat,
+): StatementRow | StatementRowError {
+  const { headers } = format;
+  // An unquoted delimiter inside a value, such as a decimal comma, shifts every later cell.
+  if (headers.length > 0 && !isBlankRow(cells.slice(headers.length))) return 'too_many_cells';
+  if (FAILED_STATUS.test(getCell(cells, 'status', format))) return 'not_completed';
+
+  const readText = (role: ColumnRole, maxLength = MAX_NOTE_LENGTH): string =>
+    parseTextCell(getCell(cells, role, format), maxLength);
+  const [description = '', detail] = new Set([readText('note'), readText('detail')].filter(Boolean));
+  const amount = readRowAmount(cells, description, format);
+  if (typeof amount === 'string') return amount;
+
+  const note = detail ? parseTextCell(`${description} · ${detail}`, MAX_NOTE_LENGTH) : description;
+  const typeLabel = readText('type');
+  const isTransfer = !isResultTypeLabel(typeLabel) && isTransferNote(`${typeLabel} ${note}`);
+  const transferSideType = isTransfer ? TRANSFER_SIDE_TYPES[amount.type] : undefined;
   return {
     rowNumber,
     date,
-    type,
-    amountMinor: Math.abs(signedMinor),
-    currency,
-    note: detail ? parseTextCell(`${note} · ${detail}`, MAX_NOTE_LENGTH) : note,
-    counterAmountMinor,
-    installmentLabel: parseInstallmentCell(getCell('installment')),
-    categoryName: parseTextCell(getCell('category'), MAX_CATEGORY_NAME_LENGTH),
-    sourceId: getCell('sourceId').toLowerCase(),
+    type: transferSideType ?? amount.type,
+    amountMinor: amount.amountMinor,
+    currency: amount.currency,
+    counterAmountMinor: amount.counterAmountMinor,
+    note,
+    installmentLabel: parseInstallmentCell(getCell(cells, 'installment', format)),
+    categoryName: readText('category', MAX_CATEGORY_NAME_LENGTH),
+    sourceId: getCell(cells, 'sourceId', format).toLowerCase(),
+    isTransferSide: transferSideType !== undefined,
   };
 }

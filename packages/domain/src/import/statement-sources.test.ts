@@ -72,6 +72,36 @@ describe('bank statements', () => {
     assertRows(text, { positiveType: 'expense', currency: 'USD' });
   });
 
+  it('counts neither side of an exchange or of a transfer between own accounts in the result', () => {
+    assertRows(`Fecha;Concepto;Débito;Crédito
+      13/01/2027;COMPRA DE DOLARES;2900; => balance_decrease ARS 2900 COMPRA DE DOLARES
+      13/01/2027;Compra Moneda Extranjera;;US$ 2 => balance_increase USD 2 Compra Moneda Extranjera
+      14/01/2027;DEB. COMPRA/VENTA MON. EXT.;10; => balance_decrease ARS 10 DEB. COMPRA/VENTA MON. EXT.
+      15/01/2027;Venta de dólar MEP;;20 => balance_increase ARS 20 Venta de dólar MEP
+      15/01/2027;Compra de U$S 200,00;30; => balance_decrease ARS 30 Compra de U$S 200,00
+      16/01/2027;Transf. a cuenta propia;40; => balance_decrease ARS 40 Transf. a cuenta propia`);
+  });
+
+  it.each([
+    'Percepción RG 5617 compra de dólares',
+    'IMP. COMPRA MONEDA EXTRANJERA',
+    'Comisión venta dólar MEP',
+    'Compra en dólares Netflix',
+    'COMPRA USD 20 AMAZON',
+    'COMPRA DOLAR CITY',
+  ])('keeps %s as an expense', (note) => {
+    assertRows(`Fecha;Concepto;Importe\n15/01/2027;${note};-9 => expense ARS 9 ${note}`);
+  });
+
+  it('reads an exchange from its type, or from both amounts of a row, unless the file calls it an expense', () => {
+    assertRows(`Fecha;Tipo;Concepto;Pesos;Dólares
+      13/01/2027;Compra de dólares;Banco;-2900; => balance_decrease ARS 2900 Banco
+      14/01/2027;Débito;Compra de dólares;-2900;2 => usd_purchase USD 2 Compra de dólares
+      15/01/2027;Crédito;Venta de dólares;2900;-2 => usd_sale USD 2 Venta de dólares
+      16/01/2027;Débito;Compra de dólares;-10; => balance_decrease ARS 10 Compra de dólares
+      17/01/2027;Gasto;Compra de dólares;-10; => expense ARS 10 Compra de dólares`);
+  });
+
   it('does not read an unknown type as an income where purchases are positive', () => {
     assertRows(`Fecha;Tipo;Comercio;Importe
       13/01/2027;Compra;Coto;10 => expense ARS 10 Coto

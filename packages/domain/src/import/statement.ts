@@ -2,7 +2,7 @@ import { DEFAULT_TIME_ZONE } from '../dates/time-zone';
 import { CodedError } from '../errors';
 import { MAX_IMPORT_BYTES } from '../limits';
 import { parseCsv } from './csv';
-import { detectDateOrder, parseDateCell, type AmbiguousDate, type DateOrder } from './date-cell';
+import { createDateCellParser, detectDateOrder, type AmbiguousDate, type DateOrder } from './date-cell';
 import { runToCompletion, visitIncrementally, type IncrementalTask } from './incremental-task';
 import { detectColumns, hasRequiredColumns } from './statement-columns';
 import { applyUndatedRow, detectFormat, type FormatOptions } from './statement-format';
@@ -30,14 +30,14 @@ export function* readStatement(table: Table, options: StatementOptions): Increme
   const dataRows = table.slice(firstRowIndex);
   const dateIndex = columnIndexes.date ?? -1;
   const { ambiguousDate, dateOrder: detectedOrder } = yield* detectDateOrder(dataRows, dateIndex);
-  const dateOrder = (ambiguousDate && options.dateOrder) ?? detectedOrder;
+  const parseDateCell = createDateCellParser((ambiguousDate && options.dateOrder) ?? detectedOrder, timeZone);
   let format = yield* detectFormat(table, options);
 
   const rows: StatementRow[] = [];
   const errors: Statement['errors'] = [];
   yield* visitIncrementally(dataRows, (cells, index) => {
     const rowNumber = firstRowIndex + index + 1;
-    const date = parseDateCell(cells[dateIndex] ?? '', dateOrder, timeZone);
+    const date = parseDateCell(cells[dateIndex] ?? '');
     const nextFormat = date ? null : applyUndatedRow(format, cells);
     if (nextFormat) {
       format = nextFormat;

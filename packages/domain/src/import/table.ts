@@ -13,9 +13,17 @@ export interface RowError<Code extends string = string> {
 /** The header must be within this many rows of the top. */
 export const MAX_PREAMBLE_ROW_COUNT = 100;
 
+/** The height of a worksheet. It bounds blank rows, which the row limit does not count. */
+export const MAX_ROW_NUMBER = 2 ** 20;
+
 export function assertRowCount(rowCount: number): void {
   if (rowCount <= MAX_IMPORT_ROW_COUNT) return;
   throw new CodedError('too_many_rows', `rowCount=${rowCount} exceeds ${MAX_IMPORT_ROW_COUNT}`);
+}
+
+/** Refuses a table while it is being read, before its header is known. */
+export function assertTableSize(rowCount: number, filledRowCount: number): void {
+  assertRowCount(rowCount > MAX_ROW_NUMBER + 1 ? rowCount : filledRowCount - MAX_PREAMBLE_ROW_COUNT);
 }
 
 export function isBlankRow(cells: readonly string[]): boolean {
@@ -47,6 +55,7 @@ export function escapeFormula(text: string): string {
 
 /** Inverts `escapeFormula`, and returns one storable line of at most `maxLength` characters. */
 export function parseTextCell(cell: string, maxLength: number): string {
+  if (cell === '') return cell;
   const text = cell.startsWith("'") && FORMULA_PREFIX.test(cell) ? cell.slice(1) : cell;
   return removeUnstorableCharacters(text.replace(/\s+/g, ' ').trim().normalize().slice(0, maxLength)).trim();
 }

@@ -40,3 +40,8 @@ export function parseTypeCell(cell: string): MovementType | undefined {
 export function isPurchaseLabel(cell: string): boolean {
   return /^(?:compra|pago)$/i.test(cell);
 }
+
+/** Whether `cell` says what a movement is, unlike "Débito", which says only which way the money went. */
+export function isResultTypeLabel(cell: string): boolean {
+  return /^(?:gasto|ingreso|expense|income)s?$/i.test(cell);
+}

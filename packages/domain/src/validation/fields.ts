@@ -22,14 +22,14 @@ import { listValidationIssues } from './validate';
 setLocale({ mixed: { notType: 'invalid_value' } });
 
 const UUID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-[1-8][0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
+const TIMESTAMP_PATTERN = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 export function isRecordId(value: unknown): value is string {
   return typeof value === 'string' && UUID_PATTERN.test(value);
 }
 
 function isTimestamp(text: string): boolean {
-  const epochMs = Date.parse(text);
-  return text.length === 24 && epochMs >= 0 && new Date(epochMs).toISOString() === text;
+  return TIMESTAMP_PATTERN.test(text) && text >= MIN_DATE && isCalendarDate(text.slice(0, 10));
 }
 
 /** A string that fails with `code` unless `isValid` accepts it. */

@@ -2,7 +2,7 @@ import { splitIntoChunks } from '@libreta/domain';
 import type { IncrementalTask } from '@libreta/domain/import';
 
 const TIME_SLICE_MS = 16;
-const RECORDS_PER_CHUNK = 500;
+const RECORDS_PER_CHUNK = 1_000;
 
 /** Receives a fraction from 0 to 1. */
 export type ProgressListener = (progress: number) => void;
@@ -34,8 +34,7 @@ export async function runInTimeSlices<Result>(task: IncrementalTask<Result>, sig
 export async function processInChunks<Item>(
   items: readonly Item[],
   processChunk: (chunk: Item[]) => Promise<unknown>,
-  onProgress?: ProgressListener,
-  chunkSize = RECORDS_PER_CHUNK,
+  { onProgress, chunkSize = RECORDS_PER_CHUNK }: { onProgress?: ProgressListener; chunkSize?: number } = {},
 ): Promise<void> {
   const chunks = splitIntoChunks(items, chunkSize);
   for (const [index, chunk] of chunks.entries()) {

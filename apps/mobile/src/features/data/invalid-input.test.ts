@@ -39,7 +39,6 @@ const workbookEntries = unzipSync(
 const sheetXml = strFromU8(workbookEntries[SHEET_PATH]);
 
 const buildWorkbook = (xml) => zipSync({ ...workbookEntries, [SHEET_PATH]: strToU8(xml) });
-const appendSheetRow = (rowXml) => buildWorkbook(sheetXml.replace('</sheetData>', `${rowXml}</sheetData>`));
 const createMutations = (...texts) =>
   fc
     .constantFrom(...texts)
@@ -112,19 +111,4 @@ it('restores or refuses each mutation of a backup', async () => {
   for (const { text } of selectSample(listJsonMutations(backup), 400)) {
     await restoreText(text.replace(records.recurringRules[0].id, randomUUID())).catch(assertRefusal);
   }
-});
-
-it.each([
-  ['file_too_large', 'more than 20 MB', () => new Uint8Array(20 * MEGABYTE + 1)],
-  ['too_many_rows', 'more than 200,000 rows', () => strToU8('15/1/27;1\n'.repeat(300_000))],
-  ['file_unreadable', 'one line of delimiters', () => strToU8(';'.repeat(20 * MEGABYTE))],
-  ['file_unreadable', 'malformed quotes on every line', () => strToU8(`"a"${'b'.repeat(96)}\n`.repeat(200_000))],
-  [
-    'file_too_large',
-    'a value in the last cell',
-    () => appendSheetRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
-  ],
-  ['file_too_large', 'a row number past the last', () => appendSheetRow('<row r="4000000000"/>')],
-])('refuses with %s a file with %s', async (code, _, buildBytes) => {
-  await expect(importFile(buildBytes())).rejects.toMatchObject({ code });
 });

@@ -1,4 +1,5 @@
 import { CodedError, MAX_IMPORT_BYTES } from '@libreta/domain';
+import { MAX_BACKUP_BYTES, parseBackup, type Backup } from '@libreta/domain/backup';
 import { isBlankRow, parseCsv, splitAdjacentTables, type Worksheet } from '@libreta/domain/import';
 import type { PickedFile } from '../../platform/files.types';
 import { readWorkbook } from '../../platform/workbook';
@@ -8,12 +9,12 @@ export const SPREADSHEET_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.xls'];
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
-export async function readBoundedBytes(file: PickedFile, maxByteCount: number, errorCode: string): Promise<Uint8Array> {
+async function readBoundedBytes(file: PickedFile, maxByteCount: number, errorCode: string): Promise<Uint8Array> {
   if (file.byteCount <= maxByteCount) return file.readBytes();
   throw new CodedError(errorCode, `byteCount=${file.byteCount} exceeds maxByteCount=${maxByteCount}`);
 }
 
-export function decodeUtf8(bytes: Uint8Array, errorCode: string): string {
+function decodeUtf8(bytes: Uint8Array, errorCode: string): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
@@ -35,4 +36,8 @@ export async function readWorksheets(file: PickedFile): Promise<[Worksheet, ...W
     .flatMap(splitAdjacentTables);
   if (!firstWorksheet) throw new CodedError('file_empty', 'file has no cell with content');
   return [firstWorksheet, ...otherWorksheets];
+}
+
+export async function readBackupFile(file: PickedFile): Promise<Backup> {
+  return parseBackup(decodeUtf8(await readBoundedBytes(file, MAX_BACKUP_BYTES, 'backup_too_large'), 'backup_invalid'));
 }

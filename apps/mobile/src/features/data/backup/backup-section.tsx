@@ -8,10 +8,11 @@ import { askChoice, Column, ListGroup, Notice, Section } from '../../../ui';
 import type { ProgressListener } from '../event-loop';
 import { OperationRow } from '../operation-row';
 import { OperationStatus } from '../operation-status';
+import { readBackupFile } from '../read-file';
 import { toCountValues, useTranslate } from '../translations';
 import { useOperation } from '../use-operation';
 import { createBackup } from './create-backup';
-import { readBackupFile, restoreBackup } from './restore-backup';
+import { restoreBackup } from './restore-backup';
 
 const SYNC_TIMEOUT_MS = 5_000;
 

@@ -147,14 +147,17 @@ it('leaves a group share to the server, and restores it elsewhere as an ordinary
   expect(await targetDevice.listLiveRecords('preferences')).toMatchObject([{ calendarLinked: false }]);
 });
 
-it('refuses a damaged or newer backup and writes nothing', async () => {
+it('refuses a damaged, oversized or newer backup and writes nothing', async () => {
   const [sourceDevice, targetDevice] = [await createPopulatedDevice(), await createDevice()];
   const text = await readBackupText(sourceDevice);
+  const excessRules = Array.from({ length: 500 }, () => JSON.stringify(buildRule()));
   for (const [code, alteredText] of [
     ['backup_invalid', text.slice(0, -20)],
     ['backup_invalid', '[]'],
     ['backup_invalid', text.replace('"kcal":200', '"kcal":"many"')],
     ['backup_invalid', text.replace('"notes":[', '"notes":[null,')],
+    ['too_many_rules', text.replace('"recurringRules":[', `"recurringRules":[${excessRules.join()},`)],
+    ['backup_invalid', text.replace('<p>leche</p>', 'a'.repeat(1024 * 1024 + 1))],
     ['backup_too_new', text.replace('"version":1', '"version":2')],
     ['backup_too_new', text.replace('"walks":', '"swims":')],
     ['backup_too_new', text.replace('"kcal":200', '"kcal":200,"sodiumMg":1')],

@@ -1,27 +1,23 @@
-import { CodedError, ENTITY_NAMES, indexById, InvalidValueError, type EntityRecord } from '@libreta/domain';
 import {
-  createRestoreRules,
-  MAX_BACKUP_BYTES,
-  parseBackup,
-  type Backup,
-  type RestoreTarget,
-} from '@libreta/domain/backup';
+  CodedError,
+  ENTITY_NAMES,
+  indexById,
+  InvalidValueError,
+  MAX_RECURRING_RULE_COUNT,
+  type EntityRecord,
+} from '@libreta/domain';
+import { createRestoreRules, type Backup, type RestoreTarget } from '@libreta/domain/backup';
 import {
   createRecordRepository,
   ENTITY_TABLES,
   isLive,
   movements,
+  recurringRules,
   selectRecords,
   type Reader,
 } from '../../../database';
-import type { PickedFile } from '../../../platform/files.types';
 import { READ_CHUNK_SIZES, writeRecords, type RecordWriter, type Replica } from '../../../sync';
 import { processInChunks, type ProgressListener } from '../event-loop';
-import { decodeUtf8, readBoundedBytes } from '../read-file';
-
-export async function readBackupFile(file: PickedFile): Promise<Backup> {
-  return parseBackup(decodeUtf8(await readBoundedBytes(file, MAX_BACKUP_BYTES, 'backup_too_large'), 'backup_invalid'));
-}
 
 async function readRestoreTarget(reader: Reader, userId: string): Promise<RestoreTarget> {
   let liveCount = 0;
@@ -37,12 +33,23 @@ async function readRestoreTarget(reader: Reader, userId: string): Promise<Restor
   };
 }
 
+/** Checked first, because each rule posts up to thousands of movements and the server would reject the excess. */
+async function assertRuleCount(reader: Reader, { records }: Backup): Promise<void> {
+  const storedRules = await reader.select({ id: recurringRules.id }).from(recurringRules).where(isLive(recurringRules));
+  const backupRules = (records.recurringRules ?? []).filter(({ deleted }) => !deleted);
+  const ruleCount = indexById([...storedRules, ...backupRules]).size;
+  if (ruleCount > Math.max(storedRules.length, MAX_RECURRING_RULE_COUNT)) {
+    throw new CodedError('too_many_rules', `ruleCount=${ruleCount} would exceed ${MAX_RECURRING_RULE_COUNT}`);
+  }
+}
+
 async function writeBackupRecords(
   writer: RecordWriter,
   userId: string,
   backup: Backup,
   onProgress?: ProgressListener,
 ): Promise<number> {
+  await assertRuleCount(writer.transaction, backup);
   const repository = createRecordRepository(writer.transaction);
   const rules = createRestoreRules(backup, await readRestoreTarget(writer.transaction, userId));
   const totalCount = Object.values(backup.records).reduce((count, records) => count + records.length, 0);
@@ -61,12 +68,9 @@ async function writeBackupRecords(
       processedCount += chunk.length;
       onProgress?.(processedCount / totalCount);
     };
-    await processInChunks<EntityRecord>(
-      backup.records[entity] ?? [],
-      restoreChunk,
-      undefined,
-      READ_CHUNK_SIZES[entity],
-    );
+    await processInChunks<EntityRecord>(backup.records[entity] ?? [], restoreChunk, {
+      chunkSize: READ_CHUNK_SIZES[entity],
+    });
   }
   return restoredCount;
 }

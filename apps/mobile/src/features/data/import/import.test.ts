@@ -67,6 +67,23 @@ describe('duplicates', () => {
     }
   });
 
+  it('matches each side of a dollar purchase with the exchange or the expense that is already stored', async () => {
+    const device = await createDevice();
+    const exchange = { type: 'usd_purchase', currency: 'USD', amountMinor: 20_000, counterAmountMinor: 29_000_000 };
+    await device.saveRecord('movements', buildMovement({ ...exchange, date: '2027-01-15' }));
+    await device.saveRecord('movements', buildMovement({ note: 'Compra de dólares', date: '2027-01-16' }));
+    const csv = buildCsv(
+      '15/01/2027;Compra de dólares;-290.000',
+      '15/01/2027;Compra de dólares;US$ 200',
+      '15/01/2027;Compra de dólares;-290.000',
+      '16/01/2027;Compra de dólares;-1.500',
+    );
+    const plan = await planFile(device, csv);
+    expect(plan).toMatchObject({ duplicateCount: 3, totals: [{ type: 'balance_decrease', amountMinor: 29_000_000 }] });
+    await commitImport(device, plan);
+    expect(await importFile(device, csv)).toBe(0);
+  });
+
   it('converges when two offline devices import the same file', async () => {
     const user = await testServer.signIn();
     const devices = [await createDevice(user), await createDevice(user)];
@@ -120,7 +137,7 @@ it.each([
 });
 
 describe('export', () => {
-  const NOTES = ['=SUM(A1)', '+54 11', '-5', '@ana', 'a;"b",=c', 'Puré 😀', ''];
+  const NOTES = ['Compra de dólares', '=SUM(A1)', '+54 11', '-5', '@ana', 'a;"b",=c', 'Puré 😀', ''];
 
   it.each([
     ['csv', 'es'],
@@ -174,9 +191,9 @@ describe('export', () => {
 
   it('exports and matches more movements than one page holds', async () => {
     const device = await createDevice();
-    await importFile(device, buildCsv(...Array(2_100).fill(COFFEE)));
+    await importFile(device, buildCsv(...Array(5_100).fill(COFFEE)));
     expect(await planFile(device, await exportFile(device, 'xlsx'))).toMatchObject({
-      duplicateCount: 2_100,
+      duplicateCount: 5_100,
       newMovements: [],
     });
   });

@@ -4,7 +4,8 @@ import { and, eq, gt } from 'drizzle-orm';
 import { budgets, categories, isLive, movements, movementTotals, selectRecords, type Reader } from '../../../database';
 import { writeRecords, type Replica } from '../../../sync';
 import { processInChunks, type ProgressListener } from '../event-loop';
-import { findLiveMovementIds, type ImportPlan, type PlannedMovement } from './plan-import';
+import type { ImportPlan, PlannedMovement } from './plan-import';
+import { findLiveMovementIds } from './stored-movements';
 
 const CATEGORY_COLORS = Object.values(RECORD_COLORS);
 
@@ -16,26 +17,25 @@ export function commitImport(replica: Replica, plan: ImportPlan, onProgress?: Pr
 
   return writeRecords(replica, async (writer) => {
     const nowMs = Date.parse(writer.now);
-    let addedCount = 0;
-    const saveChunk = async (chunk: PlannedMovement[]): Promise<void> => {
-      // Another tab or device may have imported the same rows since the plan was made.
-      const liveIds = new Set(await findLiveMovementIds(writer.transaction, chunk));
-      const inputs = chunk
-        .filter(({ id }) => !liveIds.has(id))
-        .map((movement) => {
-          // A millisecond per row keeps the file's order within a day.
-          const ageMs = isNewestFirst ? movement.rowNumber : lastRowNumber - movement.rowNumber;
-          return { ...movement, importId, createdAt: new Date(nowMs - ageMs).toISOString() };
-        });
-      addedCount += (await writer.saveRecords('movements', inputs)).length;
+    // Another tab or device may have imported the same rows since the plan was made.
+    const liveIds = await findLiveMovementIds(writer.transaction, newMovements);
+    const addedMovements = newMovements.filter(({ id }) => !liveIds.has(id));
+    const saveChunk = (chunk: PlannedMovement[]): Promise<unknown> => {
+      const inputs = chunk.map((movement) => {
+        // A millisecond per row keeps the file's order within a day.
+        const ageMs = isNewestFirst ? movement.rowNumber : lastRowNumber - movement.rowNumber;
+        return { ...movement, importId, createdAt: new Date(nowMs - ageMs).toISOString() };
+      });
+      return writer.saveRecords('movements', inputs);
     };
-    await processInChunks(newMovements, saveChunk, onProgress);
+    await processInChunks(addedMovements, saveChunk, { onProgress });
+
     const categoryInputs = newCategories.map((category, index) => ({
       ...category,
       color: (CATEGORY_COLORS[index % CATEGORY_COLORS.length] ?? RECORD_COLORS.gray).light,
     }));
-    if (addedCount > 0) await writer.saveRecords('categories', categoryInputs);
-    return addedCount;
+    if (addedMovements.length > 0) await writer.saveRecords('categories', categoryInputs);
+    return addedMovements.length;
   });
 }
 
@@ -60,7 +60,7 @@ export function undoImport(replica: Replica, importId: string, onProgress?: Prog
         .from(movements)
         .where(and(eq(movements.importId, importId), isLive(movements))),
     );
-    await processInChunks(idRows, (chunk) => writer.deleteRecords('movements', chunk.flat()), onProgress);
+    await processInChunks(idRows, (chunk) => writer.deleteRecords('movements', chunk.flat()), { onProgress });
 
     const usedIds = await listUsedCategoryIds(transaction);
     const unusedIds = (await selectRecords(transaction, 'categories', isLive(categories)))

@@ -25,7 +25,9 @@ export function PlanSummary({ plan, includesDuplicates, children }: PlanSummaryP
   const language = useLanguage();
   const { newMovements, newCategories, duplicateCount, errors, totals } = plan;
   const categoryNames = [...new Set(newCategories.map(({ name }) => name))];
+  const transferCount = newMovements.filter(({ isTransferSide }) => isTransferSide).length;
   const remarks = [
+    transferCount > 0 && t('transfers', toCountValues(transferCount)),
     duplicateCount > 0 && !includesDuplicates && t('duplicates', toCountValues(duplicateCount)),
     errors.length > 0 && `${tData('skippedRows', toCountValues(errors.length))}.`,
     categoryNames.length > 0 && t('newCategories', { count: categoryNames.length, names: categoryNames.join(', ') }),

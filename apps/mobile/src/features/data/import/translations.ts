@@ -17,6 +17,10 @@ export const { useTranslate } = defineTranslations('import', {
     nothingNew: 'Nothing new to import',
     duplicates_one: '{{formattedCount}} is already in your account.',
     duplicates_other: '{{formattedCount}} are already in your account.',
+    transfers_one:
+      '{{formattedCount}} is a dollar trade or a transfer between your accounts: it changes only your balance.',
+    transfers_other:
+      '{{formattedCount}} are dollar trades or transfers between your accounts: they change only your balance.',
     newCategories_one: 'New category: {{names}}.',
     newCategories_other: 'New categories: {{names}}.',
     importCount_one: 'Import {{formattedCount}} movement',
@@ -71,6 +75,9 @@ export const { useTranslate } = defineTranslations('import', {
     nothingNew: 'No hay nada nuevo para importar',
     duplicates_one: '{{formattedCount}} ya está en tu cuenta.',
     duplicates_other: '{{formattedCount}} ya están en tu cuenta.',
+    transfers_one:
+      '{{formattedCount}} es una compraventa de dólares o un pase entre tus cuentas: solo cambia tu saldo.',
+    transfers_other: '{{formattedCount}} son compraventas de dólares o pases entre tus cuentas: solo cambian tu saldo.',
     newCategories_one: 'Categoría nueva: {{names}}.',
     newCategories_other: 'Categorías nuevas: {{names}}.',
     importCount_one: 'Importar {{formattedCount}} movimiento',
