@@ -41,16 +41,16 @@ export function MealSection(props: MealSectionProps): ReactNode {
   return (
     <Column testID={`meal-${meal}`}>
       <Row gap="xs">
-        <Column isFlexible>
+        <Row isFlexible isSpread isWrapping gap="xs">
           <Text variant="heading" headingLevel={2}>
             {t(meal)}
           </Text>
-        </Column>
-        {entries.length > 0 && (
-          <Text variant="secondary" color="textSecondary" isTabular>
-            {formatKcal(sumKcal(entries))}
-          </Text>
-        )}
+          {entries.length > 0 && (
+            <Text variant="secondary" color="textSecondary" isTabular>
+              {formatKcal(sumKcal(entries))}
+            </Text>
+          )}
+        </Row>
         <IconButton
           icon="add-circle-outline"
           color="brandText"

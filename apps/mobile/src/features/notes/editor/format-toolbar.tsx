@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, View, type TextStyle } from 'react-native';
 import { useKeyboardHeight } from '../../../platform/keyboard';
 import {
@@ -49,6 +49,13 @@ interface FormatToolbarProps {
   onHideKeyboard: () => void;
 }
 
+/** Returns the width at which the last visible button is cut in half, which shows that the row scrolls. */
+function computeButtonWidth(scrollerWidth: number): number {
+  const rowWidth = scrollerWidth - SPACING.xs;
+  const visibleCount = Math.floor(rowWidth / MIN_TARGET_SIZE - 0.5) + 0.5;
+  return visibleCount > 0 && visibleCount < TOOLS.length ? rowWidth / visibleCount : MIN_TARGET_SIZE;
+}
+
 export function FormatToolbar({ ref, formatState, onPress, onHideKeyboard }: FormatToolbarProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
@@ -56,6 +63,8 @@ export function FormatToolbar({ ref, formatState, onPress, onHideKeyboard }: For
   const marginBottom = useBottomInset() + SPACING.md;
   // An iPhone's keyboard has no key that closes it, and TenTap removes the WebView's own button.
   const hasHideButton = useKeyboardHeight() > 0 && Platform.OS === 'ios';
+  const [scrollerWidth, setScrollerWidth] = useState(0);
+  const minWidth = isWide ? MIN_TARGET_SIZE : computeButtonWidth(scrollerWidth);
   const activeTools: ToolFlags = { ...formatState?.activeFormats, link: Boolean(formatState?.linkHref) };
   const disabledTools: ToolFlags = {
     link: !formatState?.canLink,
@@ -71,7 +80,7 @@ export function FormatToolbar({ ref, formatState, onPress, onHideKeyboard }: For
         aria-label={t(name)}
         {...{ [ACTIVE_ATTRIBUTE]: activeTools[name] }}
         disabled={disabledTools[name]}
-        style={[styles.button, activeTools[name] && styles.activeButton]}
+        style={[styles.button, { minWidth }, activeTools[name] && styles.activeButton]}
         onPress={() => onPress(name)}
       >
         {icon ? (
@@ -99,7 +108,12 @@ export function FormatToolbar({ ref, formatState, onPress, onHideKeyboard }: For
           {buttons}
         </Row>
       ) : (
-        <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.scrollingButtons}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          contentContainerStyle={styles.scrollingButtons}
+          onLayout={({ nativeEvent }) => setScrollerWidth(nativeEvent.layout.width)}
+        >
           {buttons}
         </ScrollView>
       )}
@@ -126,9 +140,8 @@ const useStyles = defineStyles((colors) => ({
   },
   wrappedButtons: { justifyContent: 'center', padding: SPACING.xs },
   hideButton: { borderLeftWidth: 1, borderLeftColor: colors.border, borderRadius: 0 },
-  scrollingButtons: { flexGrow: 1, justifyContent: 'center', gap: 3, padding: SPACING.xs },
+  scrollingButtons: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs },
   button: {
-    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

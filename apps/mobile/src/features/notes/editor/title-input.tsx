@@ -20,8 +20,8 @@ interface TitleInputProps extends FieldProps<string> {
 function useTitleFontSize(characterCount: number): number {
   const lineWidth = Math.min(useWindowDimensions().width - 2 * SPACING.xl, MAX_LINE_WIDTH);
   const fittedSize = (PREFERRED_LINE_COUNT * lineWidth) / (characterCount * CHARACTER_WIDTH_EM);
-  const maxSize = TEXT_VARIANTS.largeTitle.fontSize * Math.min(useFontScale(), MAX_FONT_SCALE);
-  return Math.round(Math.max(TEXT_VARIANTS.body.fontSize, Math.min(fittedSize, maxSize)));
+  const fontSize = Math.max(TEXT_VARIANTS.body.fontSize, Math.min(fittedSize, TEXT_VARIANTS.largeTitle.fontSize));
+  return Math.round(fontSize * Math.min(useFontScale(), MAX_FONT_SCALE));
 }
 
 /** Shows the whole title. A browser's multiline input does not grow, so an invisible copy of the text sets the height. */

@@ -20,7 +20,7 @@ export const NoteRow = memo(function NoteRow(props: NoteRowProps): ReactNode {
   const { note, folderName, isSelected, isOversized, onOpen, onOpenOptions } = props;
   const t = useTranslate();
   const styles = useStyles();
-  const lineCount = useFontScale() > 1 ? 2 : 1;
+  const lineCount = useFontScale() > 1 ? 3 : 1;
   const date = getDateInTimeZone(Date.parse(note.updatedAt), usePreferences().timeZone);
   const dayLabel = useDateFormatter().formatDay(date, useToday());
   const [title = t('untitled'), excerpt] = [note.title.trim(), note.excerpt].filter(Boolean);
