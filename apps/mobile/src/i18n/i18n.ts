@@ -42,7 +42,10 @@ export interface Translations<Key extends string> {
   translate: Translate<Key>;
 }
 
-/** Registers a feature's texts. Both languages must have the same keys; plurals end in `_one` and `_other`. */
+/**
+ * Registers a feature's texts. Both languages must have the same keys. Plurals end in `_one` and `_other`, and the
+ * integer `{{count}}` is written with the device's digit grouping.
+ */
 export function defineTranslations<Key extends string>(
   namespace: string,
   texts: { en: Record<Key, string>; es: Record<NoInfer<Key>, string> },
@@ -54,8 +57,11 @@ export function defineTranslations<Key extends string>(
 
   const createTranslate =
     (lng: Language): Translate<string> =>
-    (key, values) =>
-      i18n.t(key, { lng, ns: namespace, count: values?.count as number | undefined, replace: values });
+    (key, values) => {
+      const count = typeof values?.count === 'number' ? values.count : undefined;
+      const replace = count === undefined ? values : { ...values, count: formatNumber(count) };
+      return i18n.t(key, { lng, ns: namespace, count, replace });
+    };
   const translateFunctions = { es: createTranslate('es'), en: createTranslate('en') };
   return {
     useTranslate: () => translateFunctions[useLanguage()],

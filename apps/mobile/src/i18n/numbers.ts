@@ -19,6 +19,11 @@ export function formatMoney(amountMinor: number, currency: Currency, options?: A
   return formatAmount(amountMinor, currency, NUMBER_SEPARATORS, options);
 }
 
+/** The label of a save button: `label` alone until `amountMinor` is above zero. */
+export function formatLabelWithAmount(label: string, amountMinor: number, currency: Currency): string {
+  return amountMinor > 0 ? `${label} · ${formatMoney(amountMinor, currency)}` : label;
+}
+
 /** For quantities other than money, such as counts, distances and calories. */
 export function formatNumber(value: number, fractionDigitCount = 0): string {
   const [integerDigits = '', fractionDigits] = value.toFixed(fractionDigitCount).split('.');
