@@ -28,12 +28,19 @@
       main div {
         scroll-padding-bottom: 96px;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       /* Two tones, so that the ring shows on lime, light and dark surfaces; inset, so that a rounded group does not clip it. */
       :where(:focus-visible) {
         outline: 2px solid light-dark(#131411, #f1f3ec);
         outline-offset: -2px;
       }
-      :is(button, [role]):not(input, [contenteditable]):focus-visible::after {
+      /* A title gets the focus after a navigation, and is not a control. */
+      h1:focus {
+        outline: none;
+      }
+      :is(button, [role]):not(h1, input, [contenteditable]):focus-visible::after {
         content: '';
         position: absolute;
         inset: 2px;

@@ -1,41 +1,37 @@
 import { formatAmountParts, type AmountFormatOptions, type Currency } from '@libreta/domain';
-import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { formatMoney, NUMBER_SEPARATORS } from '../../i18n';
-import { SPACING, TEXT_VARIANTS, type ColorToken } from '../theme/tokens';
+import type { ColorToken } from '../theme/tokens';
 import { Text, type TextProps } from './text';
+import { useFittedFontScale, useFittedFontSize } from './text-fitting';
 
 interface AmountProps extends AmountFormatOptions {
   amountMinor: number;
   currency: Currency;
 }
 
-/** Above this scale a large amount breaks between its digits. */
-const MAX_AMOUNT_FONT_SCALE = 1.4;
+/** What a row with an icon leaves for its amount on the narrowest phone. */
+const AMOUNT_WIDTH = 196;
 
-export function AmountText({ amountMinor, currency, hasPlusSign, ...props }: AmountProps & TextProps): ReactNode {
+export function AmountText({
+  amountMinor,
+  currency,
+  hasPlusSign,
+  variant = 'heading',
+  ...props
+}: AmountProps & TextProps): ReactNode {
+  const text = formatMoney(amountMinor, currency, { hasPlusSign });
   return (
-    <Text variant="heading" isTabular maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE} {...props}>
-      {formatMoney(amountMinor, currency, { hasPlusSign })}
+    <Text
+      variant={variant}
+      isTabular
+      maxFontSizeMultiplier={useFittedFontScale(text, variant, AMOUNT_WIDTH)}
+      {...props}
+    >
+      {text}
     </Text>
   );
-}
-
-/** Upper bounds of the advance of Inter Bold's characters, in em. */
-const DIGIT_WIDTH_EM = 0.66;
-const SEPARATOR_WIDTH_EM = 0.3;
-
-/** Returns the largest font size, up to the amount size, at which `text` fits the view that gets `onLayout`. */
-export function useFittedFontSize(text: string): { fontSize: number; onLayout: (event: LayoutChangeEvent) => void } {
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const windowWidth = useWindowDimensions().width;
-  const separatorCount = text.replace(/[^.,\s]/g, '').length;
-  const textWidthEm = (text.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
-  const availableWidth = measuredWidth || windowWidth - 2 * SPACING.xl;
-  return {
-    fontSize: Math.min(TEXT_VARIANTS.amount.fontSize, Math.floor(availableWidth / textWidthEm)),
-    onLayout: (event) => setMeasuredWidth(event.nativeEvent.layout.width),
-  };
 }
 
 interface LargeAmountProps extends AmountProps {

@@ -4,7 +4,14 @@ import { useColors } from '../theme/theme';
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, RADII, SPACING, type ColorToken } from '../theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useFittedFontScale } from './text-fitting';
 import { Touchable, type TouchableProps } from './touchable';
+
+/** What a component draws as a text button. Spreading `getLinkProps` into it makes it a link. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
 
 interface BaseButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
@@ -16,6 +23,9 @@ const BUTTON_COLORS = {
   destructive: ['dangerTint', 'danger'],
 } as const;
 
+/** What a button leaves for its label on the narrowest phone. */
+const LABEL_WIDTH = 232;
+
 interface ButtonProps extends BaseButtonProps {
   /** A screen has at most one `primary` button. */
   variant?: keyof typeof BUTTON_COLORS;
@@ -26,6 +36,7 @@ interface ButtonProps extends BaseButtonProps {
 export function Button({ label, variant = 'primary', icon, isBusy, onPress, ...props }: ButtonProps): ReactNode {
   const colors = useColors();
   const [fillColor, textColor] = BUTTON_COLORS[variant];
+  const maxFontScale = useFittedFontScale(label, 'heading', LABEL_WIDTH);
   return (
     <Touchable
       {...props}
@@ -38,7 +49,7 @@ export function Button({ label, variant = 'primary', icon, isBusy, onPress, ...p
       ) : (
         icon && <Icon name={icon} color={textColor} />
       )}
-      <Text variant="heading" color={textColor} style={styles.label}>
+      <Text variant="heading" color={textColor} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -82,7 +93,11 @@ export function Chip({ label, icon, trailingIcon, isActive, ...props }: ChipProp
   const colors = useColors();
   const textColor = isActive ? 'background' : 'textPrimary';
   return (
-    <Touchable {...props} style={[styles.chip, { backgroundColor: isActive ? colors.textPrimary : colors.surface }]}>
+    <Touchable
+      {...props}
+      containerStyle={[styles.bounded, props.containerStyle]}
+      style={[styles.chip, { backgroundColor: isActive ? colors.textPrimary : colors.surface }]}
+    >
       {icon && <Icon name={icon} size={17} color={textColor} />}
       <Text variant="footnote" weight="semibold" color={textColor} style={styles.label}>
         {label}

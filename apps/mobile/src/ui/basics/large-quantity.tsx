@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFittedFontSize } from './amounts';
 import { Text } from './text';
+import { useFittedFontSize } from './text-fitting';
 
 /** The one large number of a screen, when it is not money. It shrinks to fit and never truncates. */
 export function LargeQuantity({ value, unit, testID }: { value: string; unit: string; testID?: string }): ReactNode {

@@ -9,7 +9,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, isFlexible, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} />;
+  return <View {...props} style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -21,6 +21,8 @@ interface RowProps extends StackProps {
 export function Row({ isWrapping, isSpread, style, ...props }: RowProps): ReactNode {
   return <Column {...props} style={[styles.row, isWrapping && styles.wrapping, isSpread && styles.spread, style]} />;
 }
+
+const gapStyles = StyleSheet.create(Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])));
 
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },

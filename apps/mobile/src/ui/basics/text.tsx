@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { toFontLength } from '../theme/font-scale';
-import { useColors } from '../theme/theme';
+import { defineStyles } from '../theme/theme';
 import { FONT_FAMILIES, TEXT_VARIANTS, type ColorToken, type FontWeight, type TextVariant } from '../theme/tokens';
 
 export interface TextProps extends NativeTextProps {
@@ -27,8 +27,8 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
-  const { flex, flexShrink } = StyleSheet.flatten([style]);
+  const colorStyles = useColorStyles();
+  const { flex, flexShrink } = style ? StyleSheet.flatten(style) : {};
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
@@ -40,7 +40,7 @@ export function Text({
         Boolean(props.maxFontSizeMultiplier) && getFontMetrics(variant, props.maxFontSizeMultiplier),
         weight && styles[weight],
         isTabular && styles.tabular,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
     />
@@ -54,6 +54,10 @@ const variantStyles = StyleSheet.create(
       { ...TEXT_VARIANTS[variant], ...getFontMetrics(variant) },
     ]),
   ),
+);
+
+const useColorStyles = defineStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
 );
 
 const styles = StyleSheet.create({

@@ -9,10 +9,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { getKeyProps } from '../keyboard/key-props';
 import { TransitionView } from '../motion/transition-view';
 import { defineStyles } from '../theme/theme';
 import { DURATIONS_MS } from '../theme/tokens';
-import { getKeyProps } from './key-props';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -42,7 +42,7 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactNode {
   const styles = useStyles();
-  const shape = { borderRadius: StyleSheet.flatten(style ?? {}).borderRadius };
+  const shape = style ? { borderRadius: StyleSheet.flatten(style).borderRadius } : undefined;
   const handlePress = (event: GestureResponderEvent): void => {
     if (props.href && Platform.OS === 'web') {
       if (hasModifierKey(event)) return;
@@ -60,18 +60,16 @@ export function Touchable({
       style={[shape, props.disabled && styles.disabled, containerStyle]}
     >
       {({ pressed, hovered }) => {
-        const overlay = (pressed || hovered) && (
-          <View style={[styles.overlay, shape, pressed && styles.pressedOverlay]} />
+        const content = (
+          <>
+            {children}
+            {(pressed || hovered) && <View style={[styles.overlay, shape, pressed && styles.pressedOverlay]} />}
+          </>
         );
-        return feedback === 'tint' ? (
-          <View style={style}>
-            {children}
-            {overlay}
-          </View>
-        ) : (
+        if (feedback === 'tint') return style ? <View style={style}>{content}</View> : content;
+        return (
           <TransitionView durationMs={DURATIONS_MS.press} style={[style, pressed && styles.scaled]}>
-            {children}
-            {overlay}
+            {content}
           </TransitionView>
         );
       }}

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTranslate } from '../../i18n/common-texts';
 import { translateError } from '../../i18n/i18n';
-import { TextButton } from '../basics/buttons';
+import { TextButton, type Action } from '../basics/buttons';
 import { Row } from '../basics/stack';
 import { Text } from '../basics/text';
-import type { Action } from '../lists/list-group';
-import { useColors } from '../theme/theme';
+import { useColors, useScaledWidth } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 
 const NOTICE_COLORS = {
@@ -14,6 +13,9 @@ const NOTICE_COLORS = {
   warning: ['warningTint', 'warning'],
   neutral: ['surfaceMuted', 'textSecondary'],
 } as const;
+
+/** When the message would get less than this, the action moves under it. */
+const MIN_MESSAGE_WIDTH = 200;
 
 interface NoticeProps {
   message: string;
@@ -30,7 +32,11 @@ export function Notice({ message, tone = 'neutral', action }: NoticeProps): Reac
       aria-live="polite"
       style={[styles.notice, { backgroundColor: useColors()[fillColor] }]}
     >
-      <Text variant="secondary" color={textColor} style={styles.message}>
+      <Text
+        variant="secondary"
+        color={textColor}
+        style={[styles.message, { flexBasis: useScaledWidth(MIN_MESSAGE_WIDTH) }]}
+      >
         {message}
       </Text>
       {action && <TextButton {...action} color={textColor} />}
@@ -49,5 +55,5 @@ export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () =
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADII.control },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, padding: SPACING.sm },
+  message: { flexGrow: 1, flexShrink: 1, padding: SPACING.sm },
 });

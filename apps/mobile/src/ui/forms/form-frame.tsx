@@ -1,23 +1,19 @@
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../platform/keyboard';
+import { ToastHost } from '../feedback/toast-host';
 import { useColors } from '../theme/theme';
 import type { FormFrameProps } from './form-frame.types';
 
 export function FormFrame({ children }: FormFrameProps): ReactNode {
-  const isAndroid = Platform.OS === 'android';
   const { top } = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
-  const [frameHeight, setFrameHeight] = useState(windowHeight);
+  // An iOS modal starts below the status bar.
+  const paddingTop = Platform.OS === 'android' ? top : 0;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // An iOS modal starts below the top of the window, and the keyboard's position is relative to the window.
-      keyboardVerticalOffset={isAndroid ? 0 : windowHeight - frameHeight}
-      onLayout={(event) => setFrameHeight(event.nativeEvent.layout.height)}
-      style={{ flex: 1, paddingTop: isAndroid ? top : 0, backgroundColor: useColors().background }}
-    >
+    <View style={{ flex: 1, paddingTop, paddingBottom: useKeyboardHeight(), backgroundColor: useColors().background }}>
       {children}
-    </KeyboardAvoidingView>
+      <ToastHost />
+    </View>
   );
 }

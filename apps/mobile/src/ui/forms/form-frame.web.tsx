@@ -1,19 +1,28 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
-import { defineStyles, useIsWideLayout } from '../theme/theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../platform/keyboard';
+import { ToastHost } from '../feedback/toast-host';
+import { defineStyles, useHasCenteredDialogs, useScaledWidth } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import type { FormFrameProps } from './form-frame.types';
 
-/** `Modal` traps the focus and closes on Escape. The form fills a narrow window and is a dialog in a wide one. */
+const DIALOG_WIDTH = 480;
+
+/** `Modal` traps the focus and closes on Escape. The form fills a narrow window and is a dialog in a wider one. */
 export function FormFrame({ title, onClose, children }: FormFrameProps): ReactNode {
   const styles = useStyles();
-  const isWide = useIsWideLayout();
+  const isDialog = useHasCenteredDialogs();
+  const width = useScaledWidth(DIALOG_WIDTH);
+  const { top, left, right } = useSafeAreaInsets();
+  const margins = { marginTop: top, marginLeft: left, marginRight: right, marginBottom: useKeyboardHeight() };
   if (!useIsFocused()) return null;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <View style={isWide ? styles.scrim : styles.fullScreen}>
-        <View style={isWide ? styles.dialog : styles.fullScreen}>{children}</View>
+      <View style={isDialog ? styles.scrim : styles.fullScreen}>
+        <View style={[isDialog ? [styles.dialog, { width }] : styles.fullScreen, margins]}>{children}</View>
+        <ToastHost />
       </View>
     </Modal>
   );

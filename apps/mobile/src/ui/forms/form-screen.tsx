@@ -1,41 +1,12 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTranslate } from '../../i18n';
-import { Button, IconButton } from '../basics/buttons';
-import { Column } from '../basics/stack';
+import { Button } from '../basics/buttons';
 import { MissingState } from '../feedback/empty-state';
 import { ErrorNotice } from '../feedback/notice';
 import { QueryView, type LoadState } from '../feedback/query-view';
-import { goBack, HeaderBar, usePageTitle } from '../screens/screen';
-import { SPACING } from '../theme/tokens';
-import { FormFrame } from './form-frame';
+import { ModalScreen } from './modal-screen';
 import { useDiscardConfirmation } from './use-discard-confirmation';
-import { SubmitContext, type FormStatus } from './use-form';
-
-interface ModalScreenProps extends PropsWithChildren {
-  title: string;
-  /** Follows the content, and stays in view above the keyboard when the content scrolls. */
-  footer?: ReactNode;
-}
-
-/** The frame of every route under `app/(forms)`. */
-export function ModalScreen({ title, footer, children }: ModalScreenProps): ReactNode {
-  const t = useCommonTranslate();
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
-  usePageTitle(title);
-  return (
-    <FormFrame title={title} onClose={goBack}>
-      <HeaderBar title={title} leading={<IconButton icon="close" label={t('close')} onPress={goBack} />} />
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      <Column gap="sm" style={[styles.footer, { paddingBottom }]}>
-        {footer}
-      </Column>
-    </FormFrame>
-  );
-}
+import { InvalidInputContext, SubmitContext, type FormStatus } from './use-form';
 
 interface FormScreenProps extends PropsWithChildren {
   form: FormStatus;
@@ -58,7 +29,9 @@ export function FormScreen({ form, title, submitLabel, notice, onDelete, childre
   );
   return (
     <ModalScreen title={title} footer={footer}>
-      <SubmitContext value={form.submit}>{children}</SubmitContext>
+      <SubmitContext value={form.submit}>
+        <InvalidInputContext value={form.onInvalidInput}>{children}</InvalidInputContext>
+      </SubmitContext>
       {onDelete && <Button label={t('delete')} variant="destructive" onPress={() => form.completeWith(onDelete)} />}
     </ModalScreen>
   );
@@ -81,9 +54,3 @@ export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Dat
     </ModalScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
-  footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
-});

@@ -4,13 +4,15 @@ import { createContext, useRef, useState, type RefObject } from 'react';
 import type { Schema } from 'yup';
 import { translateError } from '../../i18n';
 import { playHaptic } from '../../platform/haptics';
-import { goBack } from '../screens/screen';
+import { goBack } from '../screens/go-back';
 
 export interface FieldProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   error?: string;
 }
+
+type InvalidInputHandler = (input: { focus: () => void }) => void;
 
 export interface FormStatus {
   isDirty: boolean;
@@ -19,6 +21,8 @@ export interface FormStatus {
   error: unknown;
   /** True once the form has saved, so that leaving it no longer asks. */
   isCompleteRef: RefObject<boolean>;
+  /** Changes with each refused submission, and focuses the first input that it is then called with. */
+  onInvalidInput?: InvalidInputHandler;
   submit: () => void;
   /** Runs another action that ends the form, such as deleting. It resolves to false when the user backs out. */
   completeWith: (action: () => Promise<unknown>) => void;
@@ -46,6 +50,17 @@ const SPINNER_DELAY_MS = 150;
 /** Lets Enter in a field submit the form around it. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
+/** Lets an input that shows an error ask for the focus, which also scrolls it into view. */
+export const InvalidInputContext = createContext<InvalidInputHandler | undefined>(undefined);
+
+function createInvalidInputHandler(): InvalidInputHandler {
+  let hasFocused = false;
+  return (input) => {
+    if (!hasFocused) input.focus();
+    hasFocused = true;
+  };
+}
+
 export function useForm<Values extends FormikValues>({
   initialValues,
   schema,
@@ -54,6 +69,7 @@ export function useForm<Values extends FormikValues>({
 }: FormOptions<Values>): Form<Values> {
   const [error, setError] = useState<unknown>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const [onInvalidInput, setOnInvalidInput] = useState<InvalidInputHandler>();
   // Refs, because the second tap of a double tap arrives before a state update renders.
   const isRunningRef = useRef(false);
   const isCompleteRef = useRef(false);
@@ -93,8 +109,11 @@ export function useForm<Values extends FormikValues>({
 
   const formik = useFormik<Values>({ initialValues, onSubmit: saveValues, validate: validateValues });
   // Formik's own submission renders the form several times before it saves, so it is used to show the errors.
-  const submitForm = (): Promise<unknown> =>
-    Object.keys(validateValues(formik.values)).length > 0 ? formik.submitForm() : saveValues(formik.values);
+  const submitForm = (): Promise<unknown> => {
+    if (Object.keys(validateValues(formik.values)).length === 0) return saveValues(formik.values);
+    setOnInvalidInput(() => createInvalidInputHandler());
+    return formik.submitForm();
+  };
   const setValues = (changedValues: Partial<Values>): void =>
     void formik.setValues((values) => ({ ...values, ...changedValues }));
 
@@ -104,6 +123,7 @@ export function useForm<Values extends FormikValues>({
     isSubmitting,
     error,
     isCompleteRef,
+    onInvalidInput,
     setValues,
     submit: () => void submitForm(),
     completeWith: (action) => void completeWith(action),

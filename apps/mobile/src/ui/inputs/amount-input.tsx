@@ -2,9 +2,9 @@ import { applyAmountEdit, CURRENCIES, CURRENCY_SYMBOLS, formatAmountDraft, type 
 import { useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { NUMBER_SEPARATORS, useCommonTranslate } from '../../i18n';
-import { useFittedFontSize } from '../basics/amounts';
 import { Column, Row } from '../basics/stack';
 import { Text } from '../basics/text';
+import { useFittedFontSize } from '../basics/text-fitting';
 import type { FieldProps } from '../forms/use-form';
 import { FONT_FAMILIES, RADII } from '../theme/tokens';
 import { FieldError } from './field-error';

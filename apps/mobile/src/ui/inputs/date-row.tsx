@@ -1,9 +1,11 @@
 import type { CalendarDate } from '@libreta/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCommonTranslate, useDateFormatter } from '../../i18n';
 import { IconButton } from '../basics/buttons';
 import { Icon } from '../basics/icon';
 import { Column, Row } from '../basics/stack';
+import { SPACING } from '../theme/tokens';
 import { PickerRow } from './picker-row';
 import type { PickerRowProps } from './picker-row.types';
 
@@ -16,16 +18,18 @@ interface ValueRowProps extends Pick<PickerRowProps, 'label' | 'value' | 'onChan
 
 function ClearablePickerRow({ onClear, emptyText, ...props }: ValueRowProps & PickerRowProps): ReactNode {
   const t = useCommonTranslate();
+  const isClearable = Boolean(onClear) && props.value !== null;
   return (
     <Row>
       <Column isFlexible>
-        <PickerRow {...props} valueText={props.valueText || (emptyText ?? t('none'))} />
+        <PickerRow {...props} hasChevron={!isClearable} valueText={props.valueText || (emptyText ?? t('none'))} />
       </Column>
-      {onClear && props.value !== null && (
+      {isClearable && (
         <IconButton
           icon="close-circle"
           color="textTertiary"
           label={t('clearField', { label: props.label })}
+          containerStyle={styles.clearButton}
           onPress={onClear}
         />
       )}
@@ -58,3 +62,6 @@ export function TimeRow(props: ValueRowProps): ReactNode {
     />
   );
 }
+
+// The button covers the row's padding, so that it stands where the chevron would.
+const styles = StyleSheet.create({ clearButton: { marginLeft: -SPACING.lg, marginRight: 2 } });

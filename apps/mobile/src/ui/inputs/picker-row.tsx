@@ -24,33 +24,40 @@ export function PickerRow({
   value,
   defaultValue,
   valueText,
+  hasChevron,
   error,
   onChange,
 }: PickerRowProps): ReactNode {
   const t = useCommonTranslate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const pickerProps = {
-    ...DATE_BOUNDS,
-    mode,
-    value: parse(value ?? defaultValue, VALUE_PATTERNS[mode], new Date()),
-    onValueChange: (_event: unknown, pickedDate: Date) => onChange(format(pickedDate, VALUE_PATTERNS[mode])),
+  // iOS reports every turn of the wheel, and only "Done" accepts it.
+  const [draftDate, setDraftDate] = useState(() => new Date());
+  const pickerProps = { ...DATE_BOUNDS, mode };
+  const acceptDate = (date: Date): void => {
+    onChange(format(date, VALUE_PATTERNS[mode]));
+    setIsSheetOpen(false);
   };
   const openPicker = (): void => {
+    const initialDate = parse(value ?? defaultValue, VALUE_PATTERNS[mode], new Date());
     Keyboard.dismiss();
-    if (Platform.OS === 'android')
-      DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true, firstDayOfWeek: MONDAY });
-    else setIsSheetOpen(true);
-  };
-  // The picker reports only changes, so accepting the value that it started on is handled here.
-  const acceptValue = (): void => {
-    onChange(value ?? defaultValue);
-    setIsSheetOpen(false);
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open({
+        ...pickerProps,
+        value: initialDate,
+        is24Hour: true,
+        firstDayOfWeek: MONDAY,
+        onValueChange: (_event, date) => acceptDate(date),
+      });
+    } else {
+      setDraftDate(initialDate);
+      setIsSheetOpen(true);
+    }
   };
 
   return (
     <>
       <ListRow
-        hasChevron
+        hasChevron={hasChevron}
         title={label}
         subtitle={error}
         subtitleColor="danger"
@@ -61,12 +68,14 @@ export function PickerRow({
       <Sheet isVisible={isSheetOpen} title={label} onClose={() => setIsSheetOpen(false)}>
         <DateTimePicker
           {...pickerProps}
+          value={draftDate}
+          onValueChange={(_event, date) => setDraftDate(date)}
           display={mode === 'date' ? 'inline' : 'spinner'}
           locale={PICKER_LOCALES[useLanguage()]}
           themeVariant={use(ColorSchemeContext)}
           accentColor={useColors().brandText}
         />
-        <Button label={t('done')} onPress={acceptValue} />
+        <Button label={t('done')} onPress={() => acceptDate(draftDate)} />
       </Sheet>
     </>
   );

@@ -10,6 +10,7 @@ export interface PickerRowProps {
   /** Where the picker starts when `value` is null. */
   defaultValue: string;
   valueText: string;
+  hasChevron?: boolean;
   error?: string;
   onChange: (value: string) => void;
 }

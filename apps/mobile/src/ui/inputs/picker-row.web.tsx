@@ -10,6 +10,8 @@ import type { PickerRowProps } from './picker-row.types';
 
 const HIDDEN_INPUT_STYLE: CSSProperties = { position: 'absolute', right: 0, width: 1, opacity: 0 };
 const VISIBLE_INPUT_STYLE: CSSProperties = {
+  boxSizing: 'border-box',
+  maxWidth: '100%',
   padding: SPACING.sm,
   border: 0,
   borderRadius: RADII.segment,
@@ -19,7 +21,16 @@ const VISIBLE_INPUT_STYLE: CSSProperties = {
 };
 
 /** Shows the formatted value, and the browser's own input while that has the focus. */
-export function PickerRow({ mode, label, leading, value, valueText, error, onChange }: PickerRowProps): ReactNode {
+export function PickerRow({
+  mode,
+  label,
+  leading,
+  value,
+  valueText,
+  hasChevron,
+  error,
+  onChange,
+}: PickerRowProps): ReactNode {
   const colors = useColors();
   const submitForm = use(SubmitContext);
   // What is being typed; a partial or out-of-range value never reaches `onChange`.
@@ -30,7 +41,7 @@ export function PickerRow({ mode, label, leading, value, valueText, error, onCha
   };
 
   const input = (
-    <View>
+    <View style={{ maxWidth: '100%' }}>
       {draft === null && (
         <Text aria-hidden variant="secondary" weight="semibold">
           {valueText}
@@ -53,7 +64,7 @@ export function PickerRow({ mode, label, leading, value, valueText, error, onCha
   return (
     <label style={{ cursor: 'pointer' }}>
       <ListRow
-        hasChevron={draft === null}
+        hasChevron={hasChevron && draft === null}
         title={label}
         subtitle={error}
         subtitleColor="danger"

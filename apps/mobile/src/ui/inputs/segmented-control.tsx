@@ -5,10 +5,15 @@ import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
 import { TransitionView } from '../motion/transition-view';
 import type { ChoiceProps } from '../overlays/option-sheet';
+import { useFontScale } from '../theme/font-scale';
 import { defineStyles } from '../theme/theme';
 import { DURATIONS_MS, MIN_TARGET_SIZE, RADII, SPACING } from '../theme/tokens';
 
 const COMPACT_SEGMENT_WIDTH = 54;
+const MAX_COMPACT_FONT_SCALE = 1.4;
+/** Above this scale the labels no longer fit equal widths, so the segments wrap and the thumb does not slide. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
+const THUMB_INSET = 3;
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   label: string;
@@ -27,6 +32,8 @@ export function SegmentedControl<Value>({
   isOnHeader,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isWrapping = useFontScale() > MAX_SINGLE_ROW_FONT_SCALE && !isCompact;
+  const thumb = <View style={[styles.thumb, isOnHeader && styles.headerThumb]} />;
   const selectedIndex = options.findIndex((option) => option.value === value);
   const thumbPosition = {
     width: `${100 / options.length}%`,
@@ -45,12 +52,13 @@ export function SegmentedControl<Value>({
       style={[
         styles.track,
         isOnHeader && styles.headerTrack,
+        isWrapping && styles.wrappingTrack,
         isCompact && { width: COMPACT_SEGMENT_WIDTH * options.length },
       ]}
     >
-      {selectedIndex >= 0 && (
+      {selectedIndex >= 0 && !isWrapping && (
         <TransitionView durationMs={DURATIONS_MS.segment} style={[styles.thumbSlot, thumbPosition]}>
-          <View style={[styles.thumb, isOnHeader && styles.headerThumb]} />
+          {thumb}
         </TransitionView>
       )}
       {options.map((option, index) => (
@@ -59,15 +67,16 @@ export function SegmentedControl<Value>({
           role="radio"
           aria-checked={index === selectedIndex}
           feedback="tint"
-          containerStyle={styles.segmentSlot}
-          style={[styles.segment, isOnHeader && styles.pill]}
+          containerStyle={isWrapping ? styles.wrappingSlot : styles.segmentSlot}
+          style={[styles.segment, isWrapping && styles.wrappingSegment, isOnHeader && styles.pill]}
           onPress={() => selectValue(option.value)}
         >
+          {isWrapping && index === selectedIndex && thumb}
           <Text
             variant="footnote"
             weight="semibold"
             color={isOnHeader ? 'textOnBrand' : index === selectedIndex ? 'brandText' : 'textSecondary'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
             style={styles.label}
           >
             {option.label}
@@ -81,8 +90,13 @@ export function SegmentedControl<Value>({
 const useStyles = defineStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADII.segment, backgroundColor: colors.surfaceMuted },
   headerTrack: { borderRadius: RADII.pill, backgroundColor: colors.headerControl },
-  thumbSlot: { position: 'absolute', top: 0, bottom: 0, left: 0, padding: 3 },
-  thumb: { flex: 1, borderRadius: RADII.segment - 2, backgroundColor: colors.surfaceSelected },
+  thumbSlot: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  thumb: {
+    position: 'absolute',
+    inset: THUMB_INSET,
+    borderRadius: RADII.segment - 2,
+    backgroundColor: colors.surfaceSelected,
+  },
   headerThumb: { borderRadius: RADII.pill, backgroundColor: colors.headerThumb },
   segmentSlot: { flex: 1 },
   segment: {
@@ -93,6 +107,9 @@ const useStyles = defineStyles((colors) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.segment,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
+  wrappingSlot: { flexGrow: 1, maxWidth: '100%' },
+  wrappingSegment: { paddingHorizontal: SPACING.sm },
   pill: { borderRadius: RADII.pill },
   label: { textAlign: 'center' },
 }));

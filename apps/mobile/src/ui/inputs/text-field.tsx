@@ -1,12 +1,12 @@
 import { removeUnstorableCharacters } from '@libreta/domain';
-import { use, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { use, useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useCommonTranslate } from '../../i18n';
 import { IconButton } from '../basics/buttons';
 import { Icon, type IconName } from '../basics/icon';
 import { Column, Row } from '../basics/stack';
 import { Text } from '../basics/text';
-import { SubmitContext, type FieldProps } from '../forms/use-form';
+import { InvalidInputContext, SubmitContext, type FieldProps } from '../forms/use-form';
 import { toFontLength } from '../theme/font-scale';
 import { ColorSchemeContext, defineStyles, useColors } from '../theme/theme';
 import { CONTROL_HEIGHT, FONT_FAMILIES, MIN_TARGET_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../theme/tokens';
@@ -18,11 +18,21 @@ interface InputProps extends FieldProps<string>, Omit<TextInputProps, 'value' | 
 }
 
 /** An input without a box or a visible label. */
-export function PlainInput({ label, onChange, error, style, ...props }: InputProps): ReactNode {
+export function PlainInput({ label, onChange, error, style, ref, ...props }: InputProps): ReactNode {
   const colors = useColors();
   const submitForm = use(SubmitContext);
+  const onInvalidInput = use(InvalidInputContext);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  useEffect(() => {
+    if (error && inputRef.current) onInvalidInput?.(inputRef.current);
+  }, [error, onInvalidInput]);
+
   return (
     <TextInput
+      ref={inputRef}
+      // react-native-web would drop the focus on Enter, and does not read `submitBehavior`.
+      blurOnSubmit={Platform.OS === 'web' && submitForm ? false : undefined}
       aria-label={label}
       aria-invalid={Boolean(error)}
       autoComplete="off"
@@ -77,7 +87,7 @@ export function SearchField(props: InputProps): ReactNode {
         enterKeyHint="search"
         onSubmitEditing={undefined}
         {...props}
-        style={styles.searchInput}
+        style={[styles.searchInput, props.value !== '' && styles.clearableInput]}
       />
       <Row style={styles.searchIcon}>
         <Icon name="search-outline" size={18} color="textSecondary" />
@@ -113,7 +123,8 @@ const useStyles = defineStyles((colors) => ({
   row: { minHeight: 64, paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
   rowInput: { paddingHorizontal: SPACING.xs, borderRadius: RADII.segment },
   searchBox: { borderRadius: RADII.pill, backgroundColor: colors.surface },
-  searchInput: { flex: 1, paddingLeft: 40, paddingRight: MIN_TARGET_SIZE, borderRadius: RADII.pill },
+  searchInput: { flex: 1, paddingLeft: 40, paddingRight: SPACING.lg, borderRadius: RADII.pill },
+  clearableInput: { paddingRight: MIN_TARGET_SIZE },
   searchIcon: { position: 'absolute', left: SPACING.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 }));

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { TextButton } from '../basics/buttons';
+import { TextButton, type Action } from '../basics/buttons';
 import { Row } from '../basics/stack';
 import { Text } from '../basics/text';
 import { defineStyles } from '../theme/theme';
@@ -28,11 +28,6 @@ export function Card({ style, ...props }: ViewProps): ReactNode {
   return <View {...props} style={[useStyles().card, style]} />;
 }
 
-export interface Action {
-  label: string;
-  onPress: () => void;
-}
-
 export function Section({ title, action, children }: PropsWithChildren<{ title: string; action?: Action }>): ReactNode {
   const styles = useStyles();
   return (
@@ -54,7 +49,7 @@ const useStyles = defineStyles((colors) => ({
   separator: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
   group: { borderRadius: RADII.list, backgroundColor: colors.surface, overflow: 'hidden' },
   card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.surface },
-  sectionHeader: { columnGap: SPACING.sm, minHeight: MIN_TARGET_SIZE, marginTop: -SPACING.sm },
-  sectionTitle: { flexShrink: 1 },
-  sectionAction: { marginRight: -SPACING.sm },
+  sectionHeader: { alignContent: 'center', columnGap: SPACING.lg, minHeight: MIN_TARGET_SIZE, marginTop: -SPACING.sm },
+  sectionTitle: { flexShrink: 1, paddingVertical: SPACING.sm },
+  sectionAction: { marginHorizontal: -SPACING.sm },
 }));

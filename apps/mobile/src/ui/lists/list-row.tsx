@@ -48,12 +48,12 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.body}>
-        <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <Text color={titleColor} numberOfLines={trailingControl || fontScale > 1 ? 4 : 2}>
+        <View style={[styles.texts, fontScale > 1 && { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <Text color={titleColor} numberOfLines={Math.ceil((trailingControl ? 4 : 2) * fontScale)}>
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="footnote" color={subtitleColor} numberOfLines={4}>
+            <Text variant="footnote" color={subtitleColor} numberOfLines={Math.ceil(4 * fontScale)}>
               {subtitle}
             </Text>
           )}
@@ -74,11 +74,11 @@ export function ListRow({
     <View style={styles.row}>
       {leadingControl && <View style={styles.leadingControl}>{leadingControl}</View>}
       {touchableProps.onPress ? (
-        <Touchable {...touchableProps} feedback="tint" containerStyle={styles.main} style={contentStyle}>
+        <Touchable {...touchableProps} feedback="tint" containerStyle={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View accessible testID={touchableProps.testID} style={[styles.main, contentStyle]}>
+        <View accessible testID={touchableProps.testID} style={contentStyle}>
           {content}
         </View>
       )}
@@ -89,8 +89,10 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1, minWidth: 0 },
   content: {
+    // The pressed tint is then positioned in the row, and so covers the controls' area too.
+    position: 'static',
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -101,7 +103,7 @@ const styles = StyleSheet.create({
   afterControl: { paddingLeft: SPACING.xs },
   beforeControl: { paddingRight: SPACING.xs },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },
   valueText: { flexShrink: 1 },
   leadingControl: { paddingLeft: SPACING.sm },
   trailingControl: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: SPACING.sm },

@@ -1,5 +1,5 @@
+import type { Action } from '../basics/buttons';
 import type { IconName } from '../basics/icon';
-import type { Action } from './list-group';
 import type { ListRowProps } from './list-row';
 
 export interface SwipeAction extends Action {

@@ -3,6 +3,8 @@ import Animated, { cubicBezier, useReducedMotion, type CSSTransitionProperties }
 import { EASING_POINTS } from '../theme/tokens';
 import type { TransitionViewProps } from './transition-view.types';
 
+export { useReducedMotion };
+
 export function TransitionView({ durationMs, style, ...props }: TransitionViewProps): ReactNode {
   const transition: CSSTransitionProperties = {
     transitionProperty: useReducedMotion() ? 'opacity' : ['opacity', 'transform'],

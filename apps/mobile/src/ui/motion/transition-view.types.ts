@@ -4,3 +4,5 @@ import type { ViewProps } from 'react-native';
 export interface TransitionViewProps extends ViewProps {
   durationMs: number;
 }
+
+export type UseReducedMotion = () => boolean;

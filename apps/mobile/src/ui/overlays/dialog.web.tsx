@@ -20,6 +20,8 @@ export function DialogHost(): ReactNode {
   const t = useCommonTranslate();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   useEffect(() => dialogChannel.subscribe(setDialog), []);
+  // A dialog that another one replaces counts as cancelled; resolving a settled promise does nothing.
+  useEffect(() => () => dialog?.resolve(null), [dialog]);
   if (!dialog) return null;
 
   const closeWith = (value: unknown): void => {

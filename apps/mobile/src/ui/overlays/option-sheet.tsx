@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { playHaptic } from '../../platform/haptics';
 import { Icon } from '../basics/icon';
+import { focusCheckedOption } from '../keyboard/focus';
 import { ListGroup } from '../lists/list-group';
 import { ListRow } from '../lists/list-row';
 import { Sheet, type SheetProps } from './sheet';
@@ -32,7 +33,7 @@ export function OptionSheet<Value>({
     onChange(option.value);
   };
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} onShow={focusCheckedOption}>
       {children}
       <ListGroup role="radiogroup" aria-label={sheetProps.title}>
         {options.map((option) => (

@@ -1,59 +1,84 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTranslate } from '../../i18n';
+import { browserPage } from '../../platform/browser-page';
+import { useKeyboardHeight } from '../../platform/keyboard';
 import { IconButton } from '../basics/buttons';
 import { Row } from '../basics/stack';
 import { Text } from '../basics/text';
-import { TransitionView } from '../motion/transition-view';
-import { defineStyles, useIsWideLayout } from '../theme/theme';
-import { DURATIONS_MS, RADII, SPACING } from '../theme/tokens';
+import { ToastHost } from '../feedback/toast-host';
+import { TransitionView, useReducedMotion } from '../motion/transition-view';
+import { useDelayedVisibility } from '../motion/use-delayed-visibility';
+import { useBottomInset } from '../screens/use-bottom-inset';
+import { defineStyles, useHasCenteredDialogs, useScaledWidth } from '../theme/theme';
+import { DURATIONS_MS, MAX_HEADER_FONT_SCALE, RADII, SPACING } from '../theme/tokens';
+import { useHistoryListener } from './use-history-listener';
+
+const MAX_SHEET_WIDTH = 440;
+/** The modules in `ui/keyboard` read `data-sheet` in a browser. */
+const SHEET_ATTRIBUTES = { dataSet: { sheet: true } };
 
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  onShow?: () => void;
 }
 
-/** `getKeyProps` reads `data-sheet` in a browser. */
-const SHEET_ATTRIBUTES = { dataSet: { sheet: true } };
-
-/** Follows `isVisible` one frame late on opening and one exit transition late on closing. */
-function useDelayedVisibility(isVisible: boolean): boolean {
-  const [wasVisible, setWasVisible] = useState(false);
-  useEffect(() => {
-    if (isVisible === wasVisible) return;
-    const timer = setTimeout(() => setWasVisible(isVisible), isVisible ? 16 : DURATIONS_MS.sheetOut);
-    return () => clearTimeout(timer);
-  }, [isVisible, wasVisible]);
-  return wasVisible;
-}
-
-/** A bottom sheet on a phone and a centered dialog on a wide screen. */
-export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactNode {
+/** `isOpen` is false at the start of the entry transition and during the exit transition. */
+function SheetModal({
+  isVisible,
+  isOpen,
+  title,
+  onClose,
+  onShow,
+  children,
+}: SheetProps & { isOpen: boolean }): ReactNode {
   const t = useCommonTranslate();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
-  const wasVisible = useDelayedVisibility(isVisible);
-  if (!isVisible && !wasVisible) return null;
+  // Captured while rendering, because an `autoFocus` field takes the focus before `Modal` records the opener.
+  const [restoreFocus] = useState(() => browserPage?.captureFocus());
+  useEffect(() => restoreFocus, [restoreFocus]);
+  useHistoryListener(onClose);
 
-  const isOpen = isVisible && wasVisible;
   const durationMs = isVisible ? DURATIONS_MS.sheetIn : DURATIONS_MS.sheetOut;
-  const margins = { marginTop: insets.top + SPACING.xxxl, marginBottom: insets.bottom + SPACING.sm };
+  const frameStyle = [
+    styles.frame,
+    useHasCenteredDialogs() && styles.centeredFrame,
+    { paddingBottom: useKeyboardHeight() },
+  ];
+  const bounds = {
+    maxWidth: useScaledWidth(MAX_SHEET_WIDTH),
+    marginTop: useSafeAreaInsets().top + SPACING.xxxl,
+    marginBottom: useBottomInset() + SPACING.sm,
+  };
+  const closedStyle = [styles.transparent, !useReducedMotion() && styles.lowered];
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, isWide && styles.centeredFrame]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onShow={onShow}
+      onRequestClose={onClose}
+    >
+      <View style={frameStyle} onAccessibilityEscape={onClose}>
         <TransitionView durationMs={durationMs} style={[styles.scrim, !isOpen && styles.transparent]}>
           <View style={styles.dismissArea} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         </TransitionView>
         <TransitionView
           {...SHEET_ATTRIBUTES}
           durationMs={durationMs}
-          style={[styles.sheet, margins, !isOpen && styles.closedSheet]}
+          style={[styles.sheet, bounds, !isOpen && closedStyle]}
         >
           <Row gap="sm" style={styles.header}>
-            <Text variant="cardTitle" headingLevel={2} style={styles.title}>
+            <Text
+              variant="cardTitle"
+              headingLevel={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
@@ -62,9 +87,16 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
             {children}
           </ScrollView>
         </TransitionView>
-      </KeyboardAvoidingView>
+        {isVisible && <ToastHost />}
+      </View>
     </Modal>
   );
+}
+
+/** A bottom sheet on a phone and a centered dialog in a wider window. */
+export function Sheet(props: SheetProps): ReactNode {
+  const wasVisible = useDelayedVisibility(props.isVisible, DURATIONS_MS.sheetOut);
+  return (props.isVisible || wasVisible) && <SheetModal {...props} isOpen={props.isVisible && wasVisible} />;
 }
 
 const useStyles = defineStyles((colors) => ({
@@ -76,14 +108,13 @@ const useStyles = defineStyles((colors) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 440,
     borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
     overflow: 'hidden',
   },
-  closedSheet: { opacity: 0, transform: [{ translateY: 48 }] },
+  lowered: { transform: [{ translateY: 48 }] },
   header: { paddingLeft: SPACING.xl, paddingRight: SPACING.sm, paddingTop: SPACING.md },
   title: { flex: 1 },
   content: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: SPACING.sm },

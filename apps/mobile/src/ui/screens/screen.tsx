@@ -1,60 +1,24 @@
-import { router, useFocusEffect } from 'expo-router';
-import { createContext, use, useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { createContext, use, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTranslate } from '../../i18n';
-import { browserPage } from '../../platform/browser-page';
+import { useKeyboardHeight } from '../../platform/keyboard';
 import { IconButton } from '../basics/buttons';
-import { Row } from '../basics/stack';
-import { Text } from '../basics/text';
+import { useTitleFocus } from '../keyboard/focus';
 import { defineStyles, useIsWideLayout } from '../theme/theme';
-import { MIN_TARGET_SIZE, SPACING, TAB_BAR_HEIGHT } from '../theme/tokens';
+import { SPACING, TAB_BAR_HEIGHT } from '../theme/tokens';
+import { goBack } from './go-back';
+import { HeaderBar } from './header-bar';
+import { usePageTitle } from './use-page-title';
 
 const DEFAULT_MAX_WIDTH = 760;
 
 const HasTabBarContext = createContext(false);
 
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
-export function usePageTitle(title: string): void {
-  useFocusEffect(useCallback(() => browserPage?.setTitle(`${title} · Libreta`), [title]));
-}
-
 /** The padding with which scrolling content clears the screen's edges, the home indicator and the tab bar. */
 export function useContentPadding(): ViewStyle {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.xxxl + (use(HasTabBarContext) ? TAB_BAR_HEIGHT : 0);
   return useMemo(() => ({ paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm, paddingBottom }), [paddingBottom]);
-}
-
-interface HeaderBarProps {
-  title: string;
-  /** The back or close button. Without one the title is large and at the left. */
-  leading?: ReactNode;
-  actions?: ReactNode;
-}
-
-export function HeaderBar({ title, leading, actions }: HeaderBarProps): ReactNode {
-  const styles = useStyles();
-  const [actionsWidth, setActionsWidth] = useState(0);
-  return (
-    <Row style={styles.header}>
-      {leading && <Row style={styles.headerSide}>{leading}</Row>}
-      <Text
-        variant={leading ? 'heading' : 'largeTitle'}
-        headingLevel={1}
-        numberOfLines={2}
-        style={leading ? styles.centeredTitle : styles.largeTitle}
-      >
-        {title}
-      </Text>
-      <Row style={[styles.headerSide, styles.headerActions, { minWidth: Math.max(actionsWidth, MIN_TARGET_SIZE) }]}>
-        <Row onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}>{actions}</Row>
-      </Row>
-    </Row>
-  );
 }
 
 interface ScreenProps extends PropsWithChildren {
@@ -95,11 +59,18 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const hasBackButton = level === 'detail' || (level === 'section' && !isWide);
+  // In the wide layout the sidebar clears the left inset.
+  const padding = {
+    paddingLeft: isWide ? 0 : insets.left,
+    paddingRight: insets.right,
+    paddingBottom: useKeyboardHeight(),
+  };
   usePageTitle(title);
+  useTitleFocus();
 
   return (
     <HasTabBarContext value={level === 'tab' && !isWide}>
-      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.screen, padding]}>
         {hasHeader && (
           <View style={[styles.column, { maxWidth, paddingTop: insets.top + (isWide ? SPACING.lg : SPACING.xs) }]}>
             <HeaderBar
@@ -114,7 +85,7 @@ export function Screen({
         ) : (
           <View style={[styles.column, styles.fixedContent, { maxWidth }]}>{children}</View>
         )}
-      </KeyboardAvoidingView>
+      </View>
     </HasTabBarContext>
   );
 }
@@ -124,10 +95,4 @@ const useStyles = defineStyles((colors) => ({
   column: { width: '100%', alignSelf: 'center' },
   scrollingContent: { gap: SPACING.lg },
   fixedContent: { flex: 1 },
-  header: { minHeight: 56, paddingHorizontal: SPACING.sm },
-  // The sides get equal widths, which centers the title, until a long title reduces each to its minimum.
-  headerSide: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TARGET_SIZE },
-  headerActions: { justifyContent: 'flex-end' },
-  centeredTitle: { flexShrink: 1, textAlign: 'center' },
-  largeTitle: { flexShrink: 1, paddingLeft: SPACING.md },
 }));

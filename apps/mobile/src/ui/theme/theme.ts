@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFontScale } from './font-scale';
-import { COLORS, WIDE_LAYOUT_MIN_WIDTH, type Colors, type ColorScheme } from './tokens';
+import { CENTERED_DIALOG_MIN_WIDTH, COLORS, WIDE_LAYOUT_MIN_WIDTH, type Colors, type ColorScheme } from './tokens';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 
@@ -20,7 +20,16 @@ export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-/** Larger text needs a proportionally wider window, as it does under a browser's zoom. */
+/** Returns `width` enlarged with the text, as a browser's zoom would. Smaller text leaves it unchanged. */
+export function useScaledWidth(width: number): number {
+  return width * Math.max(useFontScale(), 1);
+}
+
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH * Math.max(useFontScale(), 1);
+  return useWindowDimensions().width >= useScaledWidth(WIDE_LAYOUT_MIN_WIDTH);
+}
+
+/** Tells whether forms and sheets are centered dialogs. */
+export function useHasCenteredDialogs(): boolean {
+  return useWindowDimensions().width >= useScaledWidth(CENTERED_DIALOG_MIN_WIDTH);
 }

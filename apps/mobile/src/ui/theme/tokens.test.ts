@@ -30,8 +30,8 @@ const TEXT_COLORS_BY_FILL = {
   warningTint: ['warning'],
   headerBackground: ['textOnBrand', 'headerTextSecondary'],
   headerControl: ['textOnBrand'],
-  tabBarBackground: ['tabBarIcon'],
-  tabBarSelected: ['tabBarIconSelected', 'brandFill'],
+  tabBarBackground: ['tabBarIcon', 'tabBarWarning'],
+  tabBarSelected: ['tabBarIcon', 'tabBarIconSelected', 'brandFill'],
 };
 
 describe.each(Object.entries(COLORS))('the %s theme', (_name, colors) => {

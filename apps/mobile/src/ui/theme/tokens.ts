@@ -25,6 +25,7 @@ const LIGHT_COLORS = {
   tabBarSelected: '#3A3D37',
   tabBarIcon: '#A9ADA3',
   tabBarIconSelected: '#FFFFFF',
+  tabBarWarning: '#E8A94A',
   pressedOverlay: '#80808026',
   hoverOverlay: '#80808014',
   scrim: '#0B0C0A80',
@@ -71,7 +72,10 @@ export const EASING_POINTS = [0.23, 1, 0.32, 1] as const;
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 export const TAB_BAR_HEIGHT = 60;
+export const CENTERED_DIALOG_MIN_WIDTH = 600;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+/** A header does not scroll, so its text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 export const FONT_FAMILIES = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' } as const;
 export type FontWeight = keyof typeof FONT_FAMILIES;

@@ -1,0 +1,39 @@
+import { useFocusEffect } from 'expo-router';
+import type { FocusManagement } from './focus.types';
+
+function isVisible(element: Element): boolean {
+  return getComputedStyle(element).visibility === 'visible' && element.getClientRects().length > 0;
+}
+
+export const focusTitle: FocusManagement['focusTitle'] = () => {
+  const title = [...document.querySelectorAll('h1')].find(isVisible);
+  title?.setAttribute('tabindex', '-1');
+  title?.focus({ preventScroll: true });
+};
+
+function recoverFocus(): void {
+  const { activeElement } = document;
+  const isOnControl = activeElement && !activeElement.matches('body, nav a') && isVisible(activeElement);
+  if (!isOnControl && !document.querySelector('[aria-modal]')) focusTitle();
+}
+
+/** Waits for the paint: by then the previous screen is hidden, and a closed one has returned the focus. */
+function scheduleTitleFocus(): () => void {
+  let timer: number | undefined;
+  const frame = requestAnimationFrame(() => (timer = window.setTimeout(recoverFocus)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
+export const useTitleFocus: FocusManagement['useTitleFocus'] = () => useFocusEffect(scheduleTitleFocus);
+
+export const focusCheckedOption: FocusManagement['focusCheckedOption'] = () => {
+  const sheet = [...document.querySelectorAll('[data-sheet]')].at(-1);
+  if (!sheet || sheet.contains(document.activeElement)) return;
+  const option = sheet.querySelector<HTMLElement>('[role=radio][aria-checked=true]');
+  option?.focus({ preventScroll: true });
+  // After a tap the sheet stays at its top, where its other controls are.
+  if (option?.matches(':focus-visible')) option.scrollIntoView({ block: 'nearest' });
+};
