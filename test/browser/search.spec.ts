@@ -3,6 +3,10 @@ import { buildDebt, buildMovement, buildNote, buildTask } from '../support/recor
 import { getMovementRows } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, signIn, test } from './support/fixtures';
 
+function getResult(page, name) {
+  return page.getByRole('link', { name }).or(page.getByRole('button', { name }));
+}
+
 test('one search finds every kind offline, and lists the rest of one kind', async ({ page, user, context }) => {
   await user.seedRecords({
     movements: Array.from({ length: 5 }, () => buildMovement({ note: 'Regalo para Ramón' })),
@@ -15,7 +19,7 @@ test('one search finds every kind offline, and lists the rest of one kind', asyn
   await signIn(page, user);
   await page.getByRole('link', { name: 'Search everything' }).click();
   await page.getByRole('searchbox').fill('asado 90');
-  await expect(page.getByRole('button', { name: /^Asado Mendoza/ })).toBeVisible();
+  await expect(getResult(page, /^Asado Mendoza/)).toBeVisible();
 
   await context.setOffline(true);
   await page.getByRole('searchbox').fill('RAMON');
@@ -25,7 +29,7 @@ test('one search finds every kind offline, and lists the rest of one kind', asyn
   await expect(getMovementRows(page)).toHaveCount(5);
   await page.getByRole('searchbox').fill('mendoza');
   await page.getByRole('button', { name: 'Search everything' }).click();
-  await page.getByRole('button', { name: /^Mendoza/ }).click();
+  await getResult(page, /^Mendoza/).click();
   await expect(page.getByTestId('entry-row')).toContainText('Asado');
 });
 

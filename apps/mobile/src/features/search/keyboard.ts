@@ -1,8 +1,7 @@
 import type { SearchKeyboard } from './keyboard.types';
 
 /** React Native reports no hardware key events outside a text input. */
-export const { SHORTCUT_LABEL, useSearchShortcut, useResultKeyboardNavigation }: SearchKeyboard = {
-  SHORTCUT_LABEL: '',
+export const { useSearchShortcut, useResultKeyboardNavigation }: SearchKeyboard = {
   useSearchShortcut: () => undefined,
   useResultKeyboardNavigation: () => undefined,
 };

@@ -1,9 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
-import { goBack } from '../../ui';
-import { RESULT_ID_PREFIX, type SearchKeyboard } from './keyboard.types';
-
-export const SHORTCUT_LABEL: SearchKeyboard['SHORTCUT_LABEL'] = navigator.userAgent.includes('Mac') ? '⌘K' : 'Ctrl K';
+import { goBack, isShortcut } from '../../ui';
+import { RESULT_ID_PREFIX, SHORTCUT_KEY, type SearchKeyboard } from './keyboard.types';
 
 /** Listens in the capture phase, because a `TextInput` stops propagation. An open form or sheet keeps its keys. */
 function subscribeToKeyDown(target: Window | Document, listener: (event: KeyboardEvent) => void): () => void {
@@ -15,15 +13,11 @@ function subscribeToKeyDown(target: Window | Document, listener: (event: Keyboar
   return () => target.removeEventListener('keydown', handleKeyDown, true);
 }
 
-function isSearchShortcut({ key, ctrlKey, metaKey, shiftKey, altKey }: KeyboardEvent): boolean {
-  return (ctrlKey || metaKey) && !shiftKey && !altKey && key.toLowerCase() === 'k';
-}
-
 export const useSearchShortcut: SearchKeyboard['useSearchShortcut'] = () => {
   useEffect(
     () =>
       subscribeToKeyDown(document, (event) => {
-        if (!isSearchShortcut(event)) return;
+        if (!isShortcut(event, SHORTCUT_KEY)) return;
         event.preventDefault();
         router.navigate('/search');
       }),
@@ -31,7 +25,7 @@ export const useSearchShortcut: SearchKeyboard['useSearchShortcut'] = () => {
   );
 };
 
-function listResultButtons(container: HTMLElement): HTMLElement[] {
+function listResultLinks(container: HTMLElement): HTMLElement[] {
   return [...container.querySelectorAll(`[id^="${RESULT_ID_PREFIX}"]`)].flatMap(
     (result) => result.querySelector<HTMLElement>('[role="link"], [role="button"]') ?? [],
   );
@@ -46,10 +40,10 @@ function subscribeToResultKeys(container: HTMLElement, input: HTMLInputElement):
       return;
     }
     busyObserver.disconnect();
-    listResultButtons(container)[0]?.click();
+    listResultLinks(container)[0]?.click();
   }
   function moveFocus(step: 1 | -1): void {
-    const elements = [input, ...listResultButtons(container)];
+    const elements = [input, ...listResultLinks(container)];
     const focusedIndex = elements.findIndex((element) => element === document.activeElement);
     elements[Math.max(focusedIndex, 0) + step]?.focus();
   }
@@ -61,7 +55,7 @@ function subscribeToResultKeys(container: HTMLElement, input: HTMLInputElement):
   // `window` captures before `document`, so stopping the event here keeps it from `useSearchShortcut`.
   const unsubscribe = subscribeToKeyDown(window, (event) => {
     busyObserver.disconnect();
-    if (isSearchShortcut(event)) selectSearchText();
+    if (isShortcut(event, SHORTCUT_KEY)) selectSearchText();
     else if (event.key === 'ArrowDown') moveFocus(1);
     else if (event.key === 'ArrowUp') moveFocus(-1);
     else if (event.key === 'Enter' && event.target === input) openFirstResult();

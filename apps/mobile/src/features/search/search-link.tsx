@@ -1,7 +1,17 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { defineStyles, Icon, MIN_TARGET_SIZE, RADII, SPACING, Text, Touchable, useIsWideLayout } from '../../ui';
-import { SHORTCUT_LABEL } from './keyboard';
+import {
+  defineStyles,
+  formatShortcut,
+  getLinkProps,
+  Icon,
+  MIN_TARGET_SIZE,
+  RADII,
+  SPACING,
+  Text,
+  Touchable,
+  useIsWideLayout,
+} from '../../ui';
+import { SHORTCUT_KEY } from './keyboard.types';
 import { useTranslate } from './translations';
 
 /** Looks like a search field, and opens the search screen. */
@@ -9,14 +19,14 @@ export function SearchLink(): ReactNode {
   const styles = useStyles();
   const label = useTranslate()('searchEverything');
   return (
-    <Touchable role="link" feedback="tint" style={styles.field} onPress={() => router.navigate('/search')}>
+    <Touchable {...getLinkProps('/search')} feedback="tint" style={styles.field}>
       <Icon name="search-outline" size={18} color="textSecondary" />
       <Text variant="secondary" color="textSecondary" style={styles.label}>
         {label}
       </Text>
       {useIsWideLayout() && (
         <Text aria-hidden variant="footnote" color="textTertiary">
-          {SHORTCUT_LABEL}
+          {formatShortcut(SHORTCUT_KEY)}
         </Text>
       )}
     </Touchable>

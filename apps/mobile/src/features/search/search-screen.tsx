@@ -1,12 +1,15 @@
 import { listSearchTerms } from '@libreta/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, EmptyState, Screen, SearchField, SPACING } from '../../ui';
+import { Chip, EmptyState, Screen, SearchField, SPACING, useDebouncedValue } from '../../ui';
 import { useResultKeyboardNavigation } from './keyboard';
 import { RESULT_KINDS, type ResultKind } from './result-sources';
 import { SearchResults } from './search-results';
 import { useTranslate } from './translations';
+
+/** The URL keeps the text for a reload or Back. Safari throws when it is replaced too often. */
+const URL_UPDATE_DELAY_MS = 400;
 
 function selectKind(kind?: ResultKind): void {
   router.setParams({ kind });
@@ -16,7 +19,11 @@ export function SearchScreen(): ReactNode {
   const t = useTranslate();
   const parameters = useLocalSearchParams();
   const selectedKind = RESULT_KINDS.find((kind) => kind === parameters.kind);
-  const [searchText, setSearchText] = useState('');
+  const navigation = useNavigation<{ setParams: (parameters: { q?: string }) => void }>();
+  const urlText = typeof parameters.q === 'string' ? parameters.q : '';
+  const [searchText, setSearchText] = useState(urlText);
+  const settledText = useDebouncedValue(searchText, URL_UPDATE_DELAY_MS);
+  useEffect(() => navigation.setParams({ q: settledText || undefined }), [navigation, settledText]);
   const containerRef = useRef<View>(null);
   useResultKeyboardNavigation(containerRef);
 
@@ -33,6 +40,8 @@ export function SearchScreen(): ReactNode {
         </View>
         <ScrollView
           horizontal
+          role="radiogroup"
+          aria-label={t('kind')}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           style={styles.chipBar}

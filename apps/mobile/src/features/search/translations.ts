@@ -4,6 +4,7 @@ export const { useTranslate } = defineTranslations('search', {
   en: {
     title: 'Search',
     searchEverything: 'Search everything',
+    kind: 'Search in',
     all: 'All',
     movements: 'Movements',
     debts: 'Debts',
@@ -18,6 +19,7 @@ export const { useTranslate } = defineTranslations('search', {
   es: {
     title: 'Buscar',
     searchEverything: 'Buscar en todo',
+    kind: 'Buscar en',
     all: 'Todo',
     movements: 'Movimientos',
     debts: 'Deudas',
