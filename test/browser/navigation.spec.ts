@@ -1,5 +1,7 @@
+import { createApiGroup } from '../support/groups';
 import { pressDialogButton } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, signIn, test } from './support/fixtures';
+import { navigateInPage } from './support/page-audit';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
 
@@ -41,4 +43,26 @@ test('Back in a changed form asks first, and an unknown link has a screen', asyn
 
   await page.goto('/no/such/page');
   await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+});
+
+test('Back closes a sheet or a confirmation with its screen, and a toast shows above a form', async ({
+  page,
+  context,
+  user,
+}) => {
+  const group = await createApiGroup(user, ['Bruno']);
+  await signIn(page, user);
+  await page.getByRole('link', { name: 'More' }).click();
+  for (const name of [/^Theme/, 'Delete account', 'Record something else']) {
+    await page.getByRole('link', { name: /^Settings/ }).click();
+    await page.getByRole('button', { name }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await navigateInPage(page, `/groups/${group.id}/invite`);
+  await page.getByRole('button', { name: 'Copy link' }).click();
+  await page.getByRole('status').click({ trial: true });
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../state';
 import { Button, confirmDestructiveAction, ErrorNotice } from '../../ui';
-import { useTranslate } from './delete-account-translations';
+import { useTranslate } from './translations';
 
 const DELETION_TIMEOUT_MS = 60_000;
 
@@ -12,8 +12,8 @@ export function DeleteAccountButton(): ReactNode {
   const [error, setError] = useState<unknown>(null);
 
   const deleteAccount = async (): Promise<void> => {
-    if (!(await confirmDestructiveAction({ title: t('title'), message: t('message'), confirmLabel: t('confirm') })))
-      return;
+    const question = { title: t('deleteTitle'), message: t('deleteMessage'), confirmLabel: t('deleteEverything') };
+    if (!(await confirmDestructiveAction(question))) return;
     setError(null);
     setIsBusy(true);
     await account.api.request('DELETE', '/account', { timeoutMs: DELETION_TIMEOUT_MS });

@@ -6,12 +6,12 @@ import {
   Button,
   confirmDestructiveAction,
   EmptyState,
+  IconButton,
   ListGroup,
   ListRow,
   runAction,
   Screen,
   Section,
-  TextButton,
 } from '../../ui';
 import { useRejectedChanges, type RejectedChange } from './queries';
 import { useTranslate } from './translations';
@@ -21,16 +21,25 @@ function RejectedChangeRow({ change }: { change: RejectedChange }): ReactNode {
   const t = useTranslate();
   const { formatDate } = useDateFormatter();
   const { syncEngine } = useAccount();
+  const title =
+    change.label ?? t('unnamedRecord', { date: formatDate(getTimestampDate(change.updatedAt), 'dayMonth') });
   const discardChange = async (): Promise<void> => {
     const question = { title: t('discardTitle'), message: t('discardMessage'), confirmLabel: t('discard') };
     if (await confirmDestructiveAction(question)) await syncEngine.discardRejectedRecord(change.entity, change.id);
   };
   return (
     <ListRow
-      title={change.label ?? t('unnamedRecord', { date: formatDate(getTimestampDate(change.updatedAt), 'dayMonth') })}
+      title={title}
       subtitle={translateError(change)}
       subtitleColor="danger"
-      trailingControl={<TextButton label={t('discard')} color="danger" onPress={() => runAction(discardChange)} />}
+      trailingControl={
+        <IconButton
+          icon="trash-outline"
+          label={`${t('discard')}: ${title}`}
+          color="danger"
+          onPress={() => runAction(discardChange)}
+        />
+      }
     />
   );
 }

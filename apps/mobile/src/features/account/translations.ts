@@ -15,6 +15,8 @@ export const { translate, useTranslate } = defineTranslations('account', {
     failingDetail: 'Syncing failed. Your changes are safe on this device and Libreta keeps trying.',
     rejectedDetail: 'The server did not accept the changes below. Edit each one to send it again, or discard it.',
     oversizedDetail: 'A note over the 1 MB limit is only on this device. It is marked in Notes: shorten it to sync it.',
+    syncProblem: 'Sync needs attention. Your data is safe on this device.',
+    reviewSync: 'Review',
     syncNow: 'Sync now',
     rejectedTitle: 'Not accepted',
     discard: 'Discard',
@@ -30,6 +32,11 @@ export const { translate, useTranslate } = defineTranslations('account', {
     signOutNoteText_other: 'The text of {{count}} notes is only on this device. If you sign out now, it is lost.',
     signOutWalk: 'You have a walk in progress. Stop it first to save it, or it is lost.',
     unnamedRecord: 'Change from {{date}}',
+    deleteAccount: 'Delete account',
+    deleteTitle: 'Delete your account?',
+    deleteMessage:
+      'Your movements, debts, tasks, notes, walks and meals are deleted from your account and from this device, and from your other devices when they next connect. In your groups you stay as a guest with your name, and no balance changes. This cannot be undone.',
+    deleteEverything: 'Delete everything',
   },
   es: {
     syncTitle: 'Sincronización',
@@ -47,6 +54,8 @@ export const { translate, useTranslate } = defineTranslations('account', {
     rejectedDetail: 'El servidor no aceptó estos cambios. Editá cada uno para volver a enviarlo, o descartalo.',
     oversizedDetail:
       'Una nota de más de 1 MB está solo en este dispositivo. Está marcada en Notas: acortala para sincronizarla.',
+    syncProblem: 'La sincronización requiere atención. Tus datos están a salvo en este dispositivo.',
+    reviewSync: 'Revisar',
     syncNow: 'Sincronizar ahora',
     rejectedTitle: 'No aceptados',
     discard: 'Descartar',
@@ -63,5 +72,10 @@ export const { translate, useTranslate } = defineTranslations('account', {
       'El texto de {{count}} notas está solo en este dispositivo. Si cerrás sesión ahora, se pierde.',
     signOutWalk: 'Tenés una caminata en curso. Terminala antes para guardarla, o se pierde.',
     unnamedRecord: 'Cambio del {{date}}',
+    deleteAccount: 'Eliminar cuenta',
+    deleteTitle: '¿Eliminar tu cuenta?',
+    deleteMessage:
+      'Tus movimientos, deudas, tareas, notas, caminatas y comidas se borran de tu cuenta y de este dispositivo, y de tus otros dispositivos cuando se conecten. En tus grupos queda tu nombre, sin cuenta, y ningún saldo cambia. No se puede deshacer.',
+    deleteEverything: 'Eliminar todo',
   },
 });

@@ -9,7 +9,7 @@ import { Column, Row } from '../../ui/basics/stack';
 import { Text } from '../../ui/basics/text';
 import { Notice } from '../../ui/feedback/notice';
 import { defineStyles, useIsWideLayout } from '../../ui/theme/theme';
-import { RADII, SPACING } from '../../ui/theme/tokens';
+import { MAX_HEADER_FONT_SCALE, RADII, SPACING } from '../../ui/theme/tokens';
 import { useTranslate } from './translations';
 
 const BENEFIT_KEYS = ['money', 'groups', 'offline'] as const;
@@ -35,7 +35,7 @@ export function SignInScreen({ onSignIn, footer }: { onSignIn: () => Promise<voi
       <StatusBar style="dark" />
       <Column gap="md" style={[styles.header, isWide && styles.wideHeader, { paddingTop: insets.top + SPACING.xxxl }]}>
         <Image aria-hidden source={logo} style={styles.logo} />
-        <Text variant="amount" color="textOnBrand" headingLevel={1}>
+        <Text variant="amount" color="textOnBrand" headingLevel={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           Libreta
         </Text>
         <Text variant="cardTitle" color="headerTextSecondary">

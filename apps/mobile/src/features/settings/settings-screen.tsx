@@ -1,9 +1,8 @@
 import { CURRENCIES, LANGUAGE_PREFERENCES, THEME_PREFERENCES, type Preferences } from '@libreta/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccount, usePreferences } from '../../state';
 import { writeRecords } from '../../sync';
-import { Icon, ListGroup, ListRow, runAction, Screen, Section, SelectRow } from '../../ui';
+import { getLinkProps, Icon, ListGroup, ListRow, runAction, Screen, Section, SelectRow } from '../../ui';
 import { DeleteAccountButton, SignOutButton, useSyncStatus } from '../account';
 import { CalendarSettingsRow } from '../calendar';
 import { RateSettingsRow } from '../rates';
@@ -49,7 +48,7 @@ export function SettingsScreen(): ReactNode {
             hasChevron
             title={t('categories')}
             leading={<Icon name="pricetags-outline" />}
-            onPress={() => router.push('/categories')}
+            {...getLinkProps('/categories')}
           />
         </ListGroup>
       </Section>
@@ -65,7 +64,7 @@ export function SettingsScreen(): ReactNode {
             title={t('sync')}
             subtitle={syncStatus.label}
             leading={<Icon name={syncStatus.icon} />}
-            onPress={() => router.push('/settings/sync')}
+            {...getLinkProps('/settings/sync')}
           />
           <CalendarSettingsRow />
         </ListGroup>

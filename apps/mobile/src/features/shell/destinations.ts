@@ -28,13 +28,16 @@ export interface Tab extends Destination {
   addAction?: Destination;
 }
 
-export interface ListedScreen extends Destination {
+interface ColoredDestination extends Destination {
   color: string;
+}
+
+export interface ListedScreen extends ColoredDestination {
   /** A hook that returns the live subtitle of the screen's row in More. */
   useSummary: () => string | undefined;
 }
 
-const NEW_MOVEMENT: Destination = {
+export const NEW_MOVEMENT: Destination = {
   path: '/movements/new',
   icon: 'receipt',
   label: { en: 'New movement', es: 'Nuevo movimiento' },
@@ -80,7 +83,7 @@ const GROUPS: Tab = {
   addAction: { path: '/groups/new', icon: 'people', label: { en: 'New group', es: 'Nuevo grupo' } },
 };
 
-const MORE: Tab = {
+export const MORE: Tab = {
   routeName: 'more',
   path: '/more',
   icon: 'ellipsis-horizontal-circle',
@@ -205,16 +208,32 @@ export const MORE_GROUPS: ListedScreen[][] = [
   [DATA, SETTINGS],
 ];
 
-/** The menu of "+": every kind of record. */
-export const ADD_ACTIONS: Destination[] = [
-  { path: '/movements/new?type=expense', icon: 'arrow-up', label: { en: 'Expense', es: 'Gasto' } },
-  { path: '/movements/new?type=income', icon: 'arrow-down', label: { en: 'Income', es: 'Ingreso' } },
-  { path: '/movements/new?type=saving', icon: 'wallet', label: { en: 'Saving', es: 'Ahorro' } },
-  { path: '/movements/new?type=debt', icon: 'swap-vertical', label: { en: 'Debt', es: 'Deuda' } },
+/** The first row of the menu of "+". */
+export const MOVEMENT_ADD_ACTIONS: ColoredDestination[] = (
+  [
+    ['expense', 'arrow-up', 'orange', { en: 'Expense', es: 'Gasto' }],
+    ['income', 'arrow-down', 'green', { en: 'Income', es: 'Ingreso' }],
+    ['saving', 'wallet', 'gray', { en: 'Saving', es: 'Ahorro' }],
+    ['debt', 'swap-vertical', 'violet', { en: 'Debt', es: 'Deuda' }],
+  ] as const
+).map(([type, icon, colorName, label]) => ({
+  path: `${NEW_MOVEMENT.path}?type=${type}`,
+  icon,
+  color: RECORD_COLORS[colorName].light,
+  label,
+}));
+
+/** Every other kind of record in the menu of "+". */
+export const OTHER_ADD_ACTIONS: ColoredDestination[] = [
   { ...TRANSFERS, label: { en: 'Dollars, withdrawal or adjustment', es: 'Dólares, retiro o ajuste' } },
-  { path: '/groups/add-expense', icon: 'people', label: { en: 'Shared expense', es: 'Gasto compartido' } },
-  { ...NEW_TASK, label: { en: 'Task', es: 'Tarea' } },
-  { ...NEW_NOTE, label: { en: 'Note', es: 'Nota' } },
-  { path: '/meals/new', icon: 'restaurant', label: { en: 'Meal', es: 'Comida' } },
-  { path: '/walks', icon: 'walk', label: { en: 'Walk', es: 'Caminata' } },
+  {
+    path: '/groups/add-expense',
+    icon: 'people',
+    color: RECORD_COLORS.pink.light,
+    label: { en: 'Shared expense', es: 'Gasto compartido' },
+  },
+  { ...NEW_TASK, color: RECORD_COLORS.blue.light, label: { en: 'Task', es: 'Tarea' } },
+  { ...NEW_NOTE, color: RECORD_COLORS.yellow.light, label: { en: 'Note', es: 'Nota' } },
+  { ...MEALS, path: '/meals/new', label: { en: 'Meal', es: 'Comida' } },
+  { ...WALKS, label: { en: 'Walk', es: 'Caminata' } },
 ];

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n';
 import { getLinkProps, IconTile, ListGroup, ListRow, Screen } from '../../ui';
+import { SyncProblemNotice } from '../account';
 import { MORE_GROUPS, type ListedScreen } from './destinations';
 import { useTranslate } from './translations';
 
@@ -19,6 +20,7 @@ function ScreenRow({ path, icon, color, label, useSummary }: ListedScreen): Reac
 export function MoreScreen(): ReactNode {
   return (
     <Screen title={useTranslate()('more')} level="tab">
+      <SyncProblemNotice />
       {MORE_GROUPS.map((screens, index) => (
         <ListGroup key={index}>
           {screens.map((screen) => (

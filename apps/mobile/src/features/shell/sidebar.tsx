@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { memo, useState, type ReactNode } from 'react';
+import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../../i18n';
 import {
@@ -17,12 +17,13 @@ import {
   SPACING,
   Text,
   Touchable,
-  useFontScale,
+  useScaledWidth,
 } from '../../ui';
 import { useSyncStatus } from '../account';
-import { MORE_GROUPS, SIDEBAR_DESTINATIONS, TABS, type Destination } from './destinations';
+import { MORE, MORE_GROUPS, NEW_MOVEMENT, SIDEBAR_DESTINATIONS, TABS, type Destination } from './destinations';
 import { getSectionPath } from './navigation-routes';
 import { QuickAddMenu } from './quick-add-menu';
+import { SkipButton } from './skip-button';
 import { useTranslate } from './translations';
 
 const SIDEBAR_WIDTH = 232;
@@ -31,10 +32,16 @@ const SIDEBAR_WIDTH = 232;
 function getSelectedPath(sectionPath: string): string {
   const isSection = ({ path }: Destination): boolean => path === sectionPath;
   if (SIDEBAR_DESTINATIONS.some(isSection)) return sectionPath;
-  return MORE_GROUPS.flat().some(isSection) ? '/more' : '/';
+  return MORE_GROUPS.flat().some(isSection) ? MORE.path : '/';
 }
 
-function SidebarLink({ destination, isSelected }: { destination: Destination; isSelected: boolean }): ReactNode {
+const SidebarLink = memo(function SidebarLink({
+  destination,
+  isSelected,
+}: {
+  destination: Destination;
+  isSelected: boolean;
+}): ReactNode {
   const styles = useStyles();
   const { path, icon, label } = destination;
   const color = isSelected ? 'tabBarIconSelected' : 'tabBarIcon';
@@ -51,12 +58,12 @@ function SidebarLink({ destination, isSelected }: { destination: Destination; is
       </Text>
     </Touchable>
   );
-}
+});
 
-function SyncStatusLink(): ReactNode {
+const SyncStatusLink = memo(function SyncStatusLink(): ReactNode {
   const styles = useStyles();
   const { icon, label, kind } = useSyncStatus();
-  const color = kind === 'attention' ? 'tabBarIconSelected' : 'tabBarIcon';
+  const color = kind === 'attention' ? 'tabBarWarning' : 'tabBarIcon';
   return (
     <Touchable {...getLinkProps('/settings/sync')} testID="sync-status" feedback="tint" style={styles.link}>
       <Icon name={icon} color={color} />
@@ -65,24 +72,33 @@ function SyncStatusLink(): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function Sidebar(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const width = SIDEBAR_WIDTH * Math.max(useFontScale(), 1);
+  const width = useScaledWidth(SIDEBAR_WIDTH);
   const selectedPath = getSelectedPath(useNavigationState(getSectionPath));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const addPath = TABS.find(({ path }) => path === selectedPath)?.addAction?.path ?? '/movements/new';
+  const addPath = TABS.find(({ path }) => path === selectedPath)?.addAction?.path ?? NEW_MOVEMENT.path;
 
   return (
     <Column
       role="navigation"
       aria-label={t('navigation')}
       gap="lg"
-      style={[styles.sidebar, { width, marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md }]}
+      style={[
+        styles.sidebar,
+        {
+          width,
+          marginLeft: insets.left + SPACING.md,
+          marginTop: insets.top + SPACING.md,
+          marginBottom: insets.bottom + SPACING.md,
+        },
+      ]}
     >
+      {Platform.OS === 'web' && <SkipButton />}
       <Text variant="title" color="tabBarIconSelected" style={styles.name}>
         Libreta
       </Text>
@@ -123,7 +139,7 @@ export function Sidebar(): ReactNode {
 
 const useStyles = defineStyles((colors) => ({
   sidebar: {
-    marginHorizontal: SPACING.md,
+    marginRight: SPACING.md,
     padding: 14,
     paddingTop: SPACING.xl,
     borderRadius: RADII.sheet,

@@ -1,16 +1,59 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useState, type ReactNode } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { memo, useState, type ReactNode } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../i18n';
 import { playHaptic } from '../../platform/haptics';
 import { defineStyles, Icon, MIN_TARGET_SIZE, RADII, Row, SPACING, TAB_BAR_HEIGHT, Touchable } from '../../ui';
-import { TABS } from './destinations';
+import { useSyncStatus } from '../account';
+import { MORE, TABS, type Tab } from './destinations';
 import { QuickAddMenu } from './quick-add-menu';
 import { useTranslate } from './translations';
 
 /** In a narrower window the full margins would leave each tab under `MIN_TARGET_SIZE`. */
 const FULL_MARGIN_MIN_WIDTH = 336;
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: Tab;
+  isSelected: boolean;
+  /** Adds a badge, and replaces the tab's label. */
+  badgeLabel?: string;
+}
+
+const TabButton = memo(function TabButton({ tab, isSelected, badgeLabel, navigation }: TabButtonProps): ReactNode {
+  const styles = useStyles();
+  const language = useLanguage();
+  const selectTab = (): void => {
+    playHaptic('selection');
+    navigation.navigate(tab.routeName);
+  };
+  return (
+    <Touchable
+      // iOS has no accessibility trait for the tab role.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-selected={isSelected}
+      aria-label={badgeLabel ?? tab.label[language]}
+      containerStyle={styles.tabSlot}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+      onPress={selectTab}
+    >
+      <Icon
+        name={isSelected ? tab.icon : `${tab.icon}-outline`}
+        size={24}
+        color={isSelected ? 'tabBarIconSelected' : 'tabBarIcon'}
+      />
+      {Boolean(badgeLabel) && <View style={styles.badge} />}
+    </Touchable>
+  );
+});
+
+/** A phone has no sidebar to show the sync status, so a problem marks the tab that leads to it. */
+function MoreTabButton(props: TabButtonProps): ReactNode {
+  const t = useTranslate();
+  return (
+    <TabButton {...props} badgeLabel={useSyncStatus().kind === 'attention' ? t('moreWithSyncProblem') : undefined} />
+  );
+}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useTranslate();
@@ -21,10 +64,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const selectedTab = TABS.find(({ routeName }) => routeName === state.routes[state.index]?.name);
   const addAction = selectedTab?.addAction;
 
-  const selectTab = (routeName: string): void => {
-    playHaptic('selection');
-    navigation.navigate(routeName);
-  };
   const pressAdd = (path?: string): void => {
     playHaptic('impact');
     if (path) router.navigate(path);
@@ -40,25 +79,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     >
       <Row role="tablist" style={styles.bar}>
         {TABS.map((tab) => {
-          const isSelected = tab === selectedTab;
-          return (
-            <Touchable
-              key={tab.path}
-              // iOS has no accessibility trait for the tab role.
-              role={Platform.OS === 'ios' ? 'button' : 'tab'}
-              aria-selected={isSelected}
-              aria-label={tab.label[language]}
-              containerStyle={styles.tabSlot}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-              onPress={() => selectTab(tab.routeName)}
-            >
-              <Icon
-                name={isSelected ? tab.icon : `${tab.icon}-outline`}
-                size={24}
-                color={isSelected ? 'tabBarIconSelected' : 'tabBarIcon'}
-              />
-            </Touchable>
-          );
+          const Button = tab === MORE ? MoreTabButton : TabButton;
+          return <Button key={tab.path} tab={tab} isSelected={tab === selectedTab} navigation={navigation} />;
         })}
       </Row>
       <Touchable
@@ -96,6 +118,16 @@ const useStyles = defineStyles((colors) => ({
   tabSlot: { flex: 1 },
   tab: { height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
   selectedTab: { backgroundColor: colors.tabBarSelected },
+  badge: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    marginLeft: SPACING.sm,
+    width: 10,
+    height: 10,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.tabBarWarning,
+  },
   addButton: {
     width: TAB_BAR_HEIGHT,
     height: TAB_BAR_HEIGHT,
