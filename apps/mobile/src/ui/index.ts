@@ -16,7 +16,7 @@ export * from './feedback/toast-host';
 export * from './forms/form-fields';
 export * from './forms/form-screen';
 export * from './forms/modal-screen';
-export { confirmDiscard } from './forms/use-discard-confirmation';
+export * from './forms/use-discard-confirmation';
 export * from './forms/use-form';
 export * from './gesture-root';
 export * from './inputs/amount-input';
