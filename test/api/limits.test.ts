@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { splitIntoChunks } from '@libreta/domain';
+import { addDaysToDate, DEFAULT_TIME_ZONE, getDateInTimeZone, splitIntoChunks } from '@libreta/domain';
 import { afterAll, expect, it } from 'vitest';
 import { signInApiUser } from '../support/api-user';
 import { buildMovement, buildNote, buildRule, buildWalk } from '../support/records';
@@ -39,6 +39,18 @@ it('rejects the 501st recurring rule', async () => {
   const recurringRules = Array.from({ length: 501 }, () => buildRule({ startDate: '2100-01-01' }));
   const { rejectedRecords } = await (await signIn()).pushChanges({ recurringRules });
   expect(rejectedRecords).toMatchObject([{ id: recurringRules[500].id, code: 'too_many_rules' }]);
+});
+
+it('accepts weekly rules that start twenty years back, and serves another user meanwhile', async () => {
+  const [user, otherUser] = await Promise.all([signIn(), signIn()]);
+  const startDate = addDaysToDate(getDateInTimeZone(Date.now(), DEFAULT_TIME_ZONE), -7 * 1_043);
+  // The `limits` benchmark pushes all 500, which takes ten times as long.
+  const recurringRules = Array.from({ length: 50 }, () => buildRule({ frequency: 'weekly', startDate }));
+  const pushPromise = user.seedRecords({ recurringRules });
+  await otherUser.seedRecords({ movements: [buildMovement()] });
+  expect(await user.pullRecords('recurringRules')).toEqual([]);
+  await pushPromise;
+  expect(await user.pullRecords('movements')).toHaveLength(50 * 1_044);
 });
 
 it.each([
