@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Alert } from 'react-native';
+import { Alert, Platform } from 'react-native';
+import { setKeyboardHeight } from '../../../../../test/native/fake-keyboard';
 import { fetchOverHttp } from '../../../../../test/native/fetch-over-http';
 import { createApiUser, pressAlertButton, renderApp } from '../../../../../test/native/render-app';
 import { createNodeSqliteStorage } from '../../../../../test/support/node-sqlite-storage';
@@ -32,6 +33,13 @@ jest.mock('react-native-webview', () => {
   return { WebView };
 });
 
+// On Android TenTap sends its scroll margin from a 200 ms timer that it never clears, and warns if the editor has closed.
+const logWarning = console.warn;
+jest.spyOn(console, 'warn').mockImplementation((...parameters) => {
+  const isLateScrollMargin = new Error().stack.includes('updateScrollThresholdAndMargin');
+  if (!isLateScrollMargin) logWarning(...parameters);
+});
+
 function sendFromWebView(type, payload) {
   const data = JSON.stringify({ type, payload });
   return act(async () => screen.getByTestId('web-view').props.onMessage({ nativeEvent: { data } }));
@@ -60,6 +68,11 @@ it('formats a new note, keeps its text across a WebView reload and saves it on l
   await setWebViewHtml('content-update', '<p><strong>yerba</strong></p>');
   await setWebViewHtml('editor-ready', '<p></p>');
   expect(getStartupScript()).toContain('<strong>yerba</strong>');
+
+  setKeyboardHeight(300);
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByLabelText('Hide keyboard'));
+  expect(mockPage.actionTypes.includes('blur')).toBe(Platform.OS === 'ios');
+  setKeyboardHeight(0);
 
   fireEvent.press(screen.getByLabelText('Back'));
   expect(await screen.findByText('yerba')).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
-import { deliverFixes, fakeLocationState, resetFakeLocation } from '../../../../test/native/fake-location';
-import { createApiUser, pressAlertButton, renderApp } from '../../../../test/native/render-app';
-import { buildFixes } from '../../../../test/support/tracks';
-import { defineLocationTask } from '../platform/location';
+import { deliverFixes, fakeLocationState, resetFakeLocation } from '../../../../../test/native/fake-location';
+import { createApiUser, pressAlertButton, renderApp } from '../../../../../test/native/render-app';
+import { buildFixes } from '../../../../../test/support/tracks';
+import { defineLocationTask } from '../../platform/location';
 
 // The real `expoConfig` is a read-only property.
 jest.mock('expo-constants', () => {
@@ -78,18 +78,4 @@ it('hands the fixes to the headless handler once the app has unmounted', async (
   screen.unmount();
   await deliverFixes(buildFixes(1));
   expect(onHeadlessFixes).toHaveBeenCalledWith(buildFixes(1));
-});
-
-it('logs a searched food and edits its weight', async () => {
-  renderApp(await createApiUser(), '/meals');
-  fireEvent.press(await screen.findByLabelText('Add food: Lunch'));
-  fireEvent.changeText(await screen.findByLabelText('Search foods'), 'manzana');
-  fireEvent.press(await screen.findByText('Apple'));
-  fireEvent.press(await screen.findByText('Save · 94 kcal'));
-  await waitFor(() => expect(screen.getByTestId('day-calories')).toHaveTextContent('94 kcal'));
-
-  fireEvent.press(screen.getByText('Apple'));
-  fireEvent.changeText(await screen.findByLabelText('Grams'), '100');
-  fireEvent.press(await screen.findByText('Save · 52 kcal'));
-  await waitFor(() => expect(screen.getByTestId('day-calories')).toHaveTextContent('52 kcal'));
 });
