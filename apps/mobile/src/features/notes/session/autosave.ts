@@ -17,9 +17,12 @@ interface DraftStorage {
   removeDraft(): Promise<void>;
 }
 
+/** Where the text is after a flush: in SQLite, only in a draft, or in neither. */
+export type FlushOutcome = 'saved' | 'drafted' | 'failed';
+
 interface Autosave {
   /** Saves at once, behind a draft that is written before this call returns. */
-  flushEdits(): Promise<void>;
+  flushEdits(): Promise<FlushOutcome>;
   stop(): void;
 }
 
@@ -58,9 +61,11 @@ export function startAutosave(session: NoteSession, database: LocalDatabase, dra
   return {
     async flushEdits() {
       const edit = session.getUnsavedEdit();
-      if (!edit) return;
+      if (!edit) return 'saved';
       draft = edit;
-      await Promise.allSettled([draftStorage.writeDraft(edit), saveText()]);
+      const [draftWrite] = await Promise.allSettled([draftStorage.writeDraft(edit), saveText()]);
+      if (!session.getState().error) return 'saved';
+      return draftWrite.status === 'fulfilled' ? 'drafted' : 'failed';
     },
     stop() {
       clearTimeout(saveTimer);

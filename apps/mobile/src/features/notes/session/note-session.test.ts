@@ -240,4 +240,16 @@ describe('autosave', () => {
     expect(drafts).toEqual([]);
     expect(await device.listRecords('notes')).toMatchObject([{ title: 'Feria' }]);
   });
+
+  it('reports where a flush left the text when storage fails, and saves it on a retry', async () => {
+    const { device, session, drafts, autosave } = await openAutosavedSession();
+    const transactionSpy = vi.spyOn(device.database, 'runTransaction').mockRejectedValue(new Error('disk full'));
+    session.changeTitle('Feria');
+    expect(await autosave.flushEdits()).toBe('drafted');
+    vi.spyOn(drafts, 'push').mockRejectedValueOnce(new Error('quota exceeded'));
+    expect(await autosave.flushEdits()).toBe('failed');
+    transactionSpy.mockRestore();
+    expect(await autosave.flushEdits()).toBe('saved');
+    expect(await device.listRecords('notes')).toMatchObject([{ title: 'Feria' }]);
+  });
 });

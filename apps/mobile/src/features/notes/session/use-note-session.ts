@@ -4,10 +4,13 @@ import { randomUUID } from 'expo-crypto';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { notes } from '../../../database';
+import { translateCommon } from '../../../i18n';
 import { subscribeToSuspension } from '../../../platform/suspension';
 import { useAccount, useDataRemover } from '../../../state';
 import { writeRecords } from '../../../sync';
-import { startAutosave } from './autosave';
+import { showToast } from '../../../ui';
+import { translate } from '../translations';
+import { startAutosave, type FlushOutcome } from './autosave';
 import { recoverDrafts, removeAllDrafts, removeDraft, writeDraft } from './note-drafts';
 import { restoreOversizedNotes } from './note-edits';
 import { NoteSession } from './note-session';
@@ -25,6 +28,14 @@ export function useNoteDraftRecovery(): void {
     });
   }, [account]);
   useDataRemover(useCallback(() => removeAllDrafts(account.user.id), [account]));
+}
+
+/** The editor's own error notice closes with it. Without a draft, `session` holds the only copy of the text. */
+function reportFlushOutcome(session: NoteSession, outcome: FlushOutcome): void {
+  const retrySave = (): void =>
+    void session.saveText().then((isSaved) => reportFlushOutcome(session, isSaved ? 'saved' : 'failed'));
+  if (outcome === 'drafted') showToast(translate('keptAsDraft'));
+  if (outcome === 'failed') showToast(translate('notSaved'), { label: translateCommon('retry'), onPress: retrySave });
 }
 
 /** Opens the note `noteId` and autosaves it while its screen is focused. The arguments are read once. */
@@ -48,7 +59,7 @@ export function useNoteSession(noteId: string, isNew: boolean, folderId: string 
         .then(() => session.reloadNote());
       return () => {
         unsubscribe();
-        void autosave.flushEdits();
+        void autosave.flushEdits().then((outcome) => reportFlushOutcome(session, outcome));
         autosave.stop();
       };
     }, [account, session, draftId]),
