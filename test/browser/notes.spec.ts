@@ -58,7 +58,7 @@ test('bold and a list survive leaving, reloading and closing the browser, with n
   await typeScript(page, 'Compras\n«Bold»Hoy«Bold»\n«Bullet list»yerba');
   await expect(getButton(page, 'Bullet list')).toHaveAttribute('aria-pressed', 'true');
   await getButton(page, 'Back').click();
-  await expect(getNoteRows(page)).toHaveText([/ComprasHoy.*yerba/]);
+  await expect(getNoteRows(page)).toHaveText([/ComprasHoy · yerba/]);
 
   await getNoteRows(page).click();
   await appendText(page, '\npan');
