@@ -12,6 +12,7 @@ import {
   TextButton,
   TextField,
   useForm,
+  useIsWideLayout,
 } from '../../ui';
 import type { FoodSelection } from './food-selection';
 import { MealControl } from './meal-control';
@@ -32,6 +33,7 @@ export function EntryForm({ selection, date, meal, entryId, onChangeFood }: Entr
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const account = useAccount();
+  const isWide = useIsWideLayout();
   const id = useRecordId(entryId);
   const { name, source, foodId, kcalPer100g } = selection;
   const storedPortions = useStoredPortions(foodId).data;
@@ -90,6 +92,8 @@ export function EntryForm({ selection, date, meal, entryId, onChangeFood }: Entr
         label={t(kcalPer100g === null ? 'optionalGrams' : 'grams')}
         inputMode="decimal"
         selectTextOnFocus
+        // Lets Enter save at once; on a phone the keyboard would cover the portions.
+        autoFocus={isWide && selection.kcal !== null}
         {...form.getFieldProps('grams')}
         onChange={changeGrams}
       />

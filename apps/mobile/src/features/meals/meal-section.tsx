@@ -2,9 +2,19 @@ import { sumKcal, type MealEntry } from '@libreta/domain';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useCommonTranslate } from '../../i18n';
 import { useAccount, useToday } from '../../state';
-import { Column, getLinkProps, Icon, IconButton, ListGroup, ListRow, Row, runAction, showToast, Text } from '../../ui';
+import {
+  Column,
+  getLinkProps,
+  Icon,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+  runAction,
+  showUndoToast,
+  Text,
+} from '../../ui';
 import { formatGrams, formatKcal } from './meal-format';
 import { copyPreviousMeal, deleteMealEntries, type MealSlot } from './mutations';
 import { useTranslate } from './translations';
@@ -17,12 +27,10 @@ interface MealSectionProps extends MealSlot {
 
 function CopyMealRow({ date, meal, previousEntries }: MealSectionProps): ReactNode {
   const t = useTranslate();
-  const tCommon = useCommonTranslate();
   const account = useAccount();
   const copyMeal = async (): Promise<void> => {
     const ids = await copyPreviousMeal(account, { date, meal }, randomUUID);
-    const undoCopy = (): void => runAction(() => deleteMealEntries(account, ids));
-    if (ids.length > 0) showToast(t('copied', { count: ids.length }), { label: tCommon('undo'), onPress: undoCopy });
+    if (ids.length > 0) showUndoToast(t('copied', { count: ids.length }), () => deleteMealEntries(account, ids));
   };
   return (
     <ListRow

@@ -1,14 +1,9 @@
-import { translateCommon } from '../../i18n';
 import type { Replica } from '../../sync';
-import { runAction, showToast } from '../../ui';
+import { showUndoToast } from '../../ui';
 import { deleteNote } from './mutations';
 import { translate } from './translations';
 
 export async function deleteNoteWithUndo(replica: Replica, id: string): Promise<void> {
   const undoDeletion = await deleteNote(replica, id);
-  if (!undoDeletion) return;
-  showToast(translate('noteDeleted'), {
-    label: translateCommon('undo'),
-    onPress: () => runAction(undoDeletion),
-  });
+  if (undoDeletion) showUndoToast(translate('noteDeleted'), undoDeletion);
 }

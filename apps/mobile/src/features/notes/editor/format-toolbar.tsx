@@ -11,12 +11,12 @@ import {
   SPACING,
   Text,
   Touchable,
+  useBottomInset,
   useIsWideLayout,
   type IconName,
 } from '../../../ui';
 import type { EditorCommand, FormatState } from '../rich-text/rich-text-editor.types';
 import { useTranslate } from '../translations';
-import { useBottomInset } from './use-bottom-inset';
 
 type ToolName = EditorCommand | 'link';
 type ToolFlags = Partial<Record<ToolName, boolean>>;

@@ -1,35 +1,17 @@
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { useCommonTranslate } from '../../../i18n';
 import { browserPage } from '../../../platform/browser-page';
 import { useAccount } from '../../../state';
-import {
-  Button,
-  Column,
-  EmptyState,
-  ErrorNotice,
-  IconButton,
-  LoadingIndicator,
-  MIN_TARGET_SIZE,
-  Row,
-  runAction,
-  Screen,
-  SPACING,
-  Text,
-  useIsWideLayout,
-} from '../../../ui';
+import { Button, Column, EmptyState, ErrorNotice, LoadingIndicator, runAction, Screen, SPACING } from '../../../ui';
 import { deleteNoteWithUndo } from '../delete-note-with-undo';
 import { useNoteFilter } from '../list/use-note-filter';
 import { NoteOptionsSheet } from '../note-options-sheet';
-import { useNoteFolder } from '../queries';
 import { useNoteSession } from '../session/use-note-session';
 import { useTranslate } from '../translations';
 import { ConflictNotice } from './conflict-notice';
+import { EditorHeader } from './editor-header';
 import { NoteFields } from './note-fields';
-
-/** Fits the longest save status, so that the folder's name stays still while it changes. */
-const HEADER_SIDE_WIDTH = 132;
 
 interface NoteEditorProps {
   /** Must also be the element's `key`. */
@@ -43,12 +25,9 @@ export function NoteEditor({ noteId, isNew, onOpenNote, onClose }: NoteEditorPro
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const account = useAccount();
-  const isWide = useIsWideLayout();
-  const paddingTop = useSafeAreaInsets().top + (isWide ? SPACING.lg : SPACING.xs);
   const session = useNoteSession(noteId, isNew, useNoteFilter().filter.folderId);
   const state = useSyncExternalStore(session.subscribeToState, session.getState);
   const { status, saveStatus, error, isOversized, properties, conflictOfNoteId } = state;
-  const folder = useNoteFolder(properties.folderId);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
   // From its first keystroke a new note has its own address, so that a reload returns to it.
@@ -66,34 +45,13 @@ export function NoteEditor({ noteId, isNew, onOpenNote, onClose }: NoteEditorPro
 
   return (
     <Screen title={t('title')} hasHeader={false} isScrollable={false}>
-      <View style={{ paddingTop }}>
-        <Row style={styles.header}>
-          <Row style={styles.headerSide}>
-            <IconButton
-              icon={isWide ? 'close' : 'chevron-back'}
-              label={isWide ? t('closeNote') : tCommon('back')}
-              onPress={onClose}
-            />
-          </Row>
-          <Text
-            variant="heading"
-            headingLevel={isWide ? 2 : 1}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={styles.folderName}
-          >
-            {folder?.name ?? t('note')}
-          </Text>
-          <Row style={[styles.headerSide, styles.headerActions]}>
-            <Text testID="save-status" variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.1}>
-              {saveStatus === 'unedited' || error || isOversized ? '' : t(saveStatus)}
-            </Text>
-            {status === 'ready' && (
-              <IconButton icon="ellipsis-horizontal" label={t('noteOptions')} onPress={() => setAreOptionsOpen(true)} />
-            )}
-          </Row>
-        </Row>
-      </View>
+      <EditorHeader
+        folderId={properties.folderId}
+        statusText={saveStatus === 'unedited' || error || isOversized ? '' : t(saveStatus)}
+        isNew={isNew}
+        onOpenOptions={status === 'ready' ? () => setAreOptionsOpen(true) : undefined}
+        onClose={onClose}
+      />
       <Column gap="sm" style={styles.notices}>
         <ErrorNotice error={error} onRetry={() => (hasFailedSave ? session.saveText() : session.reloadNote())} />
         <ErrorNotice error={isOversized && status === 'ready' && { code: 'note_too_large' }} />
@@ -120,9 +78,5 @@ export function NoteEditor({ noteId, isNew, onOpenNote, onClose }: NoteEditorPro
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingHorizontal: SPACING.sm },
-  headerSide: { flexBasis: HEADER_SIDE_WIDTH, flexGrow: 1, flexShrink: 1_000, minWidth: MIN_TARGET_SIZE },
-  headerActions: { minWidth: HEADER_SIDE_WIDTH, justifyContent: 'flex-end' },
-  folderName: { flexShrink: 1 },
   notices: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
 });
