@@ -1,8 +1,27 @@
 import { SPLITWISE_CSV, STATEMENT_CSV } from '../support/import-files';
 import { buildMovement } from '../support/records';
-import { chooseOption, pressDialogButton } from './support/actions';
 import { createApiUser, expect, signIn, test } from './support/fixtures';
-import { buildCsvFile, chooseFile } from './support/files';
+import { buildCsvFile } from './support/files';
+import { activateWithKeyboard } from './support/keyboard';
+
+// Every flow in this file runs by keyboard alone.
+
+const pressButton = (scope, name) => activateWithKeyboard(scope.getByRole('button', { name }));
+
+function pressDialogButton(page, dialogName, buttonName) {
+  return pressButton(page.getByRole('dialog', { name: dialogName }), buttonName);
+}
+
+async function chooseOption(page, buttonName, optionName) {
+  await pressButton(page, buttonName);
+  await activateWithKeyboard(page.getByRole('dialog').getByRole('radio', { name: optionName, exact: true }));
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function chooseFile(page, buttonName, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
+  await chooser.setFiles(file);
+}
 
 async function downloadFile(page, startDownload) {
   const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);
@@ -25,15 +44,15 @@ test('a statement is previewed, corrected, imported once and undone', async ({ p
   await chooseFile(page, 'Choose a file', file);
   await expect(page.getByText('Row 7: the amount cannot be read')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Answer above to import' })).toBeDisabled();
-  await page.getByRole('radio', { name: 'Dec 1, 2026' }).click();
+  await activateWithKeyboard(page.getByRole('radio', { name: 'Dec 1, 2026' }));
   await chooseOption(page, /^Description/, 'Dónde Acreditación de haberes');
-  await page.getByRole('button', { name: 'Import 3 movements' }).click();
+  await pressButton(page, 'Import 3 movements');
   await expect.poll(() => listLiveNotes(user)).toEqual(['Acreditación de haberes', 'Café Martínez', 'Café Martínez']);
 
   await chooseFile(page, 'Import another file', buildCsvFile('resumen.csv', STATEMENT_CSV));
   await expect(page.getByTestId('import-summary')).toContainText('Nothing new to import3 are already in your account.');
   await page.reload();
-  await page.getByRole('button', { name: 'Undo: 3 movements' }).click();
+  await pressButton(page, 'Undo: 3 movements');
   await pressDialogButton(page, 'Undo this import?', 'Undo');
   await expect.poll(() => listLiveNotes(user)).toEqual([]);
 });
@@ -43,17 +62,17 @@ test('a filtered XLSX export and a backup open in another account', async ({ pag
     movements: [buildMovement({ note: '=1+1' }), buildMovement({ type: 'income', note: 'Salary' })],
   });
   await signIn(page, user, '/movements?type=expense');
-  await page.getByRole('button', { name: 'Export movements' }).click();
+  await pressButton(page, 'Export movements');
   const workbookPath = await downloadFile(page, () => pressDialogButton(page, 'Export 1 movement', 'Excel'));
   await page.goto('/data');
-  const backupPath = await downloadFile(page, () => page.getByRole('button', { name: 'Save a backup' }).click());
+  const backupPath = await downloadFile(page, () => pressButton(page, 'Save a backup'));
 
   const [otherPage, otherUser] = await Promise.all([openDevice(), createApiUser()]);
   await signIn(otherPage, otherUser, '/data');
   await chooseFile(otherPage, 'Restore a backup', backupPath);
   await pressDialogButton(otherPage, /^Restore the backup/, 'Restore');
   await expect.poll(() => listLiveNotes(otherUser)).toEqual(['=1+1', 'Salary']);
-  await otherPage.getByRole('link', { name: 'From Mercado Pago' }).click();
+  await activateWithKeyboard(otherPage.getByRole('link', { name: 'From Mercado Pago' }));
   await chooseFile(otherPage, 'Choose a file', workbookPath);
   await expect(otherPage.getByTestId('import-summary')).toHaveText(
     'Nothing new to import1 is already in your account.',
@@ -66,9 +85,12 @@ test('a Splitwise export becomes a group in one currency', async ({ page, user }
   await expect(page.getByText('This file is in EUR, CLP.')).toBeVisible();
   await chooseFile(page, 'Change file', buildCsvFile('bariloche_2027-01-05_export.csv', SPLITWISE_CSV));
   await expect(page.getByText('1 row in CLP is left out')).toBeVisible();
-  await page.getByRole('button', { name: 'Create group' }).click();
+  await pressButton(page, 'Create group');
   await chooseOption(page, 'Choose who you are in this group.', 'Ana');
-  await page.getByRole('button', { name: 'Create group' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pressButton(page, 'Create group');
   await expect(page).toHaveURL(/\/groups/);
   expect((await user.requestBody('GET', '/groups')).groups).toMatchObject([{ name: 'Bariloche', netMinor: 550_000 }]);
 });

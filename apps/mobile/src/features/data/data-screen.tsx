@@ -1,7 +1,6 @@
 import { RECORD_COLORS } from '@libreta/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { IconTile, ListGroup, ListRow, Screen, Section } from '../../ui';
+import { getLinkProps, IconTile, ListGroup, ListRow, Screen, Section } from '../../ui';
 import { BackupSection } from './backup/backup-section';
 import { ExportSection } from './export/export-controls';
 import { useTranslate } from './translations';
@@ -18,19 +17,17 @@ export function DataScreen(): ReactNode {
         <ListGroup>
           <ListRow
             hasChevron
-            role="link"
             title={t('movements')}
             subtitle={t('importMovementsHint')}
             leading={<IconTile icon="receipt-outline" color={RECORD_COLORS.green.light} />}
-            onPress={() => router.push('/data/import')}
+            {...getLinkProps('/data/import')}
           />
           <ListRow
             hasChevron
-            role="link"
             title={t('splitwise')}
             subtitle={t('splitwiseHint')}
             leading={<IconTile icon="people-outline" color={RECORD_COLORS.teal.light} />}
-            onPress={() => router.push('/data/splitwise')}
+            {...getLinkProps('/data/splitwise')}
           />
         </ListGroup>
       </Section>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { IconTile, ListRow, TextButton } from '../../ui';
+import { IconTile, ListRow } from '../../ui';
 import { useTranslate } from './translations';
 
 export interface FileRowProps {
@@ -13,7 +13,9 @@ export function FileRow({ fileName, onChangeFile }: FileRowProps): ReactNode {
     <ListRow
       title={fileName}
       leading={<IconTile icon="document-text-outline" />}
-      trailingControl={<TextButton label={t('change')} aria-label={t('changeFile')} onPress={onChangeFile} />}
+      subtitle={t('changeFile')}
+      subtitleColor="brandText"
+      onPress={onChangeFile}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../ui';
 import { useRowErrorTranslate, type RowErrorCode } from './error-texts';
 import { ExpandableSection } from './expandable-section';
-import { toCountValues, useTranslate } from './translations';
+import { useTranslate } from './translations';
 
 const MAX_EXCERPT_LENGTH = 160;
 
@@ -18,7 +18,7 @@ export function RowErrors({ errors, table }: { errors: RowError<RowErrorCode>[];
       .slice(0, MAX_EXCERPT_LENGTH);
   return (
     <ExpandableSection
-      title={t('skippedRows', toCountValues(errors.length))}
+      title={t('skippedRows', { count: errors.length })}
       items={errors}
       renderRow={({ rowNumber, code }) => (
         <ListRow

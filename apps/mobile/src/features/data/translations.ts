@@ -1,9 +1,5 @@
 import './error-texts';
-import { defineTranslations, formatNumber } from '../../i18n';
-
-export function toCountValues(count: number): { count: number; formattedCount: string } {
-  return { count, formattedCount: formatNumber(count) };
-}
+import { defineTranslations } from '../../i18n';
 
 export const { useTranslate } = defineTranslations('data', {
   en: {
@@ -18,8 +14,8 @@ export const { useTranslate } = defineTranslations('data', {
     allMovements: 'All movements',
     exportHint: 'To export only some, filter them in Movements',
     exportMovements: 'Export movements',
-    exportQuestion_one: 'Export {{formattedCount}} movement',
-    exportQuestion_other: 'Export {{formattedCount}} movements',
+    exportQuestion_one: 'Export {{count}} movement',
+    exportQuestion_other: 'Export {{count}} movements',
     exportMessage: 'Both formats open in Excel and Google Sheets, and can be imported again.',
     backup: 'Backup',
     saveBackup: 'Save a backup',
@@ -30,18 +26,17 @@ export const { useTranslate } = defineTranslations('data', {
     restoreMessage:
       'What is missing from your account comes back, including what you deleted since. What you added or changed since stays.',
     restore: 'Restore',
-    restored_one: 'Backup restored: {{formattedCount}} item came back.',
-    restored_other: 'Backup restored: {{formattedCount}} items came back.',
+    restored_one: 'Backup restored: {{count}} item came back.',
+    restored_other: 'Backup restored: {{count}} items came back.',
     nothingRestored: 'Your account already has everything in this backup.',
     progress: 'Progress',
     chooseFile: 'Choose a file',
-    change: 'Change',
     changeFile: 'Change file',
     dateQuestion: 'Which date is {{text}}?',
     answerFirst: 'Answer above to import',
     showMore: 'Show more',
-    skippedRows_one: '{{formattedCount}} row is left out',
-    skippedRows_other: '{{formattedCount}} rows are left out',
+    skippedRows_one: '{{count}} row is left out',
+    skippedRows_other: '{{count}} rows are left out',
     rowError: 'Row {{rowNumber}}: {{reason}}',
   },
   es: {
@@ -56,8 +51,8 @@ export const { useTranslate } = defineTranslations('data', {
     allMovements: 'Todos los movimientos',
     exportHint: 'Para exportar solo algunos, filtralos en Movimientos',
     exportMovements: 'Exportar movimientos',
-    exportQuestion_one: 'Exportar {{formattedCount}} movimiento',
-    exportQuestion_other: 'Exportar {{formattedCount}} movimientos',
+    exportQuestion_one: 'Exportar {{count}} movimiento',
+    exportQuestion_other: 'Exportar {{count}} movimientos',
     exportMessage: 'Los dos formatos se abren en Excel y en Google Sheets, y se pueden volver a importar.',
     backup: 'Copia de seguridad',
     saveBackup: 'Guardar una copia',
@@ -68,18 +63,17 @@ export const { useTranslate } = defineTranslations('data', {
     restoreMessage:
       'Vuelve lo que falta en tu cuenta, incluso lo que eliminaste después. Lo que agregaste o cambiaste después se conserva.',
     restore: 'Restaurar',
-    restored_one: 'Copia restaurada: volvió {{formattedCount}} elemento.',
-    restored_other: 'Copia restaurada: volvieron {{formattedCount}} elementos.',
+    restored_one: 'Copia restaurada: volvió {{count}} elemento.',
+    restored_other: 'Copia restaurada: volvieron {{count}} elementos.',
     nothingRestored: 'Tu cuenta ya tiene todo lo que hay en esta copia.',
     progress: 'Progreso',
     chooseFile: 'Elegir un archivo',
-    change: 'Cambiar',
     changeFile: 'Cambiar de archivo',
     dateQuestion: '¿Qué fecha es {{text}}?',
     answerFirst: 'Respondé arriba para importar',
     showMore: 'Ver más',
-    skippedRows_one: '{{formattedCount}} fila queda afuera',
-    skippedRows_other: '{{formattedCount}} filas quedan afuera',
+    skippedRows_one: '{{count}} fila queda afuera',
+    skippedRows_other: '{{count}} filas quedan afuera',
     rowError: 'Fila {{rowNumber}}: {{reason}}',
   },
 });

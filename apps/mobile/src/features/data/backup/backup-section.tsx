@@ -1,15 +1,15 @@
 import { getDateInTimeZone, RECORD_COLORS } from '@libreta/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useDateFormatter } from '../../../i18n';
 import { pickFile, shareFile } from '../../../platform/files';
 import { playHaptic } from '../../../platform/haptics';
 import { useAccount, usePreferences, useToday, type Account } from '../../../state';
-import { askChoice, Column, ListGroup, Notice, Section } from '../../../ui';
+import { askChoice, Column, ListGroup, Section, showToast } from '../../../ui';
 import type { ProgressListener } from '../event-loop';
 import { OperationRow } from '../operation-row';
 import { OperationStatus } from '../operation-status';
 import { readBackupFile } from '../read-file';
-import { toCountValues, useTranslate } from '../translations';
+import { useTranslate } from '../translations';
 import { useOperation } from '../use-operation';
 import { createBackup } from './create-backup';
 import { restoreBackup } from './restore-backup';
@@ -34,17 +34,14 @@ export function BackupSection(): ReactNode {
   const { timeZone } = usePreferences();
   const { formatDate } = useDateFormatter();
   const { runningName, startOperation, ...status } = useOperation<'save' | 'restore'>();
-  const [restoredCount, setRestoredCount] = useState<number | null>(null);
 
   async function saveBackup(onProgress: ProgressListener): Promise<void> {
-    setRestoredCount(null);
     await attemptSync(account);
     const content = await createBackup(account, account.user.id, onProgress);
     await shareFile({ name: `libreta-backup-${today}.json`, mimeType: 'application/json', content });
   }
 
   async function pickAndRestoreBackup(onProgress: ProgressListener): Promise<void> {
-    setRestoredCount(null);
     const file = await pickFile(['.json']);
     if (!file) return;
     const backup = await readBackupFile(file);
@@ -52,13 +49,15 @@ export function BackupSection(): ReactNode {
     const question = { title: t('restoreQuestion', { date }), message: t('restoreMessage') };
     if (!(await askChoice({ ...question, choices: [{ value: true, label: t('restore') }] }))) return;
     await attemptSync(account);
-    setRestoredCount(await restoreBackup(account, account.user.id, backup, onProgress));
+    const count = await restoreBackup(account, account.user.id, backup, onProgress);
+    showToast(count > 0 ? t('restored', { count }) : t('nothingRestored'));
     playHaptic('success');
   }
 
   return (
     <Section title={t('backup')}>
       <Column gap="md">
+        <OperationStatus {...status} />
         <ListGroup>
           <OperationRow
             icon="archive-outline"
@@ -77,10 +76,6 @@ export function BackupSection(): ReactNode {
             onPress={() => startOperation('restore', pickAndRestoreBackup)}
           />
         </ListGroup>
-        <OperationStatus {...status} />
-        {restoredCount !== null && (
-          <Notice message={restoredCount > 0 ? t('restored', toCountValues(restoredCount)) : t('nothingRestored')} />
-        )}
       </Column>
     </Section>
   );

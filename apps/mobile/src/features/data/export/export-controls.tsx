@@ -6,7 +6,7 @@ import { useAccount, useToday } from '../../../state';
 import { askChoice, IconButton, ListGroup, Section, showToast } from '../../../ui';
 import { listMovements, MovementsScreen, sumMovements, type MovementFilter } from '../../movements';
 import { OperationRow } from '../operation-row';
-import { toCountValues, useTranslate } from '../translations';
+import { useTranslate } from '../translations';
 import { useOperation } from '../use-operation';
 import { EXPORT_MIME_TYPES, exportMovements } from './export-movements';
 
@@ -20,7 +20,7 @@ function useMovementExport(filter: MovementFilter): { isExporting: boolean; star
     const movementCount = (await sumMovements(reader, filter)).reduce((count, sum) => count + sum.movementCount, 0);
     if (movementCount === 0) throw new CodedError('nothing_to_export', 'No movement matches filter');
     const format = await askChoice<'xlsx' | 'csv'>({
-      title: t('exportQuestion', toCountValues(movementCount)),
+      title: t('exportQuestion', { count: movementCount }),
       message: t('exportMessage'),
       choices: [
         { value: 'xlsx', label: 'Excel' },

@@ -5,10 +5,9 @@ import { isLive, movements } from '../../../database';
 import { useCommonTranslate, useDateFormatter } from '../../../i18n';
 import { playHaptic } from '../../../platform/haptics';
 import { defineQuery, useAccount, usePreferences } from '../../../state';
-import { confirmDestructiveAction, ListRow, QueryView, TextButton } from '../../../ui';
+import { confirmDestructiveAction, IconButton, ListRow, QueryView, TextButton, useFontScale } from '../../../ui';
 import { OperationStatus } from '../operation-status';
 import { ExpandableSection } from '../expandable-section';
-import { toCountValues } from '../translations';
 import { useOperation } from '../use-operation';
 import { undoImport } from './mutations';
 import { useTranslate } from './translations';
@@ -35,12 +34,13 @@ export function ImportHistory({ onUndo }: { onUndo: () => void }): ReactNode {
   const account = useAccount();
   const { timeZone } = usePreferences();
   const { formatDate } = useDateFormatter();
+  const hasLargeText = useFontScale() > 1;
   const operation = useOperation();
   const formatFullDate = (date: string): string => formatDate(date, 'dayMonthYear');
 
   const confirmAndUndo = (importId: string, movementCount: number): void =>
     operation.startOperation('undo', async (onProgress) => {
-      const question = { title: t('undoTitle'), message: t('undoMessage', toCountValues(movementCount)) };
+      const question = { title: t('undoTitle'), message: t('undoMessage', { count: movementCount }) };
       if (!(await confirmDestructiveAction({ ...question, confirmLabel: undoLabel }))) return;
       await undoImport(account, importId, onProgress);
       playHaptic('success');
@@ -56,18 +56,17 @@ export function ImportHistory({ onUndo }: { onUndo: () => void }): ReactNode {
             title={t('history')}
             items={imports}
             renderRow={({ importId, importedAt, movementCount, startDate, endDate }) => {
-              const title = t('movementCount', toCountValues(movementCount));
+              const title = t('movementCount', { count: movementCount });
               const subtitle = t('historyDetail', {
                 range: [...new Set([startDate, endDate])].map(formatFullDate).join(' – '),
                 date: formatFullDate(getDateInTimeZone(Date.parse(importedAt), timeZone)),
               });
-              const undoButton = (
-                <TextButton
-                  label={undoLabel}
-                  aria-label={`${undoLabel}: ${title}`}
-                  color="danger"
-                  onPress={() => confirmAndUndo(importId, movementCount)}
-                />
+              const label = `${undoLabel}: ${title}`;
+              const startUndo = (): void => confirmAndUndo(importId, movementCount);
+              const undoButton = hasLargeText ? (
+                <IconButton icon="arrow-undo-outline" label={label} color="danger" onPress={startUndo} />
+              ) : (
+                <TextButton label={undoLabel} aria-label={label} color="danger" onPress={startUndo} />
               );
               return <ListRow key={importId} title={title} subtitle={subtitle} trailingControl={undoButton} />;
             }}

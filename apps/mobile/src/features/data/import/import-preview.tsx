@@ -11,8 +11,9 @@ import { Button, ListGroup, Notice, SelectRow } from '../../../ui';
 import { FileRow, type FileRowProps } from '../file-row';
 import { OperationStatus } from '../operation-status';
 import { RowErrors } from '../row-errors';
-import { toCountValues, useTranslate as useDataTranslate } from '../translations';
+import { useTranslate as useDataTranslate } from '../translations';
 import type { Operation } from '../use-operation';
+import { ColumnSettings } from './column-settings';
 import { FormatSettings } from './format-settings';
 import { hasOpenQuestion, ImportQuestions } from './import-questions';
 import type { ImportOptions, ImportPlan } from './plan-import';
@@ -89,7 +90,7 @@ export function ImportPreview({
                 label={
                   hasOpenQuestion(plan, options)
                     ? tData('answerFirst')
-                    : t('importCount', toCountValues(plan.newMovements.length))
+                    : t('importCount', { count: plan.newMovements.length })
                 }
                 disabled={!isCurrent || hasOpenQuestion(plan, options)}
                 isBusy={isImporting || !isCurrent}
@@ -100,9 +101,10 @@ export function ImportPreview({
           </PlanSummary>
           <RowErrors errors={plan.errors} table={worksheet.table} />
           <PlannedMovements plan={plan} />
+          <FormatSettings plan={plan} options={options} onChange={changeOptions} />
         </>
       )}
-      <FormatSettings table={worksheet.table} plan={plan} options={options} onChange={changeOptions} />
+      <ColumnSettings table={worksheet.table} options={options} onChange={changeOptions} />
     </>
   );
 }

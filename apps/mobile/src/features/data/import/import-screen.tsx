@@ -1,13 +1,12 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { pickFile } from '../../../platform/files';
 import { playHaptic } from '../../../platform/haptics';
 import { useAccount } from '../../../state';
-import { Button, EmptyState, Screen } from '../../../ui';
+import { Button, EmptyState, getLinkProps, Screen } from '../../../ui';
 import { OperationStatus } from '../operation-status';
 import { readWorksheets, SPREADSHEET_EXTENSIONS } from '../read-file';
-import { toCountValues, useTranslate as useDataTranslate } from '../translations';
+import { useTranslate as useDataTranslate } from '../translations';
 import { useOperation } from '../use-operation';
 import { ImportHistory } from './import-history';
 import { ImportPreview, type ImportSource } from './import-preview';
@@ -56,10 +55,10 @@ export function ImportScreen(): ReactNode {
       ) : (
         <EmptyState
           icon="checkmark-outline"
-          title={t('imported', toCountValues(importedCount))}
+          title={t('imported', { count: importedCount })}
           message={t('importedMessage')}
         >
-          <Button label={t('seeMovements')} onPress={() => router.push('/movements')} />
+          <Button label={t('seeMovements')} {...getLinkProps('/movements')} />
           <Button label={t('importAnother')} variant="secondary" isBusy={isReading} onPress={chooseFile} />
         </EmptyState>
       )}

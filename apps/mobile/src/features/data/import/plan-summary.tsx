@@ -1,17 +1,25 @@
-import { indexById } from '@libreta/domain';
+import { indexById, type MovementType } from '@libreta/domain';
 import { EXPORTED_TYPE_LABELS } from '@libreta/domain/import';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useDateFormatter, useLanguage } from '../../../i18n';
-import { AmountText, Card, ListRow, Row, Text } from '../../../ui';
+import { AmountText, Card, ListRow, Row, Text, type IconName } from '../../../ui';
 import { CategoryTile, useCategories } from '../../categories';
 import { ExpandableSection } from '../expandable-section';
-import { toCountValues, useTranslate as useDataTranslate } from '../translations';
+import { useTranslate as useDataTranslate } from '../translations';
 import type { ImportPlan } from './plan-import';
 import { useTranslate } from './translations';
 
+const TYPE_ICONS: Partial<Record<MovementType, IconName>> = {
+  income: 'arrow-down-outline',
+  expense: 'arrow-up-outline',
+};
+
 function TypedAmount({ type, amountMinor, currency }: ImportPlan['totals'][number]): ReactNode {
-  const color = type === 'income' ? 'success' : type === 'expense' ? 'textPrimary' : 'savings';
-  return <AmountText amountMinor={amountMinor} currency={currency} hasPlusSign={type === 'income'} color={color} />;
+  if (type === 'expense') return <AmountText amountMinor={amountMinor} currency={currency} />;
+  const color = type === 'income' ? 'success' : 'savings';
+  const signedMinor = type === 'balance_decrease' ? -amountMinor : amountMinor;
+  const hasPlusSign = type === 'income' || type === 'balance_increase';
+  return <AmountText amountMinor={signedMinor} currency={currency} hasPlusSign={hasPlusSign} color={color} />;
 }
 
 interface PlanSummaryProps extends PropsWithChildren {
@@ -27,16 +35,16 @@ export function PlanSummary({ plan, includesDuplicates, children }: PlanSummaryP
   const categoryNames = [...new Set(newCategories.map(({ name }) => name))];
   const transferCount = newMovements.filter(({ isTransferSide }) => isTransferSide).length;
   const remarks = [
-    transferCount > 0 && t('transfers', toCountValues(transferCount)),
-    duplicateCount > 0 && !includesDuplicates && t('duplicates', toCountValues(duplicateCount)),
-    errors.length > 0 && `${tData('skippedRows', toCountValues(errors.length))}.`,
+    transferCount > 0 && t('transfers', { count: transferCount }),
+    duplicateCount > 0 && !includesDuplicates && t('duplicates', { count: duplicateCount }),
+    errors.length > 0 && `${tData('skippedRows', { count: errors.length })}.`,
     categoryNames.length > 0 && t('newCategories', { count: categoryNames.length, names: categoryNames.join(', ') }),
   ].filter(Boolean);
 
   return (
     <Card testID="import-summary">
       <Text variant="cardTitle" headingLevel={2} aria-live="polite">
-        {newMovements.length > 0 ? t('newCount', toCountValues(newMovements.length)) : t('nothingNew')}
+        {newMovements.length > 0 ? t('newCount', { count: newMovements.length }) : t('nothingNew')}
       </Text>
       {totals.map((total) => (
         <Row key={total.type + total.currency} isSpread isWrapping gap="sm">
@@ -50,7 +58,7 @@ export function PlanSummary({ plan, includesDuplicates, children }: PlanSummaryP
       ))}
       {remarks.length > 0 && (
         <Text variant="secondary" color="textSecondary">
-          {remarks.join(' ')}
+          {remarks.join('\n')}
         </Text>
       )}
       {children}
@@ -77,10 +85,7 @@ export function PlannedMovements({ plan }: { plan: ImportPlan }): ReactNode {
             title={movement.note || EXPORTED_TYPE_LABELS[movement.type][language]}
             subtitle={[categoryName, formatDate(movement.date, 'dayMonthYear')].filter(Boolean).join(' · ')}
             leading={
-              <CategoryTile
-                category={category}
-                fallbackIcon={movement.type === 'income' ? 'arrow-down-outline' : 'arrow-up-outline'}
-              />
+              <CategoryTile category={category} fallbackIcon={TYPE_ICONS[movement.type] ?? 'swap-horizontal-outline'} />
             }
             value={<TypedAmount {...movement} />}
           />

@@ -24,9 +24,11 @@ import {
   SelectRow,
   SubmitContext,
   TextField,
+  useDiscardConfirmation,
   useForm,
 } from '../../../ui';
-import { toCountValues, useTranslate as useDataTranslate } from '../translations';
+import { RowErrors } from '../row-errors';
+import { useTranslate as useDataTranslate } from '../translations';
 import { useTranslate } from './translations';
 
 const IMPORT_TIMEOUT_MS = 90_000;
@@ -76,6 +78,7 @@ export function SplitwiseForm({ source, currencies }: { source: SplitwiseSource;
     onComplete: () => router.replace(`/groups/${groupId}`),
   });
 
+  useDiscardConfirmation(form);
   const { currency } = form.values;
   const netsMinor = sumMemberNets(listRows(currency), memberNames.length);
   const differsFromFile = source.statedNetsByCurrency
@@ -121,11 +124,12 @@ export function SplitwiseForm({ source, currencies }: { source: SplitwiseSource;
           ))}
         </ListGroup>
       </Section>
+      <RowErrors errors={source.errors} table={source.table} />
       {otherCurrencies.length > 0 && (
         <Notice
           tone="warning"
           message={t('otherCurrencies', {
-            ...toCountValues(otherCurrencies.length),
+            count: otherCurrencies.length,
             currency,
             codes: [...new Set(otherCurrencies)].join(', '),
           })}

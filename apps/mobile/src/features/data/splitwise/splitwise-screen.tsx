@@ -63,9 +63,11 @@ export function SplitwiseScreen(): ReactNode {
       {groupCurrencies.length > 0 ? (
         <SplitwiseForm key={source.groupId} source={source} currencies={groupCurrencies} />
       ) : (
-        <Notice tone="warning" message={refusal} />
+        <>
+          <Notice tone="warning" message={refusal} />
+          <RowErrors errors={source.errors} table={source.table} />
+        </>
       )}
-      <RowErrors errors={source.errors} table={source.table} />
     </Screen>
   );
 }

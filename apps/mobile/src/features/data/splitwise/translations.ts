@@ -14,8 +14,8 @@ export const { useTranslate } = defineTranslations('splitwise', {
     offline: 'Connect to create the group.',
     noRows: 'This file has no expenses or payments to import.',
     unsupportedCurrencies: 'This file is in {{codes}}. A group in Libreta is in pesos (ARS) or dollars (USD).',
-    otherCurrencies_one: 'The group is in {{currency}}, so {{formattedCount}} row in {{codes}} is left out.',
-    otherCurrencies_other: 'The group is in {{currency}}, so {{formattedCount}} rows in {{codes}} are left out.',
+    otherCurrencies_one: 'The group is in {{currency}}, so {{count}} row in {{codes}} is left out.',
+    otherCurrencies_other: 'The group is in {{currency}}, so {{count}} rows in {{codes}} are left out.',
     totalsDiffer:
       'These balances differ from the totals at the end of the file. Fix the rows left out, or export it again.',
   },
@@ -32,8 +32,8 @@ export const { useTranslate } = defineTranslations('splitwise', {
     offline: 'Conectate para crear el grupo.',
     noRows: 'Este archivo no tiene gastos ni pagos para importar.',
     unsupportedCurrencies: 'Este archivo está en {{codes}}. Un grupo de Libreta es en pesos (ARS) o en dólares (USD).',
-    otherCurrencies_one: 'El grupo es en {{currency}}, así que {{formattedCount}} fila en {{codes}} queda afuera.',
-    otherCurrencies_other: 'El grupo es en {{currency}}, así que {{formattedCount}} filas en {{codes}} quedan afuera.',
+    otherCurrencies_one: 'El grupo es en {{currency}}, así que {{count}} fila en {{codes}} queda afuera.',
+    otherCurrencies_other: 'El grupo es en {{currency}}, así que {{count}} filas en {{codes}} quedan afuera.',
     totalsDiffer:
       'Estos saldos no coinciden con los totales del archivo. Corregí las filas que quedan afuera o exportalo de nuevo.',
   },
