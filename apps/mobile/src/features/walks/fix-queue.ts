@@ -6,12 +6,14 @@ import { applyFixes } from './active-walk-store';
 export interface FixBackup {
   readFixes(): Promise<LocationFix[]>;
   writeFixes(fixes: LocationFix[]): Promise<void>;
-  removeFixes: () => Promise<void>;
+  removeFixes(): Promise<void>;
 }
 
-interface FixQueue {
+export interface FixQueue {
   /** Resolves after the commit. After a failure the fixes stay queued for the next call. */
   addFixes(fixes: readonly LocationFix[]): Promise<void>;
+  /** Commits what the backup or a failed write left in the queue. */
+  flushFixes(): Promise<void>;
   /** Hands the uncommitted fixes to the backup before it returns. */
   backUpFixes(): void;
 }
@@ -51,10 +53,13 @@ export function createFixQueue(database: LocalDatabase, backup: FixBackup): FixQ
     await backup.removeFixes();
   }
 
+  const flushFixes = (): Promise<void> => (waitingCommit ??= commitFixes());
+
   return {
+    flushFixes,
     addFixes(fixes) {
       for (const fix of fixes) queuedFixes.add(fix);
-      return (waitingCommit ??= commitFixes());
+      return flushFixes();
     },
     backUpFixes() {
       if (queuedFixes.size === 0) return;

@@ -22,12 +22,13 @@ import { LocationProblemCard } from './location-problem-card';
 import { RouteMap } from './map/route-map';
 import { useLiveRoute } from './queries';
 import { useTranslate } from './translations';
+import { useFixQueue } from './use-fix-queue';
 import type { LocationAccessState } from './use-location-access';
 import { WalkStats } from './walk-stats';
 
 const NO_POINTS: WalkPoint[] = [];
 /** The header, the numbers and the buttons. The map takes the rest of the window, which puts the buttons by the thumb. */
-const SURROUNDING_HEIGHT = 330;
+const SURROUNDING_HEIGHT = 350;
 const MAP_HEIGHTS = { min: 200, max: 560 };
 const STATUS_COLORS: Record<RecordingStatus, ColorToken> = {
   recording: 'success',
@@ -68,7 +69,9 @@ function WalkControls({ walk, location }: LiveWalkProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const account = useAccount();
-  const pauseRecording = (): void => runAction(() => updateActiveWalk(account, pauseWalk));
+  const queue = useFixQueue();
+  const pauseRecording = (): void =>
+    runAction(() => queue.flushFixes().then(() => updateActiveWalk(account, pauseWalk)));
   const resumeRecording = (): void =>
     runAction(async () => (await location.requestAccess()) && updateActiveWalk(account, resumeWalk));
   const askToSaveEmptyWalk = (): Promise<'save' | 'discard' | null> =>
@@ -81,7 +84,7 @@ function WalkControls({ walk, location }: LiveWalkProps): ReactNode {
       ],
     });
   const stopRecording = async (): Promise<void> => {
-    // Read again, because fixes can be queued behind the `walk` that was rendered.
+    await queue.flushFixes();
     const storedWalk = await readActiveWalk(account.database.reader);
     const choice = storedWalk?.pointCount === 0 ? await askToSaveEmptyWalk() : 'save';
     if (choice === 'discard') await discardWalk(account);
@@ -116,7 +119,6 @@ export function LiveWalk({ walk, location }: LiveWalkProps): ReactNode {
   const isWaiting = status === 'waiting' || status === 'approximate';
   return (
     <>
-      {problem && <LocationProblemCard problem={problem} requestAccess={location.requestAccess} />}
       {hasReachedPointLimit(walk) && (
         <Notice tone="warning" message={t('pointLimit', { limit: formatNumber(MAX_WALK_POINT_COUNT) })} />
       )}
@@ -127,12 +129,16 @@ export function LiveWalk({ walk, location }: LiveWalkProps): ReactNode {
         distanceM={walk.distanceM}
         durationS={getElapsedMs(walk, nowMs) / 1_000}
       />
-      <RouteMap
-        isLive
-        points={walk.pointCount > 0 && points ? points : NO_POINTS}
-        height={mapHeight}
-        emptyText={t(isWaiting ? 'waitingHint' : 'routeHint')}
-      />
+      {problem ? (
+        <LocationProblemCard problem={problem} requestAccess={location.requestAccess} />
+      ) : (
+        <RouteMap
+          isLive
+          points={walk.pointCount > 0 && points ? points : NO_POINTS}
+          height={mapHeight}
+          emptyText={t(isWaiting ? 'waitingHint' : 'routeHint')}
+        />
+      )}
       <WalkControls walk={walk} location={location} />
     </>
   );

@@ -1,13 +1,13 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect } from 'react';
 import { translateError } from '../../i18n';
 import { deviceLocation } from '../../platform/location';
 import { subscribeToSuspension } from '../../platform/suspension';
 import { useAccount, useDataRemover } from '../../state';
 import { showToast } from '../../ui';
 import { createFixBackup } from './fix-backup';
-import { createFixQueue } from './fix-queue';
 import { useWalkPhase } from './queries';
 import { translate } from './translations';
+import { useFixQueue } from './use-fix-queue';
 
 function showError(error: unknown): void {
   showToast(translateError(error));
@@ -15,19 +15,17 @@ function showError(error: unknown): void {
 
 /** Keeps location updates on exactly while the stored walk is recording, whichever screen is open. */
 export function useWalkRecorder(): void {
-  const { database, user } = useAccount();
+  const userId = useAccount().user.id;
   const phase = useWalkPhase().data;
-  const backup = useMemo(() => createFixBackup(user.id), [user.id]);
+  const queue = useFixQueue();
   useDataRemover(deviceLocation.stopUpdates);
-  useDataRemover(backup.removeFixes);
+  useDataRemover(useCallback(() => createFixBackup(userId).removeFixes(), [userId]));
 
   useEffect(() => {
     if (!phase) return;
     // When the stop fails, the headless recorder repeats it on the next fix.
     if (phase !== 'recording') return void deviceLocation.stopUpdates().catch(() => undefined);
-    const queue = createFixQueue(database, backup);
-    // Commits the backup without waiting for the first fix.
-    queue.addFixes([]).catch(showError);
+    queue.flushFixes().catch(showError);
     const unsubscribeFromSuspension = subscribeToSuspension(() => queue.backUpFixes());
     const detachWatch = deviceLocation.watchFixes({
       onFixes: (fixes) => queue.addFixes(fixes).catch(showError),
@@ -38,5 +36,5 @@ export function useWalkRecorder(): void {
       detachWatch();
       unsubscribeFromSuspension();
     };
-  }, [database, backup, phase]);
+  }, [queue, phase]);
 }

@@ -3,7 +3,9 @@ import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 import { deliverFixes, fakeLocationState, resetFakeLocation } from '../../../../../test/native/fake-location';
 import { createApiUser, pressAlertButton, renderApp } from '../../../../../test/native/render-app';
+import { createNodeSqliteStorage } from '../../../../../test/support/node-sqlite-storage';
 import { buildFixes } from '../../../../../test/support/tracks';
+import { getDatabaseName } from '../../database/sql-connection';
 import { defineLocationTask } from '../../platform/location';
 
 // The real `expoConfig` is a read-only property.
@@ -67,6 +69,24 @@ it('records a walk through the location task, draws it and deletes it', async ()
   fireEvent.press(screen.getByText('Delete'));
   await pressAlertButton('Delete');
   await screen.findByText('No walks yet');
+});
+
+it('saves the fixes of a failed write when the walk stops', async () => {
+  const user = await createApiUser();
+  const sqliteStorage = createNodeSqliteStorage();
+  defineLocationTask(jest.fn());
+  renderApp(user, '/walks', { sqliteStorage });
+  fireEvent.press(await screen.findByText('Start walk'));
+  await waitFor(() => expect(fakeLocationState.taskOptions).not.toBeNull());
+  const connection = await sqliteStorage.openConnection(getDatabaseName(user.id));
+  await connection((execute) =>
+    execute("create trigger disk_full before insert on active_walk_points begin select raise(abort, 'full'); end"),
+  );
+  await act(() => deliverFixes(buildFixes(25, { startMs: Date.now() })));
+  await screen.findByText(/not saved/);
+  await connection((execute) => execute('drop trigger disk_full'));
+  fireEvent.press(screen.getByText('Stop'));
+  expect(await screen.findByTestId('walk-distance')).toHaveTextContent('0,25 km');
 });
 
 it('hands the fixes to the headless handler once the app has unmounted', async () => {
