@@ -14,7 +14,7 @@ import {
   SearchField,
   Text,
   useDebouncedValue,
-  useIsWideLayout,
+  useHasCenteredDialogs,
   type FieldProps,
 } from '../../ui';
 import { createDefaultServing, createManualSelection } from './food-selection';
@@ -82,7 +82,7 @@ interface FoodSearchProps extends ServingActions {
 export function FoodSearch({ searchField, mealField, ...actions }: FoodSearchProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
-  const isWide = useIsWideLayout();
+  const isDialog = useHasCenteredDialogs();
   const searchText = searchField.value.trim();
   const { addedCount, error } = actions.quickAdd;
   const footer = (
@@ -106,7 +106,7 @@ export function FoodSearch({ searchField, mealField, ...actions }: FoodSearchPro
     <ModalScreen title={t('addFood')} footer={footer}>
       <MealControl {...mealField} />
       <SearchField autoFocus label={t('searchFoods')} maxLength={MAX_FOOD_QUERY_LENGTH} {...searchField} />
-      <Column gap="lg" style={isWide && styles.dialogList}>
+      <Column gap="lg" style={isDialog && styles.dialogList}>
         <RecentFoods searchText={searchText} {...actions} />
         {searchText ? (
           <SearchResults searchText={searchText} {...actions} />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTranslate } from '../../../i18n';
@@ -58,7 +59,7 @@ export function NoteEditor({ noteId, isNew, onOpenNote, onClose }: NoteEditorPro
         {status === 'loading' && !error && <LoadingIndicator />}
         {status === 'missing' && (
           <EmptyState icon="document-text-outline" title={t('missingTitle')} message={tCommon('missingMessage')}>
-            <Button label={t('goToNotes')} variant="secondary" onPress={onClose} />
+            <Button label={t('goToNotes')} onPress={() => router.dismissTo('/notes')} />
           </EmptyState>
         )}
         {status === 'ready' && (

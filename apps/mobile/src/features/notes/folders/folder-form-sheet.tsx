@@ -2,17 +2,8 @@ import { noteFolderSchema, RECORD_COLORS, type NoteFolder } from '@libreta/domai
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../../i18n';
 import { useAccount, useRecordId } from '../../../state';
-import {
-  Button,
-  ColorPicker,
-  Column,
-  confirmDestructiveAction,
-  ErrorNotice,
-  Sheet,
-  TextField,
-  useForm,
-} from '../../../ui';
-import { closeSheetForm } from '../close-sheet-form';
+import { Button, ColorPicker, confirmDestructiveAction, TextField, useForm } from '../../../ui';
+import { FormSheet } from '../form-sheet';
 import { deleteNoteFolder, saveNoteFolder } from '../mutations';
 import { useNoteFolders } from '../queries';
 import { useTranslate } from '../translations';
@@ -51,21 +42,17 @@ export function FolderFormSheet({ folder, onSave, onClose }: FolderFormSheetProp
     (await confirmDestructiveAction({ title: t('deleteFolderTitle', { name }), message: t('deleteFolderMessage') })) &&
     deleteNoteFolder(account, id);
 
+  const deleteButton = folder && (
+    <Button
+      label={t('deleteFolder')}
+      variant="destructive"
+      onPress={() => form.completeWith(() => confirmAndDelete(folder.name))}
+    />
+  );
   return (
-    <Sheet isVisible title={t(folder ? 'editFolder' : 'newFolder')} onClose={() => void closeSheetForm(form, onClose)}>
-      <TextField label={tCommon('name')} autoFocus onSubmitEditing={form.submit} {...form.getFieldProps('name')} />
+    <FormSheet form={form} title={t(folder ? 'editFolder' : 'newFolder')} actions={deleteButton} onClose={onClose}>
+      <TextField label={tCommon('name')} autoFocus {...form.getFieldProps('name')} />
       <ColorPicker {...form.getFieldProps('color')} />
-      <ErrorNotice error={form.error} />
-      <Column gap="sm">
-        <Button label={tCommon('save')} isBusy={form.isSubmitting} onPress={form.submit} />
-        {folder && (
-          <Button
-            label={t('deleteFolder')}
-            variant="destructive"
-            onPress={() => form.completeWith(() => confirmAndDelete(folder.name))}
-          />
-        )}
-      </Column>
-    </Sheet>
+    </FormSheet>
   );
 }
