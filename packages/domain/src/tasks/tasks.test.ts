@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { buildTask } from '../../../../test/support/records';
 import { addDaysToDate, listOccurrenceDates } from '../dates';
 import { completeRecord, EPOCH_TIMESTAMP } from '../sync';
-import { getReminderEpochMs, listMonthWeeks, produceNextTasks } from '.';
+import { getReminderEpochMs, listMonthWeeks, produceNextTasks, projectOccurrences } from '.';
 
 function createTask(fields) {
   return completeRecord('tasks', buildTask(fields), undefined);
@@ -95,3 +95,19 @@ it.each([
 ])('places a reminder of %s at time %s in %s at %s', (date, time, timeZone, expectedInstant) => {
   expect(getReminderEpochMs(date, time, timeZone)).toBe(Date.parse(expectedInstant));
 });
+
+it.each(['daily', 'weekly', 'monthly'])(
+  'projects the occurrences that completing a %s task on time produces',
+  (repeat) => {
+    const editedTask = {
+      ...produceSuccessor(createTask({ repeat, date: '2026-12-31' })),
+      title: 'Edited',
+      time: '10:00',
+    };
+    const successors = [produceSuccessor(editedTask)];
+    while (successors.length < 4) successors.push(produceSuccessor(successors.at(-1)));
+    expect(projectOccurrences(editedTask, { startDate: '2026-12-01', endDate: successors[3].date })).toMatchObject(
+      successors.map(({ date, title, time }) => ({ date, title, time })),
+    );
+  },
+);

@@ -40,6 +40,14 @@ it('lists open timed tasks and open debts in order, from an hour ago', async () 
   expect(triggerTimes).toEqual(expectedTimes.map((time) => Date.parse(`2027-03-${time}-03:00`)));
 });
 
+it('lists the next week of a repeating task whose stored occurrence is overdue', async () => {
+  const triggerTimes = await listTriggerTimes([
+    { date: '2027-03-10', time: '08:00', repeat: 'daily' },
+    { date: '2027-03-10', repeat: 'daily' },
+  ]);
+  expect(triggerTimes).toEqual([16, 17, 18, 19, 20, 21, 22].map((day) => Date.parse(`2027-03-${day}T08:00-03:00`)));
+});
+
 it('keeps the 64 earliest however many have already passed today', async () => {
   const futureTasks = Array.from({ length: 70 }, (_, index) => ({
     date: addDaysToDate('2027-03-16', index),

@@ -1,0 +1,1 @@
+export { listProjectedTasks } from './read-projected-tasks';
