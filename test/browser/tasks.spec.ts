@@ -1,7 +1,8 @@
 import { addDaysToDate, getMonthKey } from '@libreta/domain';
 import { buildTask } from '../support/records';
 import { chooseOption, pressDialogButton } from './support/actions';
-import { expect, getToday, signIn, test } from './support/fixtures';
+import { DESKTOP_VIEWPORT, expect, getToday, signIn, test } from './support/fixtures';
+import { activateWithKeyboard, fillWithKeyboard, focusWithKeyboard } from './support/keyboard';
 
 function getTaskRows(page) {
   return page.getByTestId('task-row').filter({ visible: true });
@@ -34,6 +35,8 @@ test('a completed weekly task appears in History and its next occurrence in Cale
   const nextDay = page.getByTestId(`calendar-day-${nextDate}`);
   await expect(nextDay).toHaveAccessibleName(/, 1 open task$/);
   await expect(nextDay.getByTestId('task-dot')).toHaveCSS('background-color', 'rgb(179, 67, 46)');
+  await page.setViewportSize({ width: 320, height: 700 });
+  expect((await nextDay.boundingBox()).width).toBeGreaterThanOrEqual(44);
   await nextDay.click();
   await expect(getTaskRows(page)).toHaveText(['Water the plantsHigh priority · Weekly']);
 
@@ -46,11 +49,12 @@ test('a completed weekly task appears in History and its next occurrence in Cale
   await page.getByRole('checkbox', { name: 'Water the plants' }).press('Space');
   await expect(page.getByText('No completed tasks yet')).toBeVisible();
   await page.getByRole('radio', { name: 'Day' }).click();
-  await expect(getTaskRows(page)).toHaveText([/Buy soil/]);
+  await expect(getTaskRows(page)).toHaveText([/Buy soil/, /Water the plants/]);
+  await expect(page.getByRole('checkbox')).toHaveAccessibleName('Buy soil');
 
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(getTaskRows(page)).toHaveText([/Water the plants/]);
-  await page.getByRole('button', { name: 'See all: For today' }).click();
+  await page.getByRole('link', { name: 'See all: For today' }).click();
   await expect(page.getByRole('heading', { name: /^Today · / })).toBeVisible();
 });
 
@@ -162,4 +166,34 @@ test('a double click deletes one task, and History and a missing task open from 
   await expect(getTaskRows(page)).toHaveText([/Second/]);
   await page.goto(`/tasks/${tasks[0].id}`);
   await expect(page.getByText('Nothing here')).toBeVisible();
+});
+
+test('tasks are added, rescheduled, completed and found in Calendar by keyboard', async ({ page, user }) => {
+  await user.seedRecords({
+    tasks: [
+      buildTask({ title: 'Call Ana', date: addDaysToDate(getToday(), -2) }),
+      buildTask({ title: 'Water', date: '2090-03-02', repeat: 'weekly' }),
+    ],
+  });
+  const activateControl = (role, name) => activateWithKeyboard(page.getByRole(role, { name }));
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await signIn(page, user, '/tasks?view=calendar&date=2090-03-01');
+  await focusWithKeyboard(page.getByTestId('calendar-day-2090-03-01'));
+  for (const key of ['ArrowRight', 'ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByRole('heading', { name: 'Thursday, March 16, 2090' })).toBeVisible();
+  await activateControl('link', 'Water');
+  await fillWithKeyboard(page.getByLabel('Title'), 'Prune\n');
+  await expect(getTaskRows(page)).toHaveText([/^Prune/]);
+
+  await activateControl('button', 'Today');
+  await activateControl('button', 'Move overdue to today');
+  await activateControl('button', 'New task');
+  await fillWithKeyboard(page.getByLabel('Title'), 'Pay rent');
+  await activateControl('radio', 'High');
+  await activateControl('button', 'Save');
+  await expect(getTaskRows(page)).toHaveText(['Pay rentHigh priority', 'Call AnaMedium priority']);
+  await activateControl('checkbox', 'Pay rent');
+  await expect(getTaskRows(page)).toHaveText([/Call Ana/, /Pay rent/]);
+  await activateControl('button', 'Move to tomorrow: Call Ana');
+  await expect(getTaskRows(page)).toHaveText([/Pay rent/]);
 });

@@ -1,13 +1,27 @@
-import { addMonthsToDate, getMonthKey, getPeriodRange, listMonthWeeks, type CalendarDate } from '@libreta/domain';
+import { addMonthsToDate, getPeriodRange, type CalendarDate } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { capitalizeText, useDateFormatter } from '../../i18n';
+import { playHaptic } from '../../platform/haptics';
 import { useToday } from '../../state';
-import { Card, Column, ErrorNotice, IconButton, Row, SPACING, Text, useContentPadding } from '../../ui';
-import { CalendarDay } from './calendar-day';
-import { useDaySummaries } from './queries';
+import {
+  Card,
+  Column,
+  ErrorNotice,
+  IconButton,
+  MIN_TARGET_SIZE,
+  Row,
+  SPACING,
+  Text,
+  useContentPadding,
+} from '../../ui';
+import { MonthGrid } from './month-grid';
+import { useTasksByDate } from './queries';
 import { DueTasksSection } from './today-tasks';
 import { useTranslate } from './translations';
+
+/** Seven cells of the minimum target size. On a narrow phone the card takes this width from the screen's padding. */
+const MIN_CARD_WIDTH = 7 * MIN_TARGET_SIZE;
 
 interface CalendarViewProps {
   /** Any date of the month to show. */
@@ -20,44 +34,26 @@ export function CalendarView({ date, onChangeDate, onOpenDay }: CalendarViewProp
   const t = useTranslate();
   const { formatDate } = useDateFormatter();
   const today = useToday();
-  const summariesQuery = useDaySummaries(getPeriodRange('month', date));
-  const weeks = listMonthWeeks(date);
-  const stepMonth = (offset: number): void => onChangeDate(addMonthsToDate(date, offset));
+  const query = useTasksByDate({ ...getPeriodRange('month', date), today });
+  const stepMonth = (offset: number): void => {
+    playHaptic('selection');
+    onChangeDate(addMonthsToDate(date, offset));
+  };
 
   return (
     <ScrollView contentContainerStyle={[styles.content, useContentPadding()]}>
-      <ErrorNotice error={summariesQuery.error} onRetry={summariesQuery.refetch} />
+      <ErrorNotice error={query.error} onRetry={query.refetch} />
       <Card style={styles.card}>
-        <Row>
+        <Row style={styles.monthHeader}>
           <Text variant="heading" headingLevel={2} aria-live="polite" style={styles.monthTitle}>
             {capitalizeText(formatDate(date, 'monthYear'))}
           </Text>
           <IconButton icon="chevron-back" label={t('previousMonth')} onPress={() => stepMonth(-1)} />
           <IconButton icon="chevron-forward" label={t('nextMonth')} onPress={() => stepMonth(1)} />
         </Row>
-        <Row aria-hidden>
-          {weeks[0]?.map((weekDate) => (
-            <Text key={weekDate} variant="footnote" color="textSecondary" style={styles.weekday}>
-              {capitalizeText(formatDate(weekDate, 'weekdayInitial'))}
-            </Text>
-          ))}
-        </Row>
-        {weeks.map((week) => (
-          <Row key={week[0]}>
-            {week.map((weekDate) => (
-              <Column key={weekDate} isFlexible>
-                {getMonthKey(weekDate) === getMonthKey(date) && (
-                  <CalendarDay
-                    date={weekDate}
-                    isToday={weekDate === today}
-                    summary={summariesQuery.data?.[weekDate]}
-                    onPress={() => onOpenDay(weekDate)}
-                  />
-                )}
-              </Column>
-            ))}
-          </Row>
-        ))}
+        <Column style={styles.grid}>
+          <MonthGrid date={date} tasksByDate={query.data} onOpenDay={onOpenDay} />
+        </Column>
       </Card>
       <DueTasksSection
         title={t('todayTitle', { day: formatDate(today, 'weekdayDay') })}
@@ -69,7 +65,8 @@ export function CalendarView({ date, onChangeDate, onOpenDay }: CalendarViewProp
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg },
-  card: { gap: 0, padding: SPACING.xs, paddingBottom: SPACING.md },
-  monthTitle: { flex: 1, paddingLeft: SPACING.md },
-  weekday: { flex: 1, paddingBottom: SPACING.xs, textAlign: 'center' },
+  card: { alignSelf: 'center', width: '100%', minWidth: MIN_CARD_WIDTH, gap: 0, padding: 0, paddingBottom: SPACING.sm },
+  monthHeader: { padding: SPACING.xs, paddingLeft: SPACING.lg },
+  monthTitle: { flex: 1 },
+  grid: { alignSelf: 'center', width: '98%', minWidth: MIN_CARD_WIDTH },
 });

@@ -1,18 +1,24 @@
 import { addDaysToDate, type CalendarDate } from '@libreta/domain';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useDateFormatter } from '../../i18n';
-import { useToday } from '../../state';
-import { Chip, EmptyState, PagedList, PeriodStepper, Row } from '../../ui';
+import { useAccount, useToday } from '../../state';
+import { Chip, EmptyState, PagedList, PeriodStepper, Row, runAction } from '../../ui';
 import { useDayTaskPages } from './queries';
 import { QuickAddField } from './quick-add-field';
 import type { ListedTask } from './read-tasks';
+import { rescheduleOverdueTasks } from './task-actions';
 import { TaskRow } from './task-row';
 import { useTranslate } from './translations';
 
 /** From this many on, overdue tasks push today's off the screen, so they can be hidden. */
 const COLLAPSIBLE_OVERDUE_COUNT = 6;
 
-type SectionKey = 'overdueSection' | 'openSection' | 'doneSection';
+type SectionKey = 'overdueSection' | 'openSection' | 'projectedSection' | 'doneSection';
+
+function getSectionKey(task: ListedTask, today: CalendarDate): SectionKey {
+  if (task.isProjected) return 'projectedSection';
+  return task.status === 'open' && task.date < today ? 'overdueSection' : `${task.status}Section`;
+}
 
 interface DayViewProps {
   date: CalendarDate;
@@ -22,15 +28,11 @@ interface DayViewProps {
 export function DayView({ date, onChangeDate }: DayViewProps): ReactNode {
   const t = useTranslate();
   const { formatDate, formatDay } = useDateFormatter();
+  const account = useAccount();
   const today = useToday();
   const isToday = date === today;
   const [isOverdueHidden, setIsOverdueHidden] = useState(false);
-  const query = useDayTaskPages({ date, includesOverdue: isToday && !isOverdueHidden });
-  const getSectionKey = useCallback(
-    (task: ListedTask): SectionKey =>
-      task.status === 'open' && task.date < today ? 'overdueSection' : `${task.status}Section`,
-    [today],
-  );
+  const query = useDayTaskPages({ date, today, includesOverdue: isToday && !isOverdueHidden });
   const overdueCount = query.data?.filter((task) => task.date < today).length ?? 0;
 
   const header = (
@@ -42,13 +44,22 @@ export function DayView({ date, onChangeDate }: DayViewProps): ReactNode {
         onStep={(offset) => onChangeDate(addDaysToDate(date, offset))}
       />
       <QuickAddField date={date} />
-      {isToday && (isOverdueHidden || overdueCount >= COLLAPSIBLE_OVERDUE_COUNT) && (
-        <Row>
-          <Chip
-            icon={isOverdueHidden ? 'eye-outline' : 'eye-off-outline'}
-            label={t(isOverdueHidden ? 'showOverdue' : 'hideOverdue')}
-            onPress={() => setIsOverdueHidden(!isOverdueHidden)}
-          />
+      {isToday && (isOverdueHidden || overdueCount > 0) && (
+        <Row isWrapping gap="sm">
+          {overdueCount > 0 && (
+            <Chip
+              icon="today-outline"
+              label={t('moveOverdueToToday')}
+              onPress={() => runAction(() => rescheduleOverdueTasks(account))}
+            />
+          )}
+          {(isOverdueHidden || overdueCount >= COLLAPSIBLE_OVERDUE_COUNT) && (
+            <Chip
+              icon={isOverdueHidden ? 'eye-outline' : 'eye-off-outline'}
+              label={t(isOverdueHidden ? 'showOverdue' : 'hideOverdue')}
+              onPress={() => setIsOverdueHidden(!isOverdueHidden)}
+            />
+          )}
         </Row>
       )}
     </>
@@ -58,7 +69,7 @@ export function DayView({ date, onChangeDate }: DayViewProps): ReactNode {
       query={query}
       header={header}
       renderRow={(task) => <TaskRow hasActions task={task} />}
-      getSectionKey={getSectionKey}
+      getSectionKey={useCallback((task: ListedTask) => getSectionKey(task, today), [today])}
       formatSectionTitle={(sectionKey) => t(sectionKey as SectionKey)}
       emptyState={<EmptyState icon="checkbox-outline" title={t('emptyDayTitle')} message={t('emptyDayMessage')} />}
     />

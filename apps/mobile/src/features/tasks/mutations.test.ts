@@ -6,7 +6,8 @@ import { createTestServer } from '../../../../../test/support/test-server';
 import {
   completeTask,
   deleteTask,
-  moveTask,
+  moveOverdueTasksToToday,
+  moveTasks,
   moveTaskToTomorrow,
   reopenTask,
   restoreTasks,
@@ -43,7 +44,7 @@ it('does not pass an edit of one occurrence to the next', async () => {
 
 it('does not repeat the date of an occurrence that was moved earlier', async () => {
   const { device, id } = await createSeries({ date: getDate(3) });
-  await device.runMutation(moveTask, id, getDate(0));
+  await device.runMutation(moveTasks, [{ id, date: getDate(0) }]);
   expect(await device.runMutation(completeTask, id)).toBe(getDate(10));
 });
 
@@ -51,6 +52,22 @@ it('moves an overdue task to the day after today', async () => {
   const { device, id } = await createSeries({ date: getDate(-3) });
   await device.runMutation(moveTaskToTomorrow, id);
   expect(await device.listOpenTasks()).toMatchObject([{ date: getDate(1) }]);
+  expect(await device.runMutation(completeTask, id)).toBe(getDate(4));
+});
+
+it('moves only open overdue tasks to today, keeps their schedules and undoes it', async () => {
+  const { device, id, draft } = await createSeries({ date: getDate(-3) });
+  const [completedId, futureId] = [randomUUID(), randomUUID()];
+  await device.runMutation(saveTask, completedId, { ...draft, repeat: 'none', date: getDate(-1) });
+  await device.runMutation(completeTask, completedId);
+  await device.runMutation(saveTask, futureId, { ...draft, date: getDate(2) });
+  const listDates = async () => (await device.listLiveRecords('tasks')).map(({ date }) => date).sort();
+
+  const previousDates = await device.runMutation(moveOverdueTasksToToday);
+  expect(await listDates()).toEqual([-1, 0, 2].map(getDate));
+  await device.runMutation(moveTasks, previousDates);
+  expect(await listDates()).toEqual([-3, -1, 2].map(getDate));
+  await device.runMutation(moveOverdueTasksToToday);
   expect(await device.runMutation(completeTask, id)).toBe(getDate(4));
 });
 
@@ -80,7 +97,7 @@ it('removes an untouched successor on reopening and keeps an edited one', async 
   expect(await device.listOpenTasks()).toMatchObject([{ id, completedAt: null }]);
 
   await device.runMutation(completeTask, id);
-  await device.runMutation(moveTask, (await device.listOpenTasks())[0].id, getDate(8));
+  await device.runMutation(moveTasks, [{ ...(await device.listOpenTasks())[0], date: getDate(8) }]);
   await device.runMutation(reopenTask, id);
   expect(await device.runMutation(completeTask, id)).toBe(getDate(8));
   expect(await device.listOpenTasks()).toHaveLength(1);

@@ -3,11 +3,12 @@ import {
   resolveSeriesFields,
   toTaskDraft,
   type CalendarDate,
+  type Task,
   type TaskDraft,
   type TaskScope,
 } from '@libreta/domain';
-import { eq, sql } from 'drizzle-orm';
-import { findLiveRecord, selectRecords, tasks } from '../../database';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { findLiveRecord, isAnyOf, isLive, selectRecords, tasks } from '../../database';
 import type { RecordWriter } from '../../sync';
 
 const OPEN_FIELDS = { deleted: false, status: 'open', completedAt: null, skippedAt: null, closedDate: null } as const;
@@ -27,14 +28,34 @@ export async function saveTask(
   ]);
 }
 
-/** Moves one occurrence; its series keeps its schedule. */
-export async function moveTask(writer: RecordWriter, id: string, date: CalendarDate): Promise<void> {
-  const task = await findLiveRecord(writer.transaction, 'tasks', id);
-  if (task) await saveTask(writer, id, { ...toTaskDraft(task), date });
+type TaskDate = Pick<Task, 'id' | 'date'>;
+
+/** Moves occurrences, whose series keep their schedules. Returns the previous dates, which undo it. */
+export async function moveTasks(writer: RecordWriter, taskDates: readonly TaskDate[]): Promise<TaskDate[]> {
+  const datesById = new Map(taskDates.map(({ id, date }) => [id, date]));
+  const condition = and(isLive(tasks), isAnyOf(tasks.id, [...datesById.keys()]));
+  const storedTasks = await selectRecords(writer.transaction, 'tasks', condition);
+  const movedTasks = storedTasks.map((task) => {
+    const movedTask = { ...task, date: datesById.get(task.id) ?? task.date };
+    return { ...movedTask, ...resolveSeriesFields(movedTask, task, 'occurrence') };
+  });
+  await writer.saveRecords('tasks', movedTasks);
+  return storedTasks;
 }
 
-export function moveTaskToTomorrow(writer: RecordWriter, id: string): Promise<void> {
-  return moveTask(writer, id, addDaysToDate(writer.today, 1));
+export function moveTaskToTomorrow(writer: RecordWriter, id: string): Promise<TaskDate[]> {
+  return moveTasks(writer, [{ id, date: addDaysToDate(writer.today, 1) }]);
+}
+
+export async function moveOverdueTasksToToday(writer: RecordWriter): Promise<TaskDate[]> {
+  const overdueTasks = await writer.transaction
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(and(isLive(tasks), eq(tasks.status, 'open'), lt(tasks.date, writer.today)));
+  return moveTasks(
+    writer,
+    overdueTasks.map(({ id }) => ({ id, date: writer.today })),
+  );
 }
 
 /** Returns the date of the task's open successor, or null when it has none. */

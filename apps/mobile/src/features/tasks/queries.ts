@@ -1,7 +1,7 @@
 import type { CalendarDate, DateRange } from '@libreta/domain';
 import { tasks } from '../../database';
 import { createPage, definePagedQuery, defineQuery, defineRecordQuery } from '../../state';
-import { listCompletedTasks, listDayTasks, listDueTasks, summarizeDays, type DayFilter } from './read-tasks';
+import { listCompletedTasks, listDayTasks, listDueTasks, listTasksByDate, type DayFilter } from './read-tasks';
 
 const PAGE_SIZE = 60;
 const DUE_TASK_COUNT = 5;
@@ -31,6 +31,9 @@ export const useCompletedTaskPages = definePagedQuery(
   },
 );
 
-export const useDaySummaries = defineQuery('taskDaySummaries', [tasks], ({ database }, range: DateRange) =>
-  summarizeDays(database.reader, range),
+export const useTasksByDate = defineQuery(
+  'tasksByDate',
+  [tasks],
+  ({ database }, { today, ...range }: DateRange & { today: CalendarDate }) =>
+    listTasksByDate(database.reader, range, today),
 );

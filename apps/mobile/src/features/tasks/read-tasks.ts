@@ -1,11 +1,13 @@
-import type { CalendarDate, DateRange, Task } from '@libreta/domain';
-import { and, between, count, desc, eq, inArray, lt, max, sql, type SQL } from 'drizzle-orm';
+import { addDaysToDate, getLaterDate, groupByKey, type CalendarDate, type DateRange, type Task } from '@libreta/domain';
+import { and, between, desc, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { isLive, tasks, type Reader } from '../../database';
+import { listProjectedTasks } from '../task-series';
 
 const LISTED_COLUMNS = {
   id: tasks.id,
   title: tasks.title,
+  notes: tasks.notes,
   date: tasks.date,
   time: tasks.time,
   priority: tasks.priority,
@@ -15,22 +17,22 @@ const LISTED_COLUMNS = {
   completedAt: tasks.completedAt,
 };
 
-export type ListedTask = Pick<Task, keyof typeof LISTED_COLUMNS>;
+export interface ListedTask extends Pick<Task, keyof typeof LISTED_COLUMNS> {
+  /** Marks a later occurrence of the repeating task `id`, which is not stored yet. */
+  isProjected?: boolean;
+}
 
 export interface DayFilter {
   date: CalendarDate;
-  /** Lists the open tasks of earlier dates first. */
+  today: CalendarDate;
+  /** Also lists the tasks of earlier dates that are open, or were completed on `date`. */
   includesOverdue: boolean;
 }
 
-export interface DaySummary {
-  taskCounts: Record<Task['status'], number>;
-  /** One per status and color: open first, then by priority. */
-  markers: Pick<Task, 'status' | 'color'>[];
-}
+export type CalendarTask = Pick<Task, 'date' | 'title' | 'priority' | 'color' | 'status'>;
 
 const INSERTION_ORDER = sql`rowid`;
-const TIME_ORDER = [sql`${tasks.time} nulls last`, INSERTION_ORDER];
+const PRIORITY_ORDER = [desc(tasks.priority), tasks.date, sql`${tasks.time} nulls last`, INSERTION_ORDER];
 
 /** Listing the priorities lets SQLite seek by date within each one in the index `tasks_status_priority`. */
 const HAS_ANY_PRIORITY = sql`${tasks.priority} in (1, 2, 3)`;
@@ -51,42 +53,56 @@ function selectTasks(
     .offset(offset);
 }
 
-/** Concatenates one index range per section, so that no query sorts every overdue task. */
-async function selectSections(reader: Reader, sections: [Task['status'], SQL][], limit: number): Promise<ListedTask[]> {
-  const order = [desc(tasks.priority), tasks.date, ...TIME_ORDER];
-  const rows: ListedTask[] = [];
-  for (const [status, dateCondition] of sections) {
-    if (rows.length === limit) break;
-    const conditions = [eq(tasks.status, status), HAS_ANY_PRIORITY, dateCondition];
-    rows.push(...(await selectTasks(reader, conditions, order, limit - rows.length)));
-  }
-  return rows;
+/** Reads one index range in its own order, so that no query sorts every overdue task. */
+function selectSection(
+  reader: Reader,
+  status: Task['status'],
+  dateCondition: SQL,
+  limit: number,
+): Promise<ListedTask[]> {
+  return selectTasks(reader, [eq(tasks.status, status), HAS_ANY_PRIORITY, dateCondition], PRIORITY_ORDER, limit);
 }
 
 /** Returns the first `limit` open tasks as of `date`: the overdue ones, then that day's, each by priority and time. */
-export function listDueTasks(reader: Reader, date: CalendarDate, limit: number): Promise<ListedTask[]> {
-  return selectSections(
-    reader,
-    [
-      ['open', lt(tasks.date, date)],
-      ['open', eq(tasks.date, date)],
-    ],
-    limit,
-  );
+export async function listDueTasks(reader: Reader, date: CalendarDate, limit: number): Promise<ListedTask[]> {
+  const sections = await Promise.all([
+    selectSection(reader, 'open', lt(tasks.date, date), limit),
+    selectSection(reader, 'open', eq(tasks.date, date), limit),
+  ]);
+  return sections.flat().slice(0, limit);
 }
 
-/** Returns the first `limit` tasks of a day: overdue, open, then completed. */
-export function listDayTasks(
+/** Reads the tasks of earlier dates that were completed on `date`. */
+function selectCompletedOverdue(reader: Reader, date: CalendarDate, limit: number): Promise<ListedTask[]> {
+  // The bound on `completedAt` holds in every time zone. The unary plus keeps SQLite from seeking by `date` instead.
+  const isRecent = gte(tasks.completedAt, addDaysToDate(date, -1));
+  const conditions = [eq(tasks.status, 'done'), isRecent, eq(tasks.closedDate, date), sql`+${tasks.date} < ${date}`];
+  return selectTasks(reader, conditions, [tasks.completedAt], limit);
+}
+
+/** Leaves out `today`, whose list has the overdue occurrence of the series instead. */
+async function listFutureOccurrences(reader: Reader, range: DateRange, today: CalendarDate): Promise<ListedTask[]> {
+  if (range.endDate <= today) return [];
+  const startDate = getLaterDate(range.startDate, addDaysToDate(today, 1));
+  return (await listProjectedTasks(reader, { ...range, startDate }))
+    .map((task) => ({ ...task, isProjected: true }))
+    .sort((first, second) => second.priority - first.priority);
+}
+
+/** Returns the first `limit` tasks of a day: overdue, open, projected, then completed. */
+export async function listDayTasks(
   reader: Reader,
-  { date, includesOverdue }: DayFilter,
+  { date, today, includesOverdue }: DayFilter,
   limit: number,
 ): Promise<ListedTask[]> {
-  const sections: [Task['status'], SQL][] = [
-    ['open', lt(tasks.date, date)],
-    ['open', eq(tasks.date, date)],
-    ['done', eq(tasks.date, date)],
-  ];
-  return selectSections(reader, sections.slice(includesOverdue ? 0 : 1), limit);
+  const sections = await Promise.all([
+    includesOverdue ? selectSection(reader, 'open', lt(tasks.date, date), limit) : [],
+    selectSection(reader, 'open', eq(tasks.date, date), limit),
+    listFutureOccurrences(reader, { startDate: date, endDate: date }, today),
+    selectSection(reader, 'done', eq(tasks.date, date), limit),
+    includesOverdue ? selectCompletedOverdue(reader, date, limit) : [],
+  ]);
+  return sections.flat().slice(0, limit);
 }
 
 /** Returns completed tasks, newest first. */
@@ -95,20 +111,23 @@ export function listCompletedTasks(reader: Reader, limit: number, offset: number
   return selectTasks(reader, [eq(tasks.status, 'done')], order, limit, offset);
 }
 
-/** Returns a summary for each date of `range` that has tasks. */
-export async function summarizeDays(reader: Reader, range: DateRange): Promise<Record<CalendarDate, DaySummary>> {
-  const { date, status, color } = tasks;
-  const rows = await reader
-    .select({ date, status, color, taskCount: count() })
-    .from(tasks)
-    .where(and(isLive(tasks), inArray(status, ['open', 'done']), between(date, range.startDate, range.endDate)))
-    .groupBy(status, date, color)
-    .orderBy(desc(status), desc(max(tasks.priority)), color);
-  const summaries: Record<CalendarDate, DaySummary> = {};
-  for (const row of rows) {
-    const summary = (summaries[row.date] ??= { taskCounts: { open: 0, done: 0 }, markers: [] });
-    summary.taskCounts[row.status] += row.taskCount;
-    summary.markers.push({ status: row.status, color: row.color });
-  }
-  return summaries;
+/** Returns the stored and projected tasks of each date of `range` that has any: open first, then by priority. */
+export async function listTasksByDate(
+  reader: Reader,
+  range: DateRange,
+  today: CalendarDate,
+): Promise<Record<CalendarDate, CalendarTask[]>> {
+  const { date, title, priority, color, status } = tasks;
+  const [storedTasks, projectedTasks] = await Promise.all([
+    reader
+      .select({ date, title, priority, color, status })
+      .from(tasks)
+      .where(and(isLive(tasks), inArray(status, ['open', 'done']), between(date, range.startDate, range.endDate))),
+    listFutureOccurrences(reader, range, today),
+  ]);
+  const sortedTasks = [...storedTasks, ...projectedTasks].sort(
+    (first, second) =>
+      Number(first.status === 'done') - Number(second.status === 'done') || second.priority - first.priority,
+  );
+  return Object.fromEntries(groupByKey(sortedTasks, (task) => task.date));
 }

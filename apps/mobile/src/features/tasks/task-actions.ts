@@ -1,17 +1,18 @@
 import type { CalendarDate, TaskScope } from '@libreta/domain';
-import { getDateFormatter, translateCommon } from '../../i18n';
-import { writeRecords, type RecordWriter, type Replica } from '../../sync';
-import { askChoice, runAction, showToast } from '../../ui';
-import { completeTask, deleteTask, moveTask, moveTaskToTomorrow, reopenTask, restoreTasks } from './mutations';
+import { getDateFormatter } from '../../i18n';
+import { writeRecords, type Replica } from '../../sync';
+import { askChoice, showToast, showUndoToast } from '../../ui';
+import {
+  completeTask,
+  deleteTask,
+  moveOverdueTasksToToday,
+  moveTasks,
+  moveTaskToTomorrow,
+  reopenTask,
+  restoreTasks,
+} from './mutations';
 import type { ListedTask } from './read-tasks';
 import { translate } from './translations';
-
-function showUndoToast(replica: Replica, message: string, undoWrite: (writer: RecordWriter) => Promise<void>): void {
-  showToast(message, {
-    label: translateCommon('undo'),
-    onPress: () => runAction(() => writeRecords(replica, undoWrite)),
-  });
-}
 
 export async function toggleTaskStatus(replica: Replica, task: ListedTask, today: CalendarDate): Promise<void> {
   const { formatDay } = getDateFormatter();
@@ -23,12 +24,22 @@ export async function toggleTaskStatus(replica: Replica, task: ListedTask, today
   const message = nextDate
     ? translate('completedWithNext', { day: formatDay(nextDate, today) })
     : translate('completed');
-  showUndoToast(replica, message, (writer) => reopenTask(writer, task.id));
+  showUndoToast(message, () => writeRecords(replica, (writer) => reopenTask(writer, task.id)));
 }
 
-export async function postponeTask(replica: Replica, { id, date }: ListedTask): Promise<void> {
-  await writeRecords(replica, (writer) => moveTaskToTomorrow(writer, id));
-  showUndoToast(replica, translate('moved'), (writer) => moveTask(writer, id, date));
+export async function postponeTask(replica: Replica, id: string): Promise<void> {
+  const previousDates = await writeRecords(replica, (writer) => moveTaskToTomorrow(writer, id));
+  showUndoToast(translate('movedToTomorrow'), () =>
+    writeRecords(replica, (writer) => moveTasks(writer, previousDates)),
+  );
+}
+
+export async function rescheduleOverdueTasks(replica: Replica): Promise<void> {
+  const previousDates = await writeRecords(replica, moveOverdueTasksToToday);
+  // The second tap of a double tap moves nothing, and must not replace the toast that can undo the first.
+  if (previousDates.length === 0) return;
+  const message = translate('movedToToday', { count: previousDates.length });
+  showUndoToast(message, () => writeRecords(replica, (writer) => moveTasks(writer, previousDates)));
 }
 
 async function askDeletionScope({ title, repeat, status }: ListedTask): Promise<TaskScope | null> {
@@ -48,6 +59,6 @@ export async function requestTaskDeletion(replica: Replica, task: ListedTask): P
   const scope = await askDeletionScope(task);
   if (!scope) return false;
   const deletedIds = await writeRecords(replica, (writer) => deleteTask(writer, task.id, scope));
-  showUndoToast(replica, translate('deleted'), (writer) => restoreTasks(writer, deletedIds));
+  showUndoToast(translate('deleted'), () => writeRecords(replica, (writer) => restoreTasks(writer, deletedIds)));
   return true;
 }

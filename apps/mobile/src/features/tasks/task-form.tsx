@@ -46,7 +46,7 @@ function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft
   const id = useRecordId(task?.id);
   const form = useForm({
     schema: taskFormSchema,
-    initialValues: { ...initialDraft, appliesToSeries: false },
+    initialValues: { ...initialDraft, appliesToSeries: useLocalSearchParams().scope === 'series' },
     onSubmit: ({ appliesToSeries, ...draft }) =>
       writeRecords(account, (writer) => saveTask(writer, id, draft, appliesToSeries ? 'series' : 'occurrence')),
   });
@@ -75,6 +75,14 @@ function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft
           options={TASK_REPEATS.map((value) => ({ value, label: t(value) }))}
           {...form.getFieldProps('repeat')}
         />
+        {continuesSeries && (
+          <SwitchRow
+            label={t('applyToSeries')}
+            subtitle={appliesToSeries ? undefined : t('occurrenceOnly')}
+            icon="layers-outline"
+            {...form.getFieldProps('appliesToSeries')}
+          />
+        )}
       </ListGroup>
       {time !== null && <ReminderPermissionNotice />}
       <Column gap="xs">
@@ -89,14 +97,6 @@ function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft
       </Column>
       <ColorPicker {...form.getFieldProps('color')} />
       <ListGroup>
-        {continuesSeries && (
-          <SwitchRow
-            label={t('applyToSeries')}
-            subtitle={appliesToSeries ? undefined : t('occurrenceOnly')}
-            icon="layers-outline"
-            {...form.getFieldProps('appliesToSeries')}
-          />
-        )}
         <CalendarSyncRow {...form.getFieldProps('syncCalendar')} />
       </ListGroup>
     </FormScreen>

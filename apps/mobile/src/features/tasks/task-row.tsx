@@ -1,16 +1,16 @@
-import { addDaysToDate } from '@libreta/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCommonTranslate, useDateFormatter } from '../../i18n';
 import { useAccount, useToday } from '../../state';
 import {
+  getLinkProps,
   Icon,
   ListRow,
   MIN_TARGET_SIZE,
   RADII,
   runAction,
   SwipeRow,
+  Text,
   Touchable,
   useRecordColor,
   type SwipeAction,
@@ -28,7 +28,7 @@ function TaskCheckbox({ task }: { task: ListedTask }): ReactNode {
       role="checkbox"
       aria-checked={isDone}
       aria-label={task.title}
-      style={styles.checkbox}
+      style={styles.leading}
       onPress={() => runAction(() => toggleTaskStatus(account, task, today))}
     >
       <Icon name={isDone ? 'checkmark-circle' : 'ellipse-outline'} size={26} colorValue={useRecordColor(task.color)} />
@@ -36,13 +36,23 @@ function TaskCheckbox({ task }: { task: ListedTask }): ReactNode {
   );
 }
 
+function RepeatIcon({ task }: { task: ListedTask }): ReactNode {
+  return (
+    <View style={styles.leading}>
+      <Icon name="repeat-outline" size={24} colorValue={useRecordColor(task.color)} />
+    </View>
+  );
+}
+
 interface TaskRowProps {
   task: ListedTask;
   /** Adds the swipe actions. */
   hasActions?: boolean;
+  /** Shows the date of a task that is not overdue too. */
+  hasDate?: boolean;
 }
 
-export function TaskRow({ task, hasActions }: TaskRowProps): ReactNode {
+export function TaskRow({ task, hasActions, hasDate }: TaskRowProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const { formatDay } = useDateFormatter();
@@ -51,27 +61,36 @@ export function TaskRow({ task, hasActions }: TaskRowProps): ReactNode {
   const isOpen = task.status === 'open';
   const isOverdue = isOpen && task.date < today;
   const details = [
-    isOverdue && t('overdueSince', { day: formatDay(task.date, today) }),
+    hasDate && !isOverdue && formatDay(task.date, today),
     t(`priorityDetail${task.priority}`),
     task.time,
     task.repeat !== 'none' && t(task.repeat),
+    task.notes.trim() !== '' && t('hasNotes'),
   ];
   const rowProps = {
     testID: 'task-row',
     title: task.title,
     titleColor: isOpen ? 'textPrimary' : 'textTertiary',
-    subtitle: details.filter(Boolean).join(' · '),
-    subtitleColor: isOverdue ? 'danger' : 'textSecondary',
-    leadingControl: <TaskCheckbox task={task} />,
-    onPress: () => router.navigate(`/tasks/${task.id}`),
+    subtitle: (
+      <>
+        {isOverdue && (
+          <Text variant="footnote" color="danger">
+            {`${t('overdueSince', { day: formatDay(task.date, today) })} · `}
+          </Text>
+        )}
+        {details.filter(Boolean).join(' · ')}
+      </>
+    ),
+    leadingControl: task.isProjected ? <RepeatIcon task={task} /> : <TaskCheckbox task={task} />,
+    ...getLinkProps(`/tasks/${task.id}${task.isProjected ? '?scope=series' : ''}`),
   } as const;
-  if (!hasActions) return <ListRow {...rowProps} />;
+  if (!hasActions || task.isProjected) return <ListRow {...rowProps} />;
 
   const postponeAction: SwipeAction = {
     icon: 'arrow-forward-circle-outline',
     label: t('moveToTomorrow'),
     shortLabel: tCommon('tomorrow'),
-    onPress: () => runAction(() => postponeTask(account, task)),
+    onPress: () => runAction(() => postponeTask(account, task.id)),
   };
   const deleteAction: SwipeAction = {
     icon: 'trash-outline',
@@ -79,14 +98,14 @@ export function TaskRow({ task, hasActions }: TaskRowProps): ReactNode {
     isDestructive: true,
     onPress: () => runAction(() => requestTaskDeletion(account, task)),
   };
-  const canPostpone = isOpen && task.date !== addDaysToDate(today, 1);
+  const canPostpone = isOpen && task.date <= today;
   return (
     <SwipeRow key={task.id} {...rowProps} actions={canPostpone ? [postponeAction, deleteAction] : [deleteAction]} />
   );
 }
 
 const styles = StyleSheet.create({
-  checkbox: {
+  leading: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',

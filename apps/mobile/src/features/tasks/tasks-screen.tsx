@@ -4,7 +4,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTranslate } from '../../i18n';
 import { useToday } from '../../state';
-import { Column, IconButton, Screen, SegmentedControl, SPACING, TextButton } from '../../ui';
+import {
+  Column,
+  getLinkProps,
+  IconButton,
+  Screen,
+  SegmentedControl,
+  SPACING,
+  TextButton,
+  useIsWideLayout,
+} from '../../ui';
 import { CalendarRevokedBanner } from '../calendar';
 import { CalendarView } from './calendar-view';
 import { DayView } from './day-view';
@@ -16,6 +25,7 @@ export function TasksScreen(): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const today = useToday();
+  const isWide = useIsWideLayout();
   const { view, date = today } = parseTaskRouteParams(useLocalSearchParams());
   const showView = (nextView: TaskView, nextDate = date): void => {
     if (!dateField.isValidSync(nextDate)) return;
@@ -34,11 +44,8 @@ export function TasksScreen(): ReactNode {
       actions={
         <>
           {!includesToday && <TextButton label={tCommon('today')} onPress={() => showView(view, today)} />}
-          <IconButton
-            icon="search-outline"
-            label={tCommon('search')}
-            onPress={() => router.navigate('/search?kind=tasks')}
-          />
+          <IconButton icon="search-outline" label={tCommon('search')} {...getLinkProps('/search?kind=tasks')} />
+          {isWide && <IconButton icon="add" label={t('newTask')} onPress={() => router.navigate('/tasks/new')} />}
         </>
       }
     >

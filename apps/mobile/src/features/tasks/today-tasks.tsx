@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../state';
-import { ErrorNotice, ListGroup, Section, type Action } from '../../ui';
+import { ErrorNotice, getLinkProps, ListGroup, Section, type Action } from '../../ui';
 import { useDueTasks } from './queries';
 import { TaskRow } from './task-row';
 import { useTranslate } from './translations';
@@ -24,10 +23,5 @@ export function DueTasksSection({ title, action }: { title: string; action: Acti
 
 export function TodayTasks(): ReactNode {
   const t = useTranslate();
-  return (
-    <DueTasksSection
-      title={t('forToday')}
-      action={{ label: t('seeAll'), onPress: () => router.navigate('/tasks?view=day') }}
-    />
-  );
+  return <DueTasksSection title={t('forToday')} action={{ label: t('seeAll'), ...getLinkProps('/tasks?view=day') }} />;
 }
