@@ -1,7 +1,7 @@
 import { addDaysToDate, DEFAULT_TIME_ZONE, getDateInTimeZone } from '@libreta/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppRegistry, NativeModules, Platform } from 'react-native';
+import { AppRegistry, NativeModules, PixelRatio, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { fakeNotifications, notificationState } from '../../../../../test/native/fake-notifications';
@@ -82,6 +82,16 @@ describe('reminders', () => {
     await waitFor(() => expect(listScheduledRequests()).toMatchObject([debtRequest]));
   });
 
+  it('schedules a listed reminder again, since a force stop cancels its alarm', async () => {
+    const task = buildTask({ date: getDate(2), time: '10:00' });
+    const identifier = `${task.id}.${getEpochMs(2, '10:00')}`;
+    const content = { title: task.title, body: 'Task for 10:00' };
+    notificationState.scheduledRequests.set(identifier, { identifier, content });
+    await renderWithRecords({ tasks: [task] }, '/more');
+    const expectedRequest = { identifier, trigger: { date: getEpochMs(2, '10:00') } };
+    await waitFor(() => expect(listScheduledRequests()).toMatchObject([expectedRequest]));
+  });
+
   it('asks once, and after a refusal says so in the form', async () => {
     notificationState.grantsOnRequest = false;
     await renderWithRecords({ tasks: [buildTask({ date: getDate(2), time: '10:00' })] }, `/tasks?date=${getDate(2)}`);
@@ -129,21 +139,27 @@ it.each(Object.keys(SESSION_ENDINGS))('leaves no reminder or widget snapshot aft
 });
 
 if (Platform.OS === 'android') {
+  const WIDGET_INFO = { widgetName: 'Tasks', widgetId: 1, height: 180 };
   const listTexts = ({ props, children }) => [props.text ?? [], ...children.map(listTexts)].flat();
   const getDrawnTrees = () => NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0];
   const getDrawnTexts = () => listTexts(getDrawnTrees().light).slice(1);
 
   /** Runs the headless task as Android does at `nowMs`, and returns the texts under the widget's title. */
-  async function runWidgetUpdate(nowMs) {
+  async function runWidgetUpdate(nowMs, height = WIDGET_INFO.height) {
     const registerSpy = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => undefined);
     registerTasksWidget();
     const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(nowMs);
-    await registerSpy.mock.lastCall[1]()({ widgetAction: 'WIDGET_UPDATE', widgetName: 'Tasks', widgetId: 1 });
+    await registerSpy.mock.lastCall[1]()({ widgetAction: 'WIDGET_UPDATE', ...WIDGET_INFO, height });
     nowSpy.mockRestore();
     return getDrawnTexts();
   }
 
   describe('widget', () => {
+    beforeAll(() => {
+      jest.spyOn(NativeModules.AndroidWidget, 'getWidgetInfo').mockResolvedValue([WIDGET_INFO]);
+      jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
+    });
+
     it('asks to sign in when there is no snapshot', async () => {
       expect(await runWidgetUpdate(Date.now())).toEqual(['Sign in to see your tasks.']);
     });
@@ -168,6 +184,7 @@ if (Platform.OS === 'android') {
         light: { props: { ...tapProps, backgroundColor: '#FFFFFF' } },
         dark: { props: { ...tapProps, backgroundColor: '#1A1C19' } },
       });
+      expect(await runWidgetUpdate(getEpochMs(2, '00:01'), 100)).toEqual(['Rent', 'Overdue', 'A', '10:00']);
       expect(await runWidgetUpdate(getEpochMs(14, '00:01'))).toEqual(['Open Libreta to update your tasks.']);
     });
 

@@ -1,4 +1,5 @@
 import type { JSX } from 'react';
+import { PixelRatio } from 'react-native';
 import { FlexWidget, TextWidget, type HexColor } from 'react-native-android-widget';
 import { resolveRecordColor } from '../../ui/theme/record-color';
 import { COLORS, RADII, SPACING, TEXT_VARIANTS, type ColorScheme, type ColorToken } from '../../ui/theme/tokens';
@@ -14,11 +15,20 @@ const WIDGET_FONTS = { regular: 'inter-regular', semibold: 'inter-semibold' };
 const WIDGET_COLORS = COLORS as Record<ColorScheme, Record<ColorToken, HexColor>>;
 const BODY_STYLE = { fontFamily: WIDGET_FONTS.regular, fontSize: TEXT_VARIANTS.secondary.fontSize };
 
+const ROW_GAP = 6;
+
+/** The library draws a bitmap of the widget's size, so a row that does not fit in `heightDp` would be cut in half. */
+function countFittingRows(heightDp: number): number {
+  const lineHeight = TEXT_VARIANTS.secondary.lineHeight * PixelRatio.getFontScale();
+  // The last row may reach into the bottom padding.
+  return Math.max(1, Math.floor((heightDp - SPACING.md - lineHeight) / (ROW_GAP + lineHeight)));
+}
+
 function WidgetTaskRow({ task, colorScheme }: { task: WidgetTask; colorScheme: ColorScheme }): JSX.Element {
   const colors = WIDGET_COLORS[colorScheme];
   const backgroundColor = resolveRecordColor(task.color, colorScheme) as HexColor;
   return (
-    <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center', marginTop: 6 }}>
+    <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center', marginTop: ROW_GAP }}>
       <FlexWidget style={{ width: 10, height: 10, borderRadius: 5, backgroundColor }} />
       <FlexWidget style={{ flex: 1, width: 0, marginHorizontal: SPACING.sm }}>
         <TextWidget
@@ -42,7 +52,13 @@ function WidgetTaskRow({ task, colorScheme }: { task: WidgetTask; colorScheme: C
   );
 }
 
-export function TasksWidget({ day, colorScheme }: { day: WidgetDay; colorScheme: ColorScheme }): JSX.Element {
+interface TasksWidgetProps {
+  day: WidgetDay;
+  colorScheme: ColorScheme;
+  heightDp: number;
+}
+
+export function TasksWidget({ day, colorScheme, heightDp }: TasksWidgetProps): JSX.Element {
   const colors = WIDGET_COLORS[colorScheme];
   const spokenTexts = [day.title, day.message, ...day.tasks.flatMap(({ title, detail }) => [title, detail])];
   return (
@@ -67,7 +83,7 @@ export function TasksWidget({ day, colorScheme }: { day: WidgetDay; colorScheme:
       {day.message && (
         <TextWidget text={day.message} style={{ ...BODY_STYLE, marginTop: SPACING.sm, color: colors.textSecondary }} />
       )}
-      {day.tasks.map((task, index) => (
+      {day.tasks.slice(0, countFittingRows(heightDp)).map((task, index) => (
         <WidgetTaskRow key={index} task={task} colorScheme={colorScheme} />
       ))}
     </FlexWidget>

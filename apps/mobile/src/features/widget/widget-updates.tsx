@@ -1,4 +1,9 @@
-import { registerWidgetTaskHandler, requestWidgetUpdate, type WidgetRepresentation } from 'react-native-android-widget';
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  type WidgetInfo,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
 import { TasksWidget } from './tasks-widget';
 import { readWidgetSnapshot, selectWidgetDay, writeWidgetSnapshot, type WidgetSnapshot } from './widget-snapshot';
 
@@ -7,20 +12,24 @@ const WIDGET_NAME = 'Tasks';
 
 const RENDERING_ACTIONS = ['WIDGET_ADDED', 'WIDGET_UPDATE', 'WIDGET_RESIZED'];
 
-function renderSnapshot(snapshot: WidgetSnapshot | null): WidgetRepresentation {
-  const day = selectWidgetDay(snapshot, Date.now());
-  return { light: <TasksWidget day={day} colorScheme="light" />, dark: <TasksWidget day={day} colorScheme="dark" /> };
+function renderSnapshot(snapshot: WidgetSnapshot | null, { height }: WidgetInfo): WidgetRepresentation {
+  const props = { day: selectWidgetDay(snapshot, Date.now()), heightDp: height };
+  return { light: <TasksWidget {...props} colorScheme="light" />, dark: <TasksWidget {...props} colorScheme="dark" /> };
 }
 
 /** Stores `snapshot`, or removes the stored one for null, and redraws every placed widget. */
 export async function updateWidget(snapshot: WidgetSnapshot | null): Promise<void> {
   await writeWidgetSnapshot(snapshot);
-  await requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: () => renderSnapshot(snapshot) });
+  await requestWidgetUpdate({
+    widgetName: WIDGET_NAME,
+    renderWidget: (widgetInfo) => renderSnapshot(snapshot, widgetInfo),
+  });
 }
 
 /** Android runs the handler without mounting the app, so this must be called at the entry's module scope. */
 export function registerTasksWidget(): void {
-  registerWidgetTaskHandler(async ({ widgetAction, renderWidget }) => {
-    if (RENDERING_ACTIONS.includes(widgetAction)) renderWidget(renderSnapshot(await readWidgetSnapshot()));
+  registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
+    if (!RENDERING_ACTIONS.includes(widgetAction)) return;
+    renderWidget(renderSnapshot(await readWidgetSnapshot(), widgetInfo));
   });
 }
