@@ -2,9 +2,11 @@ import { createApiGroup } from '../support/groups';
 import { buildMovement } from '../support/records';
 import { getMovementRows, pressDialogButton } from './support/actions';
 import { createApiUser, DESKTOP_VIEWPORT, expect, signIn, submitSignIn, test } from './support/fixtures';
+import { activateWithKeyboard, fillWithKeyboard } from './support/keyboard';
 
 const getVisibleElements = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const pressLink = (page, name) => page.getByRole('link', { name, exact: true }).click();
 const selectSegment = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function fillExpense(page, amount, description) {
@@ -54,13 +56,14 @@ test('three users join, split an expense and settle it', async ({ page, user, op
     `${bruno.name} pays you$ 30`,
     `${carla.name} pays you$ 30`,
   ]);
+  await expect(page.getByTestId('group-totals')).toHaveText('The group spent$ 90Your share$ 30');
   await expect(carlaPage.getByTestId('entry-row')).toContainText('You owe$ 30');
 
-  await pressButton(page, 'Group settings');
-  await pressButton(page, /^Payment alias/);
+  await pressLink(page, 'Group settings');
+  await pressLink(page, /^Payment alias/);
   await page.getByLabel('Alias, CBU or CVU').fill('ana.mate.mp');
   await pressButton(page, 'Save');
-  await pressButton(brunoPage, 'Settle up');
+  await pressLink(brunoPage, 'Settle up');
   await brunoPage.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await pressButton(brunoPage, 'Copy alias: ana.mate.mp');
   await expect.poll(() => brunoPage.evaluate('navigator.clipboard.readText()')).toBe('ana.mate.mp');
@@ -110,7 +113,7 @@ test('a group stays readable offline, a draft survives, and a concurrent edit is
   await pressButton(page, /^Save expense/);
   await expect(page.getByTestId('entry-row').filter({ hasText: 'Taxi' })).toContainText('You lent$ 66.66');
 
-  await pressButton(page, /^Dinner/);
+  await pressLink(page, /^Dinner/);
   await fillExpense(page, '120', 'Dinner');
   await owner.requestBody('PUT', `${group.path}/expenses/${expense.id}`, {
     ...expense,
@@ -127,32 +130,93 @@ test('a share counts as spending while the rest shows as owed on the Dashboard',
   await group.addExpense(group.memberIds[0], 60_000_000, group.memberIds, { description: 'Rent' });
   await page.setViewportSize(DESKTOP_VIEWPORT);
   await signIn(page, user, '/groups');
-  await pressButton(page, 'Group settings');
+  await pressLink(page, 'Group settings');
   await page.getByRole('switch', { name: /My share counts/ }).click();
   await page.getByRole('link', { name: 'Home' }).click();
   await expect(getVisibleElements(page, 'balance')).toHaveText('−$ 300,000');
   await expect(getVisibleElements(page, 'group-row')).toContainText('+$ 300,000');
 
   await getMovementRows(page).click();
-  await pressButton(page, 'Group settings');
+  await pressLink(page, 'Group settings');
   await pressButton(page, 'Delete group');
   await pressDialogButton(page, 'Delete “Flat”?', 'Delete group');
   await expect(page.getByRole('heading', { name: 'No groups yet' })).toBeVisible();
   await expect(page).toHaveURL('/groups');
 });
 
-test('a group chosen beside the list loads its older entries while scrolling', async ({ page, user }) => {
+test('a group chosen beside the list loads its older entries while scrolling, and search finds them', async ({
+  page,
+  user,
+}) => {
   const group = await createApiGroup(user, ['Bruno'], 'Flat');
   await group.addExpense(group.memberIds[0], 100, group.memberIds, { description: 'Oldest' });
   await Promise.all(Array.from({ length: 55 }, () => group.addExpense(group.memberIds[0], 100)));
   await page.setViewportSize(DESKTOP_VIEWPORT);
   await signIn(page, user, (await createApiGroup(user)).path);
-  await pressButton(page, /^Flat/);
+  await pressLink(page, /^Flat/);
   await getVisibleElements(page, 'entry-row').first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3_000);
     await expect(page.getByText('Oldest')).toBeVisible({ timeout: 300 });
   }).toPass();
+
+  await page.keyboard.press('ControlOrMeta+k');
+  await page.getByRole('searchbox').fill('ÓLDEST');
+  await pressLink(page, /^Oldest/);
+  await expect(page.getByLabel('Description')).toHaveValue('Oldest');
+});
+
+test('each start requests the groups once, and a group that is deleted meanwhile keeps the draft', async ({
+  page,
+  user,
+}) => {
+  const owner = await createApiUser('Ana');
+  const group = await createApiGroup(owner, [user]);
+  let listRequestCount = 0;
+  page.on('request', (request) => request.url().endsWith('/groups') && listRequestCount++);
+  for (const startApp of [() => signIn(page, user, group.path), () => page.reload()]) {
+    listRequestCount = 0;
+    await Promise.all([page.waitForResponse('**/groups'), page.waitForRequest(/groupsVersion=\d/), startApp()]);
+    await expect(page.getByText('No expenses yet')).toBeVisible();
+    expect(listRequestCount).toBe(1);
+  }
+
+  await pressButton(page, 'Add expense');
+  await fillExpense(page, '100', 'Taxi');
+  await owner.requestBody('DELETE', group.path);
+  await expect(page.getByText('This group is not available')).toBeAttached();
+  await pressButton(page, /^Save expense/);
+  await expect(page.getByText('This group was deleted, or you are no longer a member.')).toBeVisible();
+  await expect(page.getByLabel('Description')).toHaveValue('Taxi');
+});
+
+test('guests, an uneven expense and its payment are added by keyboard', async ({ page, user }) => {
+  const activateControl = (role, name) => activateWithKeyboard(page.getByRole(role, { name }));
+  await signIn(page, user, (await createApiGroup(user)).path);
+  await activateControl('button', 'Add a guest');
+  await fillWithKeyboard(page.getByLabel('Name'), 'Bruno');
+  await activateControl('button', 'Save and add another');
+  await expect(page.getByText('Added: Bruno')).toBeVisible();
+  await expect(page.getByText(/^Add what someone paid/)).toBeAttached();
+  await page.keyboard.type('bruno\n');
+  await expect(page.getByText(/^Someone in the group has that name/)).toBeVisible();
+  await fillWithKeyboard(page.getByLabel('Name'), 'Carla\n');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await activateControl('button', 'Add expense');
+  await fillWithKeyboard(page.getByLabel('Amount', { exact: true }), '100');
+  await fillWithKeyboard(page.getByLabel('Description'), 'Gas');
+  await activateControl('radio', 'Exact amounts');
+  await fillWithKeyboard(page.getByLabel('Share: Carla'), '50');
+  await activateControl('button', 'Split the rest');
+  await activateControl('button', 'Save expense');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await activateControl('link', 'Settle up');
+  await activateControl('button', 'Record payment: Bruno');
+  await fillWithKeyboard(page.getByLabel('Amount', { exact: true }), '30');
+  await expect(page.getByText('This is $ 5 more than what is owed.')).toBeVisible();
+  await fillWithKeyboard(page.getByLabel('Amount', { exact: true }), '20\n');
+  await expect(page.getByTestId('transfer-row')).toHaveText(['Carla pays you$ 50', 'Bruno pays you$ 5']);
 });
 
 test('deleting the account signs out every device and leaves nothing on any', async ({ page, user, openDevice }) => {

@@ -1,19 +1,9 @@
-import { RECORD_COLORS, type Currency, type GroupSummary } from '@libreta/domain';
-import { router } from 'expo-router';
+import { RECORD_COLORS, type GroupSummary } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AmountText, IconTile, ListRow, useColors } from '../../ui';
+import { getLinkProps, IconTile, ListRow, useColors } from '../../ui';
+import { getOwnNetKey, NetAmount } from './net-amount';
 import { useTranslate } from './translations';
-
-export function getOwnNetKey(netMinor: number): 'youAreOwed' | 'youOwe' | 'settledUp' {
-  return netMinor > 0 ? 'youAreOwed' : netMinor < 0 ? 'youOwe' : 'settledUp';
-}
-
-export function NetAmount({ netMinor, currency }: { netMinor: number; currency: Currency }): ReactNode {
-  return (
-    <AmountText hasPlusSign amountMinor={netMinor} currency={currency} color={netMinor > 0 ? 'success' : undefined} />
-  );
-}
 
 interface GroupRowProps {
   group: GroupSummary;
@@ -34,7 +24,7 @@ export function GroupRow({ group, isSelected, onPress }: GroupRowProps): ReactNo
         subtitle={useTranslate()(getOwnNetKey(netMinor))}
         leading={<IconTile icon="people-outline" color={RECORD_COLORS.teal.light} />}
         value={netMinor !== 0 && <NetAmount netMinor={netMinor} currency={currency} />}
-        onPress={onPress ?? (() => router.navigate(`/groups/${id}`))}
+        {...(onPress ? { onPress } : getLinkProps(`/groups/${id}`))}
       />
     </View>
   );

@@ -1,14 +1,39 @@
-import type { GroupSummary } from '@libreta/domain';
+import { sumByCurrency, type GroupSummary } from '@libreta/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, defineStyles, EmptyState, IconButton, PagedList, Screen, TextButton, useIsWideLayout } from '../../ui';
+import {
+  Button,
+  CurrencyTotals,
+  defineStyles,
+  EmptyState,
+  getLinkProps,
+  IconButton,
+  PagedList,
+  Screen,
+  TextButton,
+  useIsWideLayout,
+} from '../../ui';
 import { GroupPane } from './detail/group-pane';
 import { GroupRow } from './group-row';
 import { StaleDataNotice } from './load-states';
+import { getOwnNetKey } from './net-amount';
 import { useGroups } from './server-data/queries';
 import type { ServerQuery } from './server-data/use-server-pages';
 import { useTranslate } from './translations';
+
+function OverallBalance({ groups }: { groups: GroupSummary[] }): ReactNode {
+  const t = useTranslate();
+  const totals = (['youAreOwed', 'youOwe'] as const).map((netKey) => ({
+    label: t(netKey),
+    amounts: sumByCurrency(
+      groups
+        .filter(({ netMinor }) => getOwnNetKey(netMinor) === netKey)
+        .map(({ currency, netMinor }) => ({ currency, amountMinor: Math.abs(netMinor) })),
+    ),
+  }));
+  return <CurrencyTotals totals={totals} />;
+}
 
 function GroupListPane({ query, selectedId }: { query: ServerQuery<GroupSummary[]>; selectedId?: string }): ReactNode {
   const t = useTranslate();
@@ -20,17 +45,26 @@ function GroupListPane({ query, selectedId }: { query: ServerQuery<GroupSummary[
       {selectedId && <IconButton icon="add" label={t('newGroup')} onPress={openNewGroup} />}
     </>
   );
+  const openGroups = query.data?.filter(({ netMinor }) => netMinor !== 0) ?? [];
+  // Beside a group, that group's pane shows the notice.
+  const hasNotice = Boolean(query.refreshError) && !selectedId;
+  const header = (hasNotice || openGroups.length > 1) && (
+    <>
+      {hasNotice && <StaleDataNotice query={query} />}
+      {openGroups.length > 1 && <OverallBalance groups={openGroups} />}
+    </>
+  );
   return (
     <Screen title={t('title')} level="tab" isScrollable={false} actions={actions}>
       <PagedList
         query={query}
-        header={Boolean(query.refreshError) && !selectedId && <StaleDataNotice query={query} />}
+        header={header}
         renderRow={(group) => <GroupRow group={group} isSelected={group.id === selectedId} />}
         emptyState={
           <EmptyState icon="people-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
             <Button label={t('createGroup')} onPress={openNewGroup} />
             <Button label={t('joinWithCode')} variant="secondary" onPress={openJoin} />
-            <TextButton label={t('importFromSplitwise')} onPress={() => router.push('/data/splitwise')} />
+            <TextButton label={t('importFromSplitwise')} {...getLinkProps('/data/splitwise')} />
           </EmptyState>
         }
       />

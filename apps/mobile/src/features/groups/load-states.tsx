@@ -25,7 +25,7 @@ export function UnloadedGroupScreen({ query }: { query: ServerQuery<GroupDetail>
     <Screen title={t('group')} level="section">
       {getErrorCode(query.error) === 'group_not_found' ? (
         <EmptyState icon="people-outline" title={t('missingTitle')} message={t('missingMessage')}>
-          <Button label={t('seeGroups')} onPress={() => router.dismissTo('/groups')} />
+          <Button label={t('seeGroups')} variant="secondary" onPress={() => router.dismissTo('/groups')} />
         </EmptyState>
       ) : (
         <QueryView query={query}>{() => null}</QueryView>

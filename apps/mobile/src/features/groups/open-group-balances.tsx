@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
-import { ListGroup, Section } from '../../ui';
+import { getLinkProps, ListGroup, Section } from '../../ui';
 import { GroupRow } from './group-row';
 import { useGroups } from './server-data/queries';
 import { useTranslate } from './translations';
@@ -15,7 +14,7 @@ export function OpenGroupBalances(): ReactNode {
   const openGroups = useGroups().data?.filter(({ netMinor }) => netMinor !== 0) ?? [];
   if (openGroups.length === 0) return null;
   return (
-    <Section title={t('title')} action={{ label: tCommon('seeAll'), onPress: () => router.navigate('/groups') }}>
+    <Section title={t('title')} action={{ label: tCommon('seeAll'), ...getLinkProps('/groups') }}>
       <ListGroup>
         {openGroups.slice(0, MAX_ROW_COUNT).map((group) => (
           <GroupRow key={group.id} group={group} />

@@ -1,9 +1,10 @@
 import { getDateInTimeZone, type GroupActivity, type GroupDetail } from '@libreta/domain';
 import { format } from 'date-fns/format';
 import { useCallback, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatMoney, useDateFormatter } from '../../../i18n';
 import { usePreferences, useToday } from '../../../state';
-import { IconTile, ListRow, MissingState, PagedList, Screen, Text, type IconName } from '../../../ui';
+import { Column, IconTile, MissingState, PagedList, Row, Screen, SPACING, Text, type IconName } from '../../../ui';
 import { StaleDataNotice, UnloadedGroupScreen, useRouteGroup } from '../load-states';
 import { getMemberName } from '../members';
 import { useGroupActivities } from '../server-data/queries';
@@ -30,18 +31,17 @@ function ActivityRow({ group, activity }: { group: GroupDetail; activity: GroupA
     count: details.entryCount ?? 0,
   };
   const changes = details.changedFields?.map((field) => t(field, values)).join(', ') ?? '';
+  // Not a `ListRow`, whose line limit would cut the amount off the end of a long sentence.
   return (
-    <ListRow
-      testID="activity-row"
-      title={getMemberName(group, activity.actorMemberId)}
-      subtitle={t(activity.kind, { ...values, changes })}
-      leading={<IconTile icon={getActivityIcon(activity)} />}
-      value={
-        <Text variant="footnote" color="textSecondary">
-          {format(activity.createdAt, 'HH:mm')}
+    <Row accessible testID="activity-row" gap="md" style={styles.row}>
+      <IconTile icon={getActivityIcon(activity)} />
+      <Column isFlexible>
+        <Text variant="footnote" weight="semibold" color="textSecondary">
+          {`${getMemberName(group, activity.actorMemberId)} · ${format(activity.createdAt, 'HH:mm')}`}
         </Text>
-      }
-    />
+        <Text variant="secondary">{t(activity.kind, { ...values, changes })}</Text>
+      </Column>
+    </Row>
   );
 }
 
@@ -76,3 +76,7 @@ export function ActivityScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -6,15 +6,14 @@ import {
   type GroupEntry,
   type Transfer,
 } from '@libreta/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../i18n';
 import { useAccount } from '../../../state';
-import { AmountText, Column, confirmDestructiveAction, IconTile, ListRow, runAction, Text } from '../../../ui';
+import { AmountText, confirmDestructiveAction, getLinkProps, IconTile, ListRow, runAction } from '../../../ui';
 import { describeTransfer, getMemberName } from '../members';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
+import { CaptionedValue } from './captioned-value';
 
 interface EntryRowProps {
   group: GroupDetail;
@@ -58,10 +57,7 @@ function ExpenseRow({ group, entry }: EntryRowProps): ReactNode {
       })}
       leading={<IconTile icon="receipt-outline" />}
       value={
-        <Column style={styles.effect}>
-          <Text variant="caption" color="textSecondary">
-            {t(effectMinor ? (effectMinor > 0 ? 'youLent' : 'youOwe') : neutralKey)}
-          </Text>
+        <CaptionedValue caption={t(effectMinor ? (effectMinor > 0 ? 'youLent' : 'youOwe') : neutralKey)}>
           {effectMinor ? (
             <AmountText
               amountMinor={Math.abs(effectMinor)}
@@ -69,9 +65,9 @@ function ExpenseRow({ group, entry }: EntryRowProps): ReactNode {
               color={effectMinor > 0 ? 'success' : undefined}
             />
           ) : null}
-        </Column>
+        </CaptionedValue>
       }
-      onPress={() => router.push(`/groups/${group.id}/expenses/${entry.id}`)}
+      {...getLinkProps(`/groups/${group.id}/expenses/${entry.id}`)}
     />
   );
 }
@@ -80,5 +76,3 @@ export function EntryRow(props: EntryRowProps): ReactNode {
   const transfer = getEntryTransfer(props.entry);
   return transfer ? <PaymentRow {...props} transfer={transfer} /> : <ExpenseRow {...props} />;
 }
-
-const styles = StyleSheet.create({ effect: { alignItems: 'flex-end', marginLeft: 'auto' } });

@@ -1,6 +1,6 @@
 import type { GroupDetail, GroupEntry } from '@libreta/domain';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../../i18n';
 import { useToday } from '../../../state';
@@ -8,6 +8,7 @@ import {
   Button,
   Column,
   EmptyState,
+  getLinkProps,
   IconButton,
   LargeAmount,
   PagedList,
@@ -16,12 +17,14 @@ import {
   SegmentedControl,
   Text,
 } from '../../../ui';
-import { getOwnNetKey } from '../group-row';
 import { StaleDataNotice, UnloadedGroupScreen } from '../load-states';
+import { getOwnNetKey } from '../net-amount';
 import { useGroup, useGroupEntries } from '../server-data/queries';
+import type { ServerQuery } from '../server-data/use-server-pages';
 import { useTranslate } from '../translations';
+import { BalanceList } from './balance-list';
 import { EntryRow } from './entry-row';
-import { BalanceList, MemberList } from './member-lists';
+import { MemberList } from './member-list';
 
 const SECTIONS = ['expenses', 'balances', 'members'] as const;
 const NO_ENTRIES: GroupEntry[] = [];
@@ -58,7 +61,7 @@ function GroupHeader({ group }: { group: GroupDetail }): ReactNode {
           label={t('settleUp')}
           variant="secondary"
           containerStyle={styles.button}
-          onPress={() => router.push(`/groups/${id}/settlement`)}
+          {...getLinkProps(`/groups/${id}/settlement`)}
         />
       </Row>
     </>
@@ -91,11 +94,12 @@ function NoEntriesState({ group }: { group: GroupDetail }): ReactNode {
 /** What each section draws when it lists no entries. One list serves all three, so the header keeps its focus. */
 const SECTION_BODIES = { expenses: NoEntriesState, balances: BalanceList, members: MemberList };
 
-function GroupSections({ group, notice }: { group: GroupDetail; notice: ReactNode }): ReactNode {
+function GroupSections({ group, groupQuery }: { group: GroupDetail; groupQuery: ServerQuery<GroupDetail> }): ReactNode {
   const t = useTranslate();
   const today = useToday();
   const { formatDay } = useDateFormatter();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('expenses');
+  const parameters = useLocalSearchParams();
+  const section = SECTIONS.find((candidate) => candidate === parameters.section) ?? 'expenses';
   const entriesQuery = useGroupEntries(group.id);
   const SectionBody = SECTION_BODIES[section];
   return (
@@ -107,13 +111,13 @@ function GroupSections({ group, notice }: { group: GroupDetail; notice: ReactNod
       emptyState={<SectionBody group={group} />}
       header={
         <>
-          {notice}
+          <StaleDataNotice query={groupQuery.refreshError ? groupQuery : entriesQuery} />
           <GroupHeader group={group} />
           <SegmentedControl
             label={t('group')}
             options={SECTIONS.map((value) => ({ value, label: t(value) }))}
             value={section}
-            onChange={setSection}
+            onChange={(nextSection) => router.setParams({ section: nextSection })}
           />
         </>
       }
@@ -132,16 +136,12 @@ export function GroupPane({ groupId }: { groupId: string }): ReactNode {
         label={t('invite')}
         onPress={() => router.push(`/groups/${groupId}/invite`)}
       />
-      <IconButton
-        icon="settings-outline"
-        label={t('settings')}
-        onPress={() => router.push(`/groups/${groupId}/settings`)}
-      />
+      <IconButton icon="settings-outline" label={t('settings')} {...getLinkProps(`/groups/${groupId}/settings`)} />
     </>
   );
   return (
     <Screen title={query.data.name} level="section" isScrollable={false} actions={actions}>
-      <GroupSections group={query.data} notice={<StaleDataNotice query={query} />} />
+      <GroupSections group={query.data} groupQuery={query} />
     </Screen>
   );
 }

@@ -1,33 +1,31 @@
 import type { GroupDetail, MembershipChanges } from '@libreta/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../../state';
-import {
-  Button,
-  confirmDestructiveAction,
-  Icon,
-  ListGroup,
-  ListRow,
-  runAction,
-  Screen,
-  Section,
-  SelectRow,
-  showToast,
-  SwitchRow,
-} from '../../../ui';
+import { getLinkProps, Icon, ListGroup, ListRow, runAction, Screen, Section, SelectRow, SwitchRow } from '../../../ui';
 import { toCategoryOption, useCategories, useCategory } from '../../categories';
 import { StaleDataNotice, UnloadedGroupScreen, useRouteGroup } from '../load-states';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
+import { ExitButtons } from './exit-buttons';
 
 function MembershipSettings({ group }: { group: GroupDetail }): ReactNode {
   const t = useTranslate();
   const account = useAccount();
-  const { paymentAlias, countsShareAsSpending, shareCategoryId } = group.membership;
+  // Shown from the tap until the server refuses it or a later revision of the group arrives.
+  const [pendingState, setPendingState] = useState<Pick<GroupDetail, 'revision' | 'membership'>>();
+  const { membership } = pendingState?.revision === group.revision ? pendingState : group;
+  const { paymentAlias, countsShareAsSpending, shareCategoryId } = membership;
   const expenseCategories = useCategories().data?.filter(({ kind }) => kind === 'expense') ?? [];
   const shareCategory = useCategory(shareCategoryId);
-  const updateMembership = (changes: MembershipChanges): void =>
-    runAction(() => sendGroupWrite(account, 'PATCH', `/groups/${group.id}/membership`, changes));
+  const updateMembership = (changes: MembershipChanges): void => {
+    setPendingState({ revision: group.revision, membership: { ...membership, ...changes } });
+    runAction(() =>
+      sendGroupWrite(account, 'PATCH', `/groups/${group.id}/membership`, changes).catch((error: unknown) => {
+        setPendingState(undefined);
+        throw error;
+      }),
+    );
+  };
   return (
     <ListGroup>
       <ListRow
@@ -35,7 +33,7 @@ function MembershipSettings({ group }: { group: GroupDetail }): ReactNode {
         title={t('paymentAlias')}
         subtitle={paymentAlias || t('aliasHint')}
         leading={<Icon name="card-outline" />}
-        onPress={() => router.push(`/groups/${group.id}/alias`)}
+        {...getLinkProps(`/groups/${group.id}/alias`)}
       />
       <SwitchRow
         icon="pie-chart-outline"
@@ -57,33 +55,6 @@ function MembershipSettings({ group }: { group: GroupDetail }): ReactNode {
   );
 }
 
-function ExitButtons({ group }: { group: GroupDetail }): ReactNode {
-  const t = useTranslate();
-  const account = useAccount();
-  const { id, name, members, membership, netMinor, settlement } = group;
-  const confirmAndExit = async (action: 'leave' | 'deleteGroup', message: string, path: string): Promise<void> => {
-    if (!(await confirmDestructiveAction({ title: t(`${action}Title`, { name }), message, confirmLabel: t(action) })))
-      return;
-    runAction(() => sendGroupWrite(account, 'DELETE', path).then(() => router.dismissTo('/groups')));
-  };
-  const leaveGroup = (): void => {
-    if (netMinor !== 0) showToast(t('leaveWithBalance'));
-    else void confirmAndExit('leave', t('leaveMessage'), `/groups/${id}/members/${membership.memberId}`);
-  };
-  const deleteGroup = (): void => {
-    const warning = settlement.length > 0 ? `${t('openBalancesWarning')} ` : '';
-    void confirmAndExit('deleteGroup', warning + t('deleteGroupMessage'), `/groups/${id}`);
-  };
-  return (
-    <>
-      {members.filter(({ userId }) => userId).length > 1 && (
-        <Button label={t('leave')} variant="secondary" onPress={leaveGroup} />
-      )}
-      {membership.role === 'owner' && <Button label={t('deleteGroup')} variant="destructive" onPress={deleteGroup} />}
-    </>
-  );
-}
-
 export function GroupSettingsScreen(): ReactNode {
   const t = useTranslate();
   const query = useRouteGroup();
@@ -98,14 +69,14 @@ export function GroupSettingsScreen(): ReactNode {
           title={t('rename')}
           subtitle={group.name}
           leading={<Icon name="create-outline" />}
-          onPress={() => router.push(`/groups/${group.id}/rename`)}
+          {...getLinkProps(`/groups/${group.id}/rename`)}
         />
         <ListRow
           hasChevron
           title={t('activity')}
           subtitle={t('activityHint')}
           leading={<Icon name="time-outline" />}
-          onPress={() => router.push(`/groups/${group.id}/activity`)}
+          {...getLinkProps(`/groups/${group.id}/activity`)}
         />
       </ListGroup>
       <Section title={t('membership')}>

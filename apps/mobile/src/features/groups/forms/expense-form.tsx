@@ -12,7 +12,7 @@ import {
 } from '@libreta/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { formatMoney, useCommonTranslate } from '../../../i18n';
+import { formatLabelWithAmount, formatMoney, useCommonTranslate } from '../../../i18n';
 import { useAccount, useRecordId, useToday, type Account } from '../../../state';
 import {
   AmountInput,
@@ -106,7 +106,7 @@ function ExpenseForm({ group, expense }: { group: GroupDetail; expense?: GroupEn
     <FormScreen
       form={form}
       title={t(expense ? 'editExpense' : 'newExpense')}
-      submitLabel={amountMinor ? `${t('saveExpense')} · ${formatMoney(amountMinor, group.currency)}` : t('saveExpense')}
+      submitLabel={formatLabelWithAmount(t('saveExpense'), amountMinor, group.currency)}
       onDelete={expense && confirmAndDelete}
     >
       <OfflineNotice formError={form.error} />

@@ -1,18 +1,9 @@
 import { formatJoinCode, type GroupDetail } from '@libreta/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { browserPage } from '../../../platform/browser-page';
 import { useAccount } from '../../../state';
-import {
-  Button,
-  Card,
-  confirmDestructiveAction,
-  ErrorNotice,
-  ModalScreen,
-  Notice,
-  Text,
-  TextButton,
-} from '../../../ui';
+import { Button, Card, confirmDestructiveAction, ModalScreen, runAction, Text, TextButton } from '../../../ui';
 import { GroupFormLoader } from '../load-states';
 import { sendGroupWrite } from '../server-data/mutations';
 import { copyText, shareOrCopyText } from '../text-sharing';
@@ -21,15 +12,8 @@ import { useTranslate } from '../translations';
 function Invitation({ group }: { group: GroupDetail }): ReactNode {
   const t = useTranslate();
   const account = useAccount();
-  // A toast would be hidden behind this modal.
-  const [outcome, setOutcome] = useState<{ isCopied?: boolean; error?: unknown }>({});
   const link = `${browserPage?.getUrl().origin ?? account.services.serverUrl}/join/${group.joinCode}`;
-  const reportCopied = (): void => setOutcome({ isCopied: true });
-  const runInvitationAction = (action: () => Promise<unknown>): void => {
-    setOutcome({});
-    action().catch((error: unknown) => setOutcome({ error }));
-  };
-  const shareLink = (): Promise<void> => shareOrCopyText(t('invitationText', { name: group.name, link }), reportCopied);
+  const shareLink = (): Promise<void> => shareOrCopyText(t('invitationText', { name: group.name, link }));
   const replaceCode = async (): Promise<unknown> =>
     (await confirmDestructiveAction({
       title: t('replaceCodeTitle'),
@@ -50,17 +34,15 @@ function Invitation({ group }: { group: GroupDetail }): ReactNode {
           {link}
         </Text>
       </Card>
-      <Button label={t('shareLink')} icon="share-outline" onPress={() => runInvitationAction(shareLink)} />
+      <Button label={t('shareLink')} icon="share-outline" onPress={() => runAction(shareLink)} />
       <Button
         label={t('copyLink')}
         icon="copy-outline"
         variant="secondary"
-        onPress={() => runInvitationAction(() => copyText(link, reportCopied))}
+        onPress={() => runAction(() => copyText(link))}
       />
-      {outcome.isCopied && <Notice message={t('copied')} />}
-      <ErrorNotice error={outcome.error} />
       {group.membership.role === 'owner' && (
-        <TextButton label={t('replaceCode')} onPress={() => runInvitationAction(replaceCode)} />
+        <TextButton label={t('replaceCode')} onPress={() => runAction(replaceCode)} />
       )}
     </ModalScreen>
   );

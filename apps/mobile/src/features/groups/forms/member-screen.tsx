@@ -1,4 +1,4 @@
-import { guestNameSchema, type GroupDetail, type GroupMember } from '@libreta/domain';
+import type { GroupDetail, GroupMember } from '@libreta/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { translateError, useCommonTranslate } from '../../../i18n';
@@ -16,11 +16,12 @@ import {
   TextField,
   useForm,
 } from '../../../ui';
-import { NetAmount } from '../group-row';
 import { useRouteGroup } from '../load-states';
 import { MemberTile } from '../members';
+import { NetAmount } from '../net-amount';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
+import { createGuestNameSchema } from './guest-name-schema';
 
 function MemberForm({ group, member }: { group: GroupDetail; member: GroupMember }): ReactNode {
   const t = useTranslate();
@@ -28,7 +29,7 @@ function MemberForm({ group, member }: { group: GroupDetail; member: GroupMember
   const account = useAccount();
   const memberPath = `/groups/${group.id}/members/${member.id}`;
   const form = useForm({
-    schema: guestNameSchema,
+    schema: createGuestNameSchema(group, member.id),
     initialValues: { guestName: member.name },
     onSubmit: (values) => sendGroupWrite(account, 'PATCH', memberPath, values),
   });

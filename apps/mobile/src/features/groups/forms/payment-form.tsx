@@ -9,19 +9,9 @@ import {
 } from '@libreta/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { formatMoney, useCommonTranslate } from '../../../i18n';
+import { formatLabelWithAmount, formatMoney, useCommonTranslate } from '../../../i18n';
 import { useAccount, useRecordId, useToday } from '../../../state';
-import {
-  AmountInput,
-  DateRow,
-  FormScreen,
-  ListGroup,
-  Notice,
-  runAction,
-  SelectRow,
-  showToast,
-  useForm,
-} from '../../../ui';
+import { AmountInput, DateRow, FormScreen, ListGroup, Notice, SelectRow, showUndoToast, useForm } from '../../../ui';
 import { GroupFormLoader } from '../load-states';
 import { toMemberOption } from '../members';
 import { sendGroupWrite } from '../server-data/mutations';
@@ -48,28 +38,25 @@ function PaymentForm({ group }: { group: GroupDetail }): ReactNode {
     ? toAmountDraft(Math.min(requestedTransfer.amountMinor, MAX_AMOUNT_MINOR))
     : '';
   const paymentsPath = `/groups/${group.id}/payments`;
-  const undoPayment = (): void => runAction(() => sendGroupWrite(account, 'DELETE', `${paymentsPath}/${id}`));
   const form = useForm({
     schema: paymentFormSchema,
     initialValues: { fromMemberId, toMemberId, amount: initialAmount, date: today },
     async onSubmit({ amount, ...values }) {
       await sendGroupWrite(account, 'POST', paymentsPath, { ...values, id, amountMinor: parseAmountOrZero(amount) });
       setIsRecorded(true);
-      showToast(t('paymentRecorded'), { label: tCommon('undo'), onPress: undoPayment });
+      showUndoToast(t('paymentRecorded'), () => sendGroupWrite(account, 'DELETE', `${paymentsPath}/${id}`));
     },
   });
 
   const amountMinor = parseAmountOrZero(form.values.amount);
-  const remainingMinor = (findTransfer(settlement, form.values)?.amountMinor ?? 0) - amountMinor;
+  const transfer = findTransfer(settlement, form.values);
+  // Once the payment is stored, the settlement that arrives has it deducted already.
+  const remainingMinor = transfer && !form.isSubmitting && !isRecorded ? transfer.amountMinor - amountMinor : 0;
   const memberOptions = members.map((member) => toMemberOption(group, member));
   const isTransferOutdated = Boolean(parameters.to) && !requestedTransfer && !form.isSubmitting && !isRecorded;
   const title = t('recordPayment');
   return (
-    <FormScreen
-      form={form}
-      title={title}
-      submitLabel={amountMinor ? `${title} · ${formatMoney(amountMinor, currency)}` : title}
-    >
+    <FormScreen form={form} title={title} submitLabel={formatLabelWithAmount(title, amountMinor, currency)}>
       <OfflineNotice formError={form.error} />
       <AmountInput autoFocus={!parameters.to} currency={currency} {...form.getFieldProps('amount')} />
       <ListGroup>
@@ -88,6 +75,9 @@ function PaymentForm({ group }: { group: GroupDetail }): ReactNode {
         <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />
       </ListGroup>
       {remainingMinor > 0 && <Notice message={t('stillOwed', { amount: formatMoney(remainingMinor, currency) })} />}
+      {remainingMinor < 0 && (
+        <Notice tone="warning" message={t('overpaid', { amount: formatMoney(-remainingMinor, currency) })} />
+      )}
       {isTransferOutdated && <Notice tone="warning" message={t('transferGone')} />}
     </FormScreen>
   );

@@ -1,7 +1,9 @@
 import {
+  computeSplitRemainder,
   findSplitErrorCode,
   parseAmount,
   parseAmountOrZero,
+  splitAmountEqually,
   toAmountDraft,
   type GroupEntry,
   type NamedMember,
@@ -41,6 +43,22 @@ export function toSplit(draft: SplitDraft, amountMinor: number, members: readonl
     return value > 0 ? [{ memberId, [splitMode === 'exact' ? 'shareMinor' : 'basisPoints']: value }] : [];
   });
   return { amountMinor, splitMode, participants };
+}
+
+/** Divides what `split` leaves unassigned equally among the empty fields. Returns null when there is nothing to do. */
+export function distributeRemainder(
+  draft: SplitDraft,
+  split: Split,
+  members: readonly NamedMember[],
+): SplitDraft | null {
+  const { splitMode } = draft;
+  const remainder = computeSplitRemainder(split);
+  if (splitMode === 'equal' || remainder <= 0) return null;
+  const unassignedMembers = members.filter(({ id }) => !draft[splitMode][id]);
+  if (unassignedMembers.length === 0) return null;
+  const values = splitAmountEqually(remainder, unassignedMembers.length);
+  const texts = Object.fromEntries(unassignedMembers.map(({ id }, index) => [id, toAmountDraft(values[index] ?? 0)]));
+  return { ...draft, [splitMode]: { ...draft[splitMode], ...texts } };
 }
 
 /** Empty text and zero are valid here: they leave the member out. */

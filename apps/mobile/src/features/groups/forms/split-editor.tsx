@@ -8,52 +8,34 @@ import {
   type Split,
 } from '@libreta/domain';
 import type { ReactNode } from 'react';
-import { formatMoney, formatNumber, translateError } from '../../../i18n';
+import { StyleSheet } from 'react-native';
+import { formatMoney, formatNumber, useCommonTranslate } from '../../../i18n';
 import {
   Column,
-  defineStyles,
   Icon,
   ListGroup,
   ListRow,
   MIN_TARGET_SIZE,
-  PlainInput,
-  RADII,
   Row,
   SegmentedControl,
-  SPACING,
   Text,
   TextButton,
-  useAmountInputProps,
   type FieldProps,
 } from '../../../ui';
 import { getMemberLabel } from '../members';
 import { useTranslate } from '../translations';
-import { findShareTextErrorCode, type SplitDraft } from './split-draft';
-
-/** Longer text is drawn smaller, so that the largest amount fits the input. */
-const MAX_FULL_SIZE_LENGTH = 10;
-
-function ShareInput({ label, unit, ...field }: FieldProps<string> & { label: string; unit: string }): ReactNode {
-  const styles = useStyles();
-  const inputProps = useAmountInputProps(field);
-  return (
-    <PlainInput
-      {...inputProps}
-      label={label}
-      placeholder={unit}
-      style={[styles.input, inputProps.value.length > MAX_FULL_SIZE_LENGTH && styles.compactInput]}
-    />
-  );
-}
+import { ShareRow } from './share-row';
+import { distributeRemainder, type SplitDraft } from './split-draft';
 
 function SplitStatus({ split, group }: { split: Split; group: GroupDetail }): ReactNode {
   const t = useTranslate();
+  const tCommon = useCommonTranslate();
   const remainder = computeSplitRemainder(split);
   const magnitude = Math.abs(remainder);
   const amount =
     split.splitMode === 'exact'
       ? formatMoney(magnitude, group.currency)
-      : `${formatNumber(magnitude / 100, magnitude % 100 ? 2 : 0)}%`;
+      : tCommon('percent', { percent: formatNumber(magnitude / 100, magnitude % 100 ? 2 : 0) });
   const remainderKey = remainder > 0 ? 'remainderLeft' : remainder < 0 ? 'remainderOver' : 'fullyAssigned';
   return (
     <Text
@@ -79,9 +61,9 @@ interface SplitEditorProps extends FieldProps<SplitDraft> {
 
 export function SplitEditor({ group, members, split, value: draft, onChange }: SplitEditorProps): ReactNode {
   const t = useTranslate();
-  const styles = useStyles();
   const { splitMode } = draft;
   const sharesByMemberId = new Map(previewShares(split).map(({ memberId, shareMinor }) => [memberId, shareMinor]));
+  const completedDraft = distributeRemainder(draft, split, members);
   const areAllIncluded = sharesByMemberId.size === members.length;
 
   const renderMemberRow = ({ id }: NamedMember): ReactNode => {
@@ -109,25 +91,16 @@ export function SplitEditor({ group, members, split, value: draft, onChange }: S
         />
       );
     }
-    const text = draft[splitMode][id] ?? '';
-    const errorCode = findShareTextErrorCode(text);
-    const error = errorCode && translateError({ code: errorCode });
     const isPercent = splitMode === 'percent';
     return (
-      <ListRow
+      <ShareRow
         key={id}
-        title={title}
-        subtitle={error ?? (isPercent ? shareText : undefined)}
-        subtitleColor={error ? 'danger' : undefined}
-        trailingControl={
-          <ShareInput
-            label={t(`${splitMode}Field`, { name: title })}
-            unit={isPercent ? '0%' : `${CURRENCY_SYMBOLS[group.currency]} 0`}
-            value={text}
-            error={error}
-            onChange={changeValue}
-          />
-        }
+        memberName={title}
+        shareText={isPercent ? shareText : undefined}
+        inputLabel={t(`${splitMode}Field`, { name: title })}
+        unit={isPercent ? '%' : CURRENCY_SYMBOLS[group.currency]}
+        value={draft[splitMode][id] ?? ''}
+        onChange={changeValue}
       />
     );
   };
@@ -148,6 +121,7 @@ export function SplitEditor({ group, members, split, value: draft, onChange }: S
             onPress={() => onChange({ ...draft, equal: {}, isIncludedByDefault: !areAllIncluded })}
           />
         )}
+        {completedDraft && <TextButton label={t('splitRemainder')} onPress={() => onChange(completedDraft)} />}
       </Row>
       <ListGroup role="group" aria-label={t('participants')}>
         {members.map(renderMemberRow)}
@@ -156,14 +130,4 @@ export function SplitEditor({ group, members, split, value: draft, onChange }: S
   );
 }
 
-const useStyles = defineStyles((colors) => ({
-  status: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' },
-  input: {
-    width: 128,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.segment,
-    backgroundColor: colors.surfaceMuted,
-    textAlign: 'right',
-  },
-  compactInput: { fontSize: 13 },
-}));
+const styles = StyleSheet.create({ status: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' } });

@@ -1,6 +1,6 @@
 import { CodedError, getErrorCode, type GroupEntry, type SharedExpenseInput } from '@libreta/domain';
 import type { SyncClient } from '../../../sync';
-import { groupWriteChannel } from './use-server-pages';
+import { refreshGroups } from './group-api';
 
 const WRITE_TIMEOUT_MS = 8_000;
 
@@ -17,8 +17,8 @@ export async function sendGroupWrite<Result = void>(
     if (getErrorCode(cause) !== 'offline') throw cause;
     throw new CodedError('groups_offline', `${method} ${path} needs a connection`, { cause });
   } finally {
-    // A refusal usually means that the screen shows an outdated group.
-    groupWriteChannel.publish(null);
+    // Also after a refusal, which usually means that the screen shows an outdated group.
+    refreshGroups();
   }
 }
 

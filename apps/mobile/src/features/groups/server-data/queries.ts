@@ -1,17 +1,16 @@
-import type { GroupActivity, GroupDetail, GroupEntry, GroupPage, GroupSummary } from '@libreta/domain';
-import { useEffect, useMemo } from 'react';
-import { defineQuery, useAccount, useInvalidateQueries } from '../../../state';
-import { refreshGroupCache } from './response-cache';
-import { searchGroupCache } from './search-cache';
-import { GROUP_CACHE_TAG, useCachedResponse, useServerPages, type ServerQuery } from './use-server-pages';
+import type { GroupActivity, GroupDetail, GroupEntry, GroupPage, GroupSummary, GroupTotals } from '@libreta/domain';
+import { useMemo } from 'react';
+import { groupPagesEndpoint } from './group-api';
+import { useCachedResponse, useServerPages, type ServerQuery } from './use-server-pages';
 
-function useServerList<Item>(path: string, collection: string): ServerQuery<Item[]> {
-  const { data: pages, ...query } = useServerPages<Record<string, Item[]>>(path);
+function useServerList<Item>(path: string, collection: string, isPassive = false): ServerQuery<Item[]> {
+  const { data: pages, ...query } = useServerPages<Record<string, Item[]>>(path, { isPassive });
   return { ...query, data: useMemo(() => pages?.flatMap((page) => page[collection] ?? []), [pages, collection]) };
 }
 
-export function useGroups(): ServerQuery<GroupSummary[]> {
-  return useServerList('/groups', 'groups');
+/** Passive by default, because `useGroupCacheRefresh` requests the list for as long as the user is signed in. */
+export function useGroups({ isPassive = true } = {}): ServerQuery<GroupSummary[]> {
+  return useServerList('/groups', 'groups', isPassive);
 }
 
 export function useGroup(groupId: string): ServerQuery<GroupDetail> {
@@ -38,18 +37,8 @@ export function useSharedExpense(groupId: string, expenseId: string): ServerQuer
   return { ...query, data: query.isFresh || query.refreshError ? query.data?.[0] : undefined };
 }
 
-export const useGroupMatches = defineQuery('groupMatches', [GROUP_CACHE_TAG], searchGroupCache);
-
-/** Keeps every group of the user readable offline. */
-export function useGroupCacheRefresh(): void {
-  const account = useAccount();
-  const invalidateCache = useInvalidateQueries(GROUP_CACHE_TAG);
-  const { data: groups, isFresh } = useGroups();
-  useEffect(() => {
-    if (!groups || !isFresh) return;
-    const controller = new AbortController();
-    // After a failure the next response of the list starts it again.
-    refreshGroupCache(account, groups, controller.signal).then(invalidateCache, () => undefined);
-    return () => controller.abort();
-  }, [account, groups, isFresh, invalidateCache]);
+/** Undefined until the server answers. Totals are not cached, because they could then contradict newer balances. */
+export function useGroupTotals(groupId: string): GroupTotals | undefined {
+  const { currentData, error } = groupPagesEndpoint.useInfiniteQuery({ path: `/groups/${groupId}/totals` });
+  return error ? undefined : (currentData?.pages[0] as GroupTotals | undefined);
 }

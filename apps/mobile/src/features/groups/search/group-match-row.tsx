@@ -1,11 +1,10 @@
 import { RECORD_COLORS } from '@libreta/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useDateFormatter } from '../../i18n';
-import { useToday } from '../../state';
-import { AmountText, IconTile, ListRow } from '../../ui';
-import { GroupRow } from './group-row';
-import type { GroupMatch } from './server-data/search-cache';
+import { useDateFormatter } from '../../../i18n';
+import { useToday } from '../../../state';
+import { AmountText, getLinkProps, IconTile, ListRow } from '../../../ui';
+import { GroupRow } from '../group-row';
+import type { GroupMatch } from './use-group-matches';
 
 /** A search result: a group, or an expense with the name of its group. */
 export function GroupMatchRow({ match: { group, expense } }: { match: GroupMatch }): ReactNode {
@@ -18,7 +17,7 @@ export function GroupMatchRow({ match: { group, expense } }: { match: GroupMatch
       subtitle={`${group.name} · ${formatDay(expense.date, today)}`}
       leading={<IconTile icon="receipt-outline" color={RECORD_COLORS.teal.light} />}
       value={<AmountText amountMinor={expense.amountMinor} currency={group.currency} />}
-      onPress={() => router.push(`/groups/${group.id}/expenses/${expense.id}`)}
+      {...getLinkProps(`/groups/${group.id}/expenses/${expense.id}`)}
     />
   );
 }

@@ -3,28 +3,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../i18n';
-import {
-  Button,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  Row,
-  runAction,
-  Screen,
-  Section,
-  showToast,
-  SPACING,
-  Text,
-  TextButton,
-} from '../../../ui';
-import { StaleDataNotice, UnloadedGroupScreen, useRouteGroup } from '../load-states';
+import { Column, ListGroup, Row, runAction, Section, SPACING, Text, TextButton } from '../../../ui';
 import { describeTransfer, getMemberName } from '../members';
 import { copyText, shareOrCopyText } from '../text-sharing';
 import { translate, useTranslate } from '../translations';
-
-function showCopiedToast(): void {
-  showToast(translate('copied'));
-}
 
 /** Names every member, the sender too, because others read the text. */
 function formatSettlementText(group: GroupDetail): string {
@@ -42,43 +24,53 @@ function TransferRow({ group, transfer }: { group: GroupDetail; transfer: Transf
   const recipient = group.members.find(({ id }) => id === toMemberId);
   const alias = fromMemberId === group.membership.memberId ? recipient?.paymentAlias : undefined;
   return (
-    <>
-      <ListRow
-        testID="transfer-row"
-        title={title}
-        subtitle={formatMoney(amountMinor, group.currency)}
-        trailingControl={
-          <TextButton
-            label={t('recordPayment')}
-            aria-label={`${t('recordPayment')}: ${title}`}
-            onPress={() => router.push(`/groups/${group.id}/payments/new?from=${fromMemberId}&to=${toMemberId}`)}
-          />
-        }
-      />
+    <Column style={styles.row}>
+      <Row isWrapping>
+        <Column accessible testID="transfer-row" style={styles.texts}>
+          <Text>{title}</Text>
+          <Text isTabular variant="secondary" weight="semibold" color="textSecondary">
+            {formatMoney(amountMinor, group.currency)}
+          </Text>
+        </Column>
+        <TextButton
+          label={t('recordPayment')}
+          aria-label={`${t('recordPayment')}: ${title}`}
+          containerStyle={styles.button}
+          onPress={() => router.push(`/groups/${group.id}/payments/new?from=${fromMemberId}&to=${toMemberId}`)}
+        />
+      </Row>
       {alias ? (
-        <Row isSpread isWrapping style={styles.alias}>
+        <Row isWrapping>
           <Text selectable variant="secondary" color="textSecondary">
             {alias}
           </Text>
           <TextButton
             label={t('copyAlias')}
             aria-label={`${t('copyAlias')}: ${alias}`}
-            onPress={() => runAction(() => copyText(alias, showCopiedToast))}
+            containerStyle={styles.button}
+            onPress={() => runAction(() => copyText(alias))}
           />
         </Row>
       ) : null}
-    </>
+    </Column>
   );
+}
+
+/** Returns the settlement with the signed-in user's transfers first. */
+function sortTransfers({ settlement, membership: { memberId } }: GroupDetail): Transfer[] {
+  const isOwnTransfer = ({ fromMemberId, toMemberId }: Transfer): boolean =>
+    [fromMemberId, toMemberId].includes(memberId);
+  return [...settlement].sort((first, second) => Number(isOwnTransfer(second)) - Number(isOwnTransfer(first)));
 }
 
 export function SettlementSection({ group }: { group: GroupDetail }): ReactNode {
   const t = useTranslate();
   if (group.settlement.length === 0) return null;
-  const shareSettlement = (): void => runAction(() => shareOrCopyText(formatSettlementText(group), showCopiedToast));
+  const shareSettlement = (): void => runAction(() => shareOrCopyText(formatSettlementText(group)));
   return (
     <Section title={t('settlement')} action={{ label: t('share'), onPress: shareSettlement }}>
       <ListGroup>
-        {group.settlement.map((transfer) => (
+        {sortTransfers(group).map((transfer) => (
           <TransferRow key={`${transfer.fromMemberId} ${transfer.toMemberId}`} group={group} transfer={transfer} />
         ))}
       </ListGroup>
@@ -86,32 +78,9 @@ export function SettlementSection({ group }: { group: GroupDetail }): ReactNode 
   );
 }
 
-export function SettlementScreen(): ReactNode {
-  const t = useTranslate();
-  const query = useRouteGroup();
-  const group = query.data;
-  if (!group) return <UnloadedGroupScreen query={query} />;
-  return (
-    <Screen title={t('settleUp')}>
-      <StaleDataNotice query={query} />
-      <SettlementSection group={group} />
-      {group.settlement.length === 0 && (
-        <EmptyState icon="checkmark-done-outline" title={t('allSettledTitle')} message={t('allSettledMessage')} />
-      )}
-      {group.members.length > 1 && (
-        <Button
-          label={t('recordOtherPayment')}
-          variant="secondary"
-          onPress={() => router.push(`/groups/${group.id}/payments/new`)}
-        />
-      )}
-      {group.netMinor > 0 && group.membership.paymentAlias === '' && (
-        <TextButton label={t('addAlias')} onPress={() => router.push(`/groups/${group.id}/alias`)} />
-      )}
-    </Screen>
-  );
-}
-
 const styles = StyleSheet.create({
-  alias: { marginTop: -SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  row: { justifyContent: 'center', minHeight: 64, padding: SPACING.sm, paddingLeft: SPACING.lg },
+  texts: { flexShrink: 1, paddingVertical: SPACING.xs },
+  // A sentence that needs the whole width wraps its button under it.
+  button: { marginLeft: 'auto' },
 });
