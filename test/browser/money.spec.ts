@@ -40,6 +40,7 @@ test("a quarter's metrics rank Rent above Food, and a category opens its movemen
   await page.getByRole('button', { name: 'Previous period' }).click();
   await page.getByRole('link', { name: /^Rent/ }).click();
   await expect(page.getByTestId('filter-summary')).toHaveText('1 movement$ 900');
+  await expect(page.getByRole('button', { name: /^Period: \w{3} – \w{3} \d{4}$/ })).toBeVisible();
 });
 
 test('charts of billions and negatives respond to hover and touch', async ({ openDevice, user }) => {
@@ -53,11 +54,11 @@ test('charts of billions and negatives respond to hover and touch', async ({ ope
   await donutChart.hover({ position: { x: 125, y: 35 } });
   await expect(donutChart).toHaveText('Income25%$ 1B');
   await lineChart.hover({ position: { x: 55, y: 60 } });
-  await expectTexts(page, { 'donut-chart': '', 'selected-month-result': 'January 2020: −$ 2,999,999,999.97' });
+  await expectTexts(page, { 'donut-chart': '', 'selected-month-result': 'January 2020: −\u2060$ 2,999,999,999.97' });
   await donutChart.tap({ position: { x: 78, y: 142 } });
   await expect(donutChart).toHaveText('Expenses75%$ 3B');
   await lineChart.tap({ position: { x: (await lineChart.boundingBox()).width - 5, y: 60 } });
-  await expect(page.getByTestId('selected-month-result')).toHaveText('December 2020: +$ 999,999,999.99');
+  await expect(page.getByTestId('selected-month-result')).toHaveText('December 2020: +\u2060$ 999,999,999.99');
 
   await page.getByRole('button', { name: 'Show as a list' }).press('Enter');
   await expect(page.getByTestId('month-result-row')).toHaveCount(12);
@@ -107,7 +108,7 @@ test('an opening balance, a dollar purchase and a withdrawal leave the month res
   await expect(pesosInput).toHaveValue('21,790,000');
   await page.getByRole('switch', { name: 'Add to my savings' }).click();
   await submitField(page, 'Rate', '1500');
-  await expectTexts(page, { balance: '$ 200,000', 'other-balance': 'In dollars: US$ 0' });
+  await expectTexts(page, { balance: '$ 200,000', 'other-balance': 'In dollars: US$ 0', 'other-savings': 'US$ 200' });
 
   await openTransferForm(page, 'Withdraw from savings');
   await page.getByRole('dialog').getByRole('radio', { name: 'USD' }).click();
@@ -126,9 +127,10 @@ test('a budget appears on the Dashboard from 85%', async ({ page, user }) => {
   await page.getByRole('button', { name: 'Create budget' }).click();
   await submitField(page, 'Monthly limit', '1000');
   await page.getByRole('button', { name: 'New budget' }).click();
+  await expect(page.getByRole('button', { name: 'Category' })).not.toContainText('All expenses');
   await chooseOption(page, 'Category', 'Food');
   await submitField(page, 'Monthly limit', '300');
-  await expectTexts(page, { 'budget-row': [/All expenses84%/, /Food0%/] });
+  await expectTexts(page, { 'budget-row': [/All expenses84%/, /Food0%/], 'budget-remainder': /^Not spent\$\s151\$/ });
 
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByTestId('budget-row')).toHaveCount(0);

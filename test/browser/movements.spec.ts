@@ -46,6 +46,9 @@ test('filters and search list only matching movements, with their count and tota
   await expect(page.getByTestId('filter-summary')).toHaveText('1 movement$ 300');
 
   await page.getByRole('searchbox').fill('rent');
+  await expect(page).toHaveURL(/searchText=rent/);
+  await chooseOption(page, 'Type', 'Income');
+  await expect(page).not.toHaveURL(/categoryId/);
   await page.getByRole('button', { name: 'Reset filters' }).click();
   await expect(getMovementRows(page)).toHaveCount(3);
   await chooseOption(page, 'Period', 'Custom range');

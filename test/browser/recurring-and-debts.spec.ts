@@ -70,6 +70,10 @@ test('a posted movement changes alone or with future ones, and its rule is repri
   await pressDialogButton(page, 'Recurring movement', 'Restart');
   await expect(page.getByRole('heading', { name: 'Active' })).toBeVisible();
   await ruleRow.click();
+  await page.getByLabel('End date', { exact: true }).fill(addDaysToDate(getToday(), 1));
+  await pressDialogButton(page, 'Recurring movement', 'Save from now on');
+  await expect(page.getByRole('heading', { name: 'Ended' })).toBeVisible();
+  await ruleRow.click();
   await pressDialogButton(page, 'Recurring movement', 'Delete');
   await pressDialogButton(page, 'Delete this recurring movement?', 'Delete, keep the movements');
   await expect(page.getByText('Nothing recurring yet')).toBeVisible();
@@ -81,6 +85,7 @@ test('100.000 in three installments posts the first and shows what each coming m
   await signIn(page, user);
   const form = await startMovement(page, 'Expense', '100000');
   await form.getByRole('switch', { name: 'In installments' }).click();
+  await expect(form.getByLabel('Number of installments')).toBeFocused();
   await form.getByLabel('Number of installments').fill('1');
   await page.keyboard.press('Enter');
   await expect(form).toContainText('The minimum is 2.');
@@ -94,7 +99,7 @@ test('100.000 in three installments posts the first and shows what each coming m
   await expect(getVisible(page, 'installment-month')).toHaveText([/33,333\.33$/, /33,333\.33$/]);
 
   await page.goto('/movements/new?repeat=installments');
-  await form.getByLabel('Amount', { exact: true }).fill('300');
+  await form.getByLabel('Total amount').fill('300');
   await form.getByLabel('Date', { exact: true }).fill(addMonthsToDate(getToday(), 2));
   await form.getByRole('button', { name: /^Save expense/ }).click();
   await page.getByRole('button', { name: 'View', exact: true }).click();
@@ -113,6 +118,7 @@ test('a loan is listed under type debt, marked paid and undone through its movem
   await form.getByRole('button', { name: /^Save debt/ }).click();
   await expect(page.getByTestId('balance')).toHaveText('−$ 50,000');
   await expect(page.getByTestId('upcoming-section')).toContainText('CarlaI owe · Overdue since yesterday');
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Coming up', 'Latest movements']);
 
   await page.getByRole('link', { name: 'Debts' }).click();
   await expect(getVisible(page, 'currency-totals')).toHaveText('I owe$ 5,000Owed to me$ 50,000');
@@ -125,7 +131,7 @@ test('a loan is listed under type debt, marked paid and undone through its movem
   await getMovementRows(page).filter({ hasText: 'Debt payment' }).click();
   await pressDialogButton(page, 'Edit debt', 'Undo payment');
   await expect(page.getByTestId('balance')).toHaveText('−$ 50,000');
-  await page.getByRole('link', { name: 'Movements' }).click();
+  await page.getByRole('link', { name: 'Movements', exact: true }).click();
   await chooseOption(page, 'Type', 'Debt');
   await expect(getVisible(page, 'debt-row')).toHaveCount(2);
   await expect(page.getByTestId('filter-summary')).toHaveText('2 open debts');

@@ -1,5 +1,12 @@
 import { expect, it } from 'vitest';
-import { DEFAULT_TIME_ZONE, getDateInTimeZone, getNextOccurrenceDate, getPeriodRange, listOccurrenceDates } from '..';
+import {
+  DEFAULT_TIME_ZONE,
+  findPeriodKind,
+  getDateInTimeZone,
+  getNextOccurrenceDate,
+  getPeriodRange,
+  listOccurrenceDates,
+} from '..';
 
 it('dates 22:30 on 31 March in Buenos Aires as 31 March', () => {
   expect(getDateInTimeZone(Date.parse('2027-03-31T22:30:00-03:00'), DEFAULT_TIME_ZONE)).toBe('2027-03-31');
@@ -13,6 +20,8 @@ it.each([
   ['year', '2027-12-31', 1, '2028-01-01', '2028-12-31'],
 ])('computes the %s of %s with offset %i', (kind, date, periodOffset, startDate, endDate) => {
   expect(getPeriodRange(kind, date, periodOffset)).toEqual({ startDate, endDate });
+  expect(findPeriodKind({ startDate, endDate })).toBe(kind);
+  expect(findPeriodKind({ startDate, endDate: startDate })).toBeUndefined();
 });
 
 it('clamps a monthly occurrence on day 31 to the last day of shorter months', () => {

@@ -1,4 +1,5 @@
 export * from './calendar-date';
+export * from './due-status';
 export * from './periods';
 export * from './recurrence';
 export * from './time-zone';

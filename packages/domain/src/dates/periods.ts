@@ -18,3 +18,16 @@ export function getPeriodRange(kind: PeriodKind, date: CalendarDate, periodOffse
   const startDate = addMonthsToDate(`${date.slice(0, 4)}-01-01`, periodIndex * monthCount);
   return { startDate, endDate: addDaysToDate(addMonthsToDate(startDate, monthCount), -1) };
 }
+
+/** Returns the kind of calendar period that has exactly these bounds, if there is one. */
+export function findPeriodKind({ startDate, endDate }: DateRange): PeriodKind | undefined {
+  return PERIOD_KINDS.find((kind) => {
+    const range = getPeriodRange(kind, startDate);
+    return range.startDate === startDate && range.endDate === endDate;
+  });
+}
+
+/** Returns the day of the previous period that corresponds to `date`, clamped to the end of a shorter month. */
+export function getPreviousPeriodDate(kind: PeriodKind, date: CalendarDate): CalendarDate {
+  return addMonthsToDate(date, -MONTH_COUNTS[kind]);
+}

@@ -83,3 +83,9 @@ it('formats whole amounts without decimals and keeps the minus sign', () => {
   expect(formatAmount(-150_000, 'ARS', ARGENTINE_SEPARATORS)).toBe('−$\u00A01.500');
   expect(formatAmount(5, 'USD', ARGENTINE_SEPARATORS, { hasPlusSign: true })).toBe('+US$\u00A00,05');
 });
+
+it('joins the sign to the symbol of an amount in a sentence', () => {
+  const formatInSentence = (amountMinor) =>
+    formatAmount(amountMinor, 'ARS', ARGENTINE_SEPARATORS, { isInSentence: true });
+  expect([-100, 100].map(formatInSentence)).toEqual(['−\u2060$\u00A01', '$\u00A01']);
+});

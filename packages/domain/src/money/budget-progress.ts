@@ -1,4 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
+import { countDaysBetween, type CalendarDate } from '../dates/calendar-date';
+import { getPeriodRange } from '../dates/periods';
 import type { Budget } from './budget';
 import { computePeriodTotals, type MonthlySum } from './metrics';
 
@@ -33,6 +35,12 @@ export function computeBudgetProgress(budget: Budget, monthSums: MonthlySum[]): 
   const usedPercent = Number((BigInt(spentMinor) * 100n) / BigInt(budget.amountMinor));
   const status = remainingMinor < 0 ? 'exceeded' : usedPercent >= WARNING_PERCENT ? 'warning' : 'normal';
   return { spentMinor, remainingMinor, usedPercent, status };
+}
+
+/** Divides `remainingMinor` among the days from `today` to the end of its month, rounding down to a whole unit. */
+export function computeDailyLimit(remainingMinor: number, today: CalendarDate): number {
+  const dayCount = countDaysBetween(today, getPeriodRange('month', today).endDate) + 1;
+  return Math.max(Math.floor(remainingMinor / (dayCount * 100)) * 100, 0);
 }
 
 /** Returns the two most used of the `budgets` that are at 85% or more. */

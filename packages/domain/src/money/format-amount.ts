@@ -15,6 +15,8 @@ export interface AmountParts {
 
 export interface AmountFormatOptions {
   hasPlusSign?: boolean;
+  /** Adds a word joiner after the sign, where Unicode otherwise allows a sentence to wrap. */
+  isInSentence?: boolean;
 }
 
 export function groupDigits(digits: string, groupingSeparator: string): string {
@@ -49,7 +51,8 @@ export function formatAmount(
   options?: AmountFormatOptions,
 ): string {
   const { sign, symbol, integer, fraction } = formatAmountParts(amountMinor, currency, separators, options);
-  return `${sign}${symbol}\u00A0${integer}${fraction}`;
+  const joiner = sign && options?.isInSentence ? '\u2060' : '';
+  return `${sign}${joiner}${symbol}\u00A0${integer}${fraction}`;
 }
 
 /** Returns the ungrouped text with which an amount field opens; `parseAmount` inverts it. */

@@ -10,7 +10,6 @@ import {
   type MovementEffect,
 } from './movement-effects';
 
-const TOP_CATEGORY_COUNT = 5;
 /** The length of the monthly result line when the period is a single month. */
 const TREND_MONTH_COUNT = 6;
 
@@ -28,7 +27,7 @@ export interface MonthlySum extends MovementAmount {
   movementCount: number;
 }
 
-interface CategoryTotal {
+export interface CategoryTotal {
   categoryId: string | null;
   amountMinor: number;
   movementCount: number;
@@ -51,7 +50,8 @@ export interface MetricsRequest {
 export interface Metrics {
   totals: PeriodTotals;
   previousTotals: PeriodTotals;
-  topCategories: Record<'expense' | 'income', CategoryTotal[]>;
+  /** Every category with movements in the period, largest first. */
+  categoryTotals: Record<'expense' | 'income', CategoryTotal[]>;
   monthResults: MonthResult[];
 }
 
@@ -85,8 +85,7 @@ function rankCategories(sums: MonthlySum[], flow: CashFlow, view: CurrencyView):
       amountMinor: computePeriodTotals(categorySums, view)[flow],
       movementCount: categorySums.reduce((count, sum) => count + sum.movementCount, 0),
     }))
-    .sort((first, second) => second.amountMinor - first.amountMinor)
-    .slice(0, TOP_CATEGORY_COUNT);
+    .sort((first, second) => second.amountMinor - first.amountMinor);
 }
 
 function filterByRange(sums: MonthlySum[], { startDate, endDate }: DateRange): MonthlySum[] {
@@ -124,7 +123,7 @@ export function computeMetrics(monthlySums: MonthlySum[], request: MetricsReques
   return {
     totals: computePeriodTotals(periodSums, view),
     previousTotals: computePeriodTotals(filterByRange(sums, getPeriodRange(period, date, -1)), view),
-    topCategories: {
+    categoryTotals: {
       expense: rankCategories(periodSums, 'expense', view),
       income: rankCategories(periodSums, 'income', view),
     },

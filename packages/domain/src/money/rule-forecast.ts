@@ -1,17 +1,11 @@
-import { addDaysToDate, countDaysBetween, getMonthKey, type CalendarDate } from '../dates/calendar-date';
+import { addDaysToDate, getMonthKey, type CalendarDate } from '../dates/calendar-date';
 import { groupByKey } from '../collections';
 import { MAX_DATE } from '../limits';
-import { CURRENCIES, type Currency } from './currency';
+import { sumByCurrency, type CurrencyAmount } from './currency';
 import type { RecurringRule } from './recurring-rule';
 import { getPostedThroughDate, listRulePostings, type RulePosting } from './rule-postings';
 
 export const UPCOMING_DAY_COUNT = 30;
-const DUE_SOON_DAY_COUNT = 3;
-
-export interface CurrencyAmount {
-  currency: Currency;
-  amountMinor: number;
-}
 
 export interface InstallmentProgress {
   postedCount: number;
@@ -24,19 +18,6 @@ export interface InstallmentMonth {
   month: string;
   installmentCount: number;
   amounts: CurrencyAmount[];
-}
-
-/** Returns one total for each currency that `amounts` contains. */
-export function sumByCurrency(amounts: readonly CurrencyAmount[]): CurrencyAmount[] {
-  return CURRENCIES.map((currency) => ({
-    currency,
-    amountMinor: amounts.reduce((total, amount) => total + (amount.currency === currency ? amount.amountMinor : 0), 0),
-  })).filter(({ amountMinor }) => amountMinor > 0);
-}
-
-export function getDueStatus(dueDate: CalendarDate, today: CalendarDate): 'overdue' | 'soon' | 'later' {
-  if (dueDate < today) return 'overdue';
-  return countDaysBetween(today, dueDate) <= DUE_SOON_DAY_COUNT ? 'soon' : 'later';
 }
 
 /** Returns what `rule` will post in the `UPCOMING_DAY_COUNT` days after `today`. */

@@ -1,9 +1,8 @@
 import { selectBudgetAlerts } from '@libreta/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
 import { useToday } from '../../state';
-import { ErrorNotice } from '../../ui';
+import { ErrorNotice, getLinkProps } from '../../ui';
 import { BudgetSection } from './budget-section';
 import { useBudgets } from './queries';
 import { useTranslate } from './translations';
@@ -17,7 +16,7 @@ export function BudgetAlerts(): ReactNode {
   return (
     <BudgetSection
       title={t('title')}
-      action={{ label: tCommon('seeAll'), onPress: () => router.push('/budgets') }}
+      action={{ label: tCommon('seeAll'), ...getLinkProps('/budgets') }}
       budgets={selectBudgetAlerts(budgets)}
     />
   );

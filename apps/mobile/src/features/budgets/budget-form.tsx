@@ -5,15 +5,17 @@ import {
   parseAmountOrZero,
   toAmountDraft,
   type Budget,
+  type BudgetScope,
 } from '@libreta/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { formatMoney } from '../../i18n';
+import { formatLabelWithAmount, formatMoney } from '../../i18n';
 import { useAccount, usePreferences, useToday } from '../../state';
 import { writeRecords } from '../../sync';
 import {
   AmountInput,
   confirmDestructiveAction,
+  ErrorNotice,
   FormLoader,
   FormScreen,
   IconTile,
@@ -24,23 +26,23 @@ import {
   useForm,
 } from '../../ui';
 import { toCategoryOption, useCategories } from '../categories';
+import { getMovementsPath } from '../movements';
 import { saveBudget } from './mutations';
-import { useRecentExpenses, useStoredBudget } from './queries';
+import { useRecentExpenses, useStoredBudget, useSuggestedScope } from './queries';
 import { useTranslate } from './translations';
 
 const budgetFormSchema = budgetSchema.pick(['categoryId', 'currency']).shape({ amount: amountDraftField });
 
-function BudgetForm({ budget }: { budget?: Budget }): ReactNode {
+function BudgetForm({ budget, initialScope }: { budget?: Budget; initialScope: BudgetScope }): ReactNode {
   const t = useTranslate();
   const account = useAccount();
   const today = useToday();
-  const { defaultCurrency } = usePreferences();
   const form = useForm({
     schema: budgetFormSchema,
     initialValues: {
       amount: budget ? toAmountDraft(budget.amountMinor) : '',
-      currency: budget?.currency ?? defaultCurrency,
-      categoryId: budget?.categoryId ?? null,
+      currency: initialScope.currency,
+      categoryId: initialScope.categoryId,
     },
     onSubmit: ({ amount, ...scope }) =>
       writeRecords(account, (writer) =>
@@ -52,25 +54,23 @@ function BudgetForm({ budget }: { budget?: Budget }): ReactNode {
     writeRecords(account, (writer) => writer.deleteRecords('budgets', [id]));
 
   const { amount, currency, categoryId } = form.values;
-  const amountMinor = parseAmountOrZero(amount);
-  const expenses = useRecentExpenses({ today, categoryId, currency }).currentData;
+  const { currentData: expenses, error, refetch } = useRecentExpenses({ today, categoryId, currency });
   const categories = (useCategories().data ?? []).filter(({ id, kind }) => kind === 'expense' || id === categoryId);
   const overallOption = { value: null, label: t('allExpenses'), leading: <IconTile icon="speedometer-outline" /> };
   const openExpenses = (monthOffset: number): void =>
-    router.replace({
-      pathname: '/movements',
-      params: {
+    router.replace(
+      getMovementsPath({
         type: 'expense',
         currency,
+        categoryId: categoryId ?? undefined,
         ...getPeriodRange('month', today, monthOffset),
-        ...(categoryId && { categoryId }),
-      },
-    });
+      }),
+    );
   return (
     <FormScreen
       form={form}
       title={t(budget ? 'editBudget' : 'newBudget')}
-      submitLabel={amountMinor ? `${t('save')} · ${formatMoney(amountMinor, currency)}` : t('save')}
+      submitLabel={formatLabelWithAmount(t('save'), parseAmountOrZero(amount), currency)}
       onDelete={budget && (() => confirmAndDelete(budget.id))}
     >
       <AmountInput
@@ -88,6 +88,7 @@ function BudgetForm({ budget }: { budget?: Budget }): ReactNode {
           {...form.getFieldProps('categoryId')}
         />
       </ListGroup>
+      <ErrorNotice error={error} onRetry={refetch} />
       <ListGroup>
         <ListRow
           hasChevron
@@ -112,14 +113,18 @@ function BudgetForm({ budget }: { budget?: Budget }): ReactNode {
 }
 
 export function NewBudgetScreen(): ReactNode {
-  return <BudgetForm />;
+  return (
+    <FormLoader title={useTranslate()('newBudget')} query={useSuggestedScope(usePreferences().defaultCurrency)}>
+      {(scope) => <BudgetForm initialScope={scope} />}
+    </FormLoader>
+  );
 }
 
 export function EditBudgetScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <FormLoader title={useTranslate()('editBudget')} query={useStoredBudget(id)}>
-      {(budget) => <BudgetForm budget={budget} />}
+      {(budget) => <BudgetForm budget={budget} initialScope={budget} />}
     </FormLoader>
   );
 }

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatMoney, formatNumber } from '../../i18n';
-import { Column, ProgressBar, Row, SPACING, Text, Touchable } from '../../ui';
+import { formatMoney, formatNumber, useCommonTranslate } from '../../i18n';
+import { Column, getLinkProps, ProgressBar, Row, SPACING, Text, Touchable } from '../../ui';
 import { CategoryTile } from '../categories';
 import type { ListedBudget } from './read-budgets';
 import { useTranslate } from './translations';
@@ -15,6 +14,7 @@ const STATUS_COLORS = {
 
 export function BudgetRow({ budget }: { budget: ListedBudget }): ReactNode {
   const t = useTranslate();
+  const tCommon = useCommonTranslate();
   const { id, category, amountMinor, currency, remainingMinor, usedPercent, status } = budget;
   const statusColors = STATUS_COLORS[status];
   const statusText = t(remainingMinor === 0 ? 'limitReached' : remainingMinor > 0 ? 'remaining' : 'exceeded', {
@@ -22,15 +22,13 @@ export function BudgetRow({ budget }: { budget: ListedBudget }): ReactNode {
     limit: formatMoney(amountMinor, currency),
   });
   return (
-    <Touchable testID="budget-row" feedback="tint" style={styles.row} onPress={() => router.push(`/budgets/${id}`)}>
+    <Touchable testID="budget-row" feedback="tint" style={styles.row} {...getLinkProps(`/budgets/${id}`)}>
       <CategoryTile category={category} fallbackIcon="speedometer-outline" />
       <Column isFlexible gap="xs">
-        <Row isSpread gap="sm">
-          <Text numberOfLines={2} style={styles.name}>
-            {category?.name ?? t('allExpenses')}
-          </Text>
+        <Row isSpread isWrapping style={styles.titleRow}>
+          <Text>{category?.name ?? t('allExpenses')}</Text>
           <Text isTabular variant="secondary" weight="semibold" color={statusColors.text}>
-            {t('percent', { percent: formatNumber(usedPercent) })}
+            {tCommon('percent', { percent: formatNumber(usedPercent) })}
           </Text>
         </Row>
         <ProgressBar ratio={usedPercent / 100} color={statusColors.bar} />
@@ -50,5 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  name: { flexShrink: 1 },
+  titleRow: { columnGap: SPACING.sm },
 });

@@ -1,26 +1,36 @@
-import { addMonthsToDate } from '@libreta/domain';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { addMonthsToDate, dateField, getMonthKey } from '@libreta/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { capitalizeText, useDateFormatter } from '../../i18n';
-import { useToday } from '../../state';
+import { usePreferences, useToday } from '../../state';
 import { Button, EmptyState, IconButton, PeriodStepper, QueryView, Screen, Text } from '../../ui';
 import { BudgetSection } from './budget-section';
 import { useBudgets } from './queries';
+import { RemainingAmount } from './remaining-amount';
 import { useTranslate } from './translations';
 
 export function BudgetsScreen(): ReactNode {
   const t = useTranslate();
   const { formatDate } = useDateFormatter();
-  const [monthOffset, setMonthOffset] = useState(0);
-  const date = addMonthsToDate(useToday(), monthOffset);
+  const today = useToday();
+  const { defaultCurrency } = usePreferences();
+  const parameters = useLocalSearchParams();
+  const date = dateField.isValidSync(parameters.date, { strict: true }) ? parameters.date : today;
+  const query = useBudgets(date);
+  const overallBudgets = query.data?.filter(({ category }) => !category) ?? [];
+  const mainBudget = overallBudgets.find(({ currency }) => currency === defaultCurrency) ?? overallBudgets[0];
+  const stepMonth = (offset: number): void => {
+    const newDate = addMonthsToDate(date, offset);
+    if (dateField.isValidSync(newDate)) router.setParams({ date: newDate });
+  };
   const addAction = { label: t('newBudget'), onPress: () => router.push('/budgets/new') };
   return (
     <Screen title={t('title')} actions={<IconButton icon="add" {...addAction} />}>
-      <QueryView query={useBudgets(date)}>
+      <QueryView query={query}>
         {(budgets) =>
           budgets.length === 0 ? (
             <EmptyState icon="speedometer-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
-              <Button {...addAction} label={t('createBudget')} />
+              <Button icon="add" {...addAction} label={t('createBudget')} />
             </EmptyState>
           ) : (
             <>
@@ -28,11 +38,12 @@ export function BudgetsScreen(): ReactNode {
                 title={capitalizeText(formatDate(date, 'monthYear'))}
                 previousLabel={t('previousMonth')}
                 nextLabel={t('nextMonth')}
-                onStep={(offset) => setMonthOffset(monthOffset + offset)}
+                onStep={stepMonth}
               />
-              <BudgetSection title={t('overall')} budgets={budgets.filter(({ category }) => !category)} />
+              {mainBudget && <RemainingAmount budget={mainBudget} date={date} />}
+              <BudgetSection title={t('overall')} budgets={overallBudgets} />
               <BudgetSection title={t('byCategory')} budgets={budgets.filter(({ category }) => category)} />
-              {monthOffset < 0 && (
+              {getMonthKey(date) < getMonthKey(today) && (
                 <Text variant="footnote" color="textSecondary">
                   {t('pastMonthNote')}
                 </Text>

@@ -1,10 +1,10 @@
-import { selectBudgetAlerts } from '@libreta/domain';
+import { computeDailyLimit, selectBudgetAlerts } from '@libreta/domain';
 import { expect, it } from 'vitest';
 import { buildMovement } from '../../../../../test/support/records';
 import { createTestDevice } from '../../../../../test/support/test-device';
 import { createTestServer } from '../../../../../test/support/test-server';
 import { saveBudget } from './mutations';
-import { listBudgets } from './read-budgets';
+import { listBudgets, suggestBudgetScope } from './read-budgets';
 
 const testServer = await createTestServer();
 
@@ -72,4 +72,20 @@ it('keeps the later limit when two offline devices budget one scope', async () =
   await second.setBudget({ amountMinor: 200 });
   for (const { device } of [second, first]) await device.runSync();
   expect(await first.readBudgets()).toMatchObject([{ amountMinor: 200 }]);
+});
+
+it('suggests a scope that has no budget yet', async () => {
+  const { device, setBudget, readBudgets } = await createFixture();
+  const suggestScope = (currency) => suggestBudgetScope(device.database.reader, currency);
+  for (let index = 0; index < 3; index++) await setBudget(await suggestScope('ARS'));
+  expect((await readBudgets()).map(({ category }) => category !== null)).toEqual([false, true, true]);
+  expect(await suggestScope('USD')).toEqual({ currency: 'USD', categoryId: null });
+});
+
+it.each([
+  [100_000, '2027-02-26', 33_300],
+  [100_050, '2027-02-28', 100_000],
+  [-1, '2027-02-01', 0],
+])('divides %d among the days of the month from %s as %d', (remainingMinor, today, expectedMinor) => {
+  expect(computeDailyLimit(remainingMinor, today)).toBe(expectedMinor);
 });

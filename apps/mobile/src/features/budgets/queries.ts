@@ -1,12 +1,18 @@
-import { getPeriodRange, sumBudgetExpenses, type BudgetScope, type CalendarDate } from '@libreta/domain';
+import { getPeriodRange, sumBudgetExpenses, type BudgetScope, type CalendarDate, type Currency } from '@libreta/domain';
 import { budgets, categories, listMonthlySums, movements } from '../../database';
 import { defineQuery, defineRecordQuery } from '../../state';
-import { listBudgets } from './read-budgets';
+import { listBudgets, suggestBudgetScope } from './read-budgets';
 
 export const useStoredBudget = defineRecordQuery('budgets');
 
 export const useBudgets = defineQuery('budgets', [budgets, movements, categories], ({ database }, date: CalendarDate) =>
   listBudgets(database.reader, date),
+);
+
+export const useSuggestedScope = defineQuery(
+  'suggestedBudgetScope',
+  [budgets, categories],
+  ({ database }, currency: Currency) => suggestBudgetScope(database.reader, currency),
 );
 
 /** The expenses of a scope in the month of `today` and in the previous one. */

@@ -1,7 +1,7 @@
 import { CATEGORY_KINDS, type Category } from '@libreta/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, IconButton, ListGroup, ListRow, QueryView, Screen, Section } from '../../ui';
+import { Button, EmptyState, getLinkProps, IconButton, ListGroup, ListRow, QueryView, Screen, Section } from '../../ui';
 import { CategoryTile } from './category-tile';
 import { useCategories } from './queries';
 import { useTranslate } from './translations';
@@ -18,7 +18,7 @@ function CategorySection({ title, categories }: { title: string; categories: Cat
             hasChevron
             title={category.name}
             leading={<CategoryTile category={category} />}
-            onPress={() => router.push(`/categories/${category.id}`)}
+            {...getLinkProps(`/categories/${category.id}`)}
           />
         ))}
       </ListGroup>
@@ -35,7 +35,7 @@ export function CategoriesScreen(): ReactNode {
         {(categories) =>
           categories.length === 0 ? (
             <EmptyState icon="pricetags-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
-              <Button {...addAction} />
+              <Button icon="add" {...addAction} />
             </EmptyState>
           ) : (
             CATEGORY_KINDS.map((kind) => (

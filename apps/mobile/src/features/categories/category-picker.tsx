@@ -2,7 +2,7 @@ import { addMonthsToDate, getMonthKey, type Category, type CategoryKind } from '
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../state';
-import { Card, Row, SPACING, Text, TextButton, type FieldProps } from '../../ui';
+import { Card, ErrorNotice, Row, SPACING, Text, TextButton, type FieldProps, type LoadState } from '../../ui';
 import { CategoryChoice } from './category-choice';
 import { CategorySheet } from './category-sheet';
 import { useCategories, useCategoryUsage } from './queries';
@@ -12,13 +12,16 @@ const QUICK_CHOICE_COUNT = 4;
 const USAGE_MONTH_COUNT = 12;
 
 /** Returns the categories of `kind`, most used first, and `selectedId` even after its kind was changed. */
-function useRankedCategories(kind: CategoryKind, selectedId: string | null): Category[] {
-  const categories = useCategories().data;
-  const usage = useCategoryUsage(getMonthKey(addMonthsToDate(useToday(), -USAGE_MONTH_COUNT))).data;
-  if (!categories || !usage) return [];
-  return categories
-    .filter((category) => category.kind === kind || category.id === selectedId)
-    .sort((first, second) => (usage[second.id] ?? 0) - (usage[first.id] ?? 0));
+function useRankedCategories(kind: CategoryKind, selectedId: string | null): LoadState<Category[]> {
+  const query = useCategories();
+  const usageQuery = useCategoryUsage(getMonthKey(addMonthsToDate(useToday(), -USAGE_MONTH_COUNT)));
+  const usage = usageQuery.error ? {} : usageQuery.data;
+  const data =
+    usage &&
+    query.data
+      ?.filter((category) => category.kind === kind || category.id === selectedId)
+      .sort((first, second) => (usage[second.id] ?? 0) - (usage[first.id] ?? 0));
+  return { ...query, data };
 }
 
 export function CategoryPicker({
@@ -28,23 +31,27 @@ export function CategoryPicker({
 }: FieldProps<string | null> & { kind: CategoryKind }): ReactNode {
   const t = useTranslate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const categories = useRankedCategories(kind, value);
+  const query = useRankedCategories(kind, value);
+  const categories = query.data ?? [];
+  const isLoading = !query.data && !query.error;
+  const buttonLabel = t(query.data?.length === 0 ? 'newCategory' : 'seeAll');
   const selectedOutsideTop = categories.slice(QUICK_CHOICE_COUNT).filter(({ id }) => id === value);
   const quickChoices = [...selectedOutsideTop, ...categories].slice(0, QUICK_CHOICE_COUNT);
 
   return (
     <Card style={styles.card}>
-      <Row isSpread>
+      <Row isSpread isWrapping>
         <Text variant="footnote" color="textSecondary" style={styles.label}>
           {t('category')}
         </Text>
         <TextButton
-          label={t('seeAll')}
-          aria-label={`${t('seeAll')}: ${t('title')}`}
+          label={buttonLabel}
+          aria-label={`${buttonLabel}: ${t('title')}`}
           onPress={() => setIsSheetOpen(true)}
         />
       </Row>
-      <Row role="radiogroup" aria-label={t('category')} style={styles.choices}>
+      <ErrorNotice error={query.error} onRetry={query.refetch} />
+      <Row isWrapping role="radiogroup" aria-label={t('category')} style={isLoading && styles.placeholder}>
         {quickChoices.map((category) => (
           <CategoryChoice
             key={category.id}
@@ -70,5 +77,5 @@ export function CategoryPicker({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: SPACING.sm, paddingTop: SPACING.xs },
   label: { paddingLeft: SPACING.sm },
-  choices: { minHeight: 80 },
+  placeholder: { minHeight: 80 },
 });

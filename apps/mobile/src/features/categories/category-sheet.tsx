@@ -2,8 +2,8 @@ import { normalizeSearchText, type Category, type CategoryKind } from '@libreta/
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../state';
-import { Button, ErrorNotice, IconTile, OptionSheet, SearchField, type FieldProps, type SheetProps } from '../../ui';
-import { toCategoryOption } from './category-tile';
+import { Button, ErrorNotice, OptionSheet, SearchField, type FieldProps, type SheetProps } from '../../ui';
+import { toCategoryOption, useNoCategoryOption } from './category-options';
 import { hasName, saveCategory, suggestCategoryColor } from './mutations';
 import { useTranslate } from './translations';
 
@@ -12,7 +12,7 @@ interface CategorySheetProps extends FieldProps<string | null>, Pick<SheetProps,
   categories: Category[];
 }
 
-/** Lists every category of `kind`; typing a name that none has offers to create it. */
+/** Lists every category of `kind`; typing a name that none has offers to create it. Enter picks the best match. */
 export function CategorySheet({
   kind,
   categories,
@@ -30,7 +30,8 @@ export function CategorySheet({
   const matches = categories.filter((category) =>
     normalizeSearchText(category.name).includes(normalizeSearchText(name)),
   );
-  const noCategoryOption = { value: null, label: t('noCategory'), leading: <IconTile icon="remove-outline" /> };
+  const noCategoryOption = useNoCategoryOption(null);
+  const exactMatch = matches.find((category) => hasName(category, name));
 
   const closeSheet = (): void => {
     setSearchText('');
@@ -43,6 +44,13 @@ export function CategorySheet({
     setNewId(randomUUID());
     closeSheet();
   };
+  const submitSearch = (): void => {
+    if (name === '') return;
+    const category = exactMatch ?? matches[0];
+    if (!category) return void createCategory().catch(setError);
+    onChange(category.id);
+    closeSheet();
+  };
 
   return (
     <OptionSheet
@@ -53,9 +61,16 @@ export function CategorySheet({
       value={value}
       onChange={onChange}
     >
-      <SearchField label={t('findOrCreate')} autoCapitalize="sentences" value={searchText} onChange={setSearchText} />
+      <SearchField
+        label={t('findOrCreate')}
+        autoCapitalize="sentences"
+        value={searchText}
+        enterKeyHint="done"
+        onChange={setSearchText}
+        onSubmitEditing={submitSearch}
+      />
       <ErrorNotice error={error} />
-      {name !== '' && !matches.some((category) => hasName(category, name)) && (
+      {name !== '' && !exactMatch && (
         <Button
           label={t('create', { name })}
           icon="add"

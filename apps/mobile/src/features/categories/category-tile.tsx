@@ -1,6 +1,6 @@
 import type { Category } from '@libreta/domain';
 import type { ReactNode } from 'react';
-import { IconTile, isIconName, type IconName, type Option } from '../../ui';
+import { IconTile, isIconName, type IconName } from '../../ui';
 
 interface CategoryTileProps {
   category: Pick<Category, 'icon' | 'color'> | null | undefined;
@@ -10,8 +10,4 @@ interface CategoryTileProps {
 export function CategoryTile({ category, fallbackIcon = 'pricetag-outline' }: CategoryTileProps): ReactNode {
   const iconName = `${category?.icon}-outline`;
   return <IconTile icon={isIconName(iconName) ? iconName : fallbackIcon} color={category?.color} />;
-}
-
-export function toCategoryOption(category: Category): Option<string> {
-  return { value: category.id, label: category.name, leading: <CategoryTile category={category} /> };
 }

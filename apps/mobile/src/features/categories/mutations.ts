@@ -14,11 +14,11 @@ export function suggestCategoryColor(categoryCount: number): string {
 
 export function saveCategory(replica: Replica, input: RecordInput<'categories'>): Promise<void> {
   return writeRecords(replica, async (writer) => {
-    const namesakes = (await listCategories(writer.transaction)).filter(
+    const sameNameCategories = (await listCategories(writer.transaction)).filter(
       (category) => category.kind === input.kind && hasName(category, input.name),
     );
     // Two offline devices can create the same name; each of the two stays editable.
-    if (namesakes.length > 0 && !namesakes.some(({ id }) => id === input.id)) {
+    if (sameNameCategories.length > 0 && !sameNameCategories.some(({ id }) => id === input.id)) {
       throw new CodedError('category_exists', `Another category of kind=${input.kind} has this name`);
     }
     await writer.saveRecords('categories', [{ ...input, name: input.name.trim() }]);

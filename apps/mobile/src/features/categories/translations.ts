@@ -20,7 +20,7 @@ export const { useTranslate } = defineTranslations('categories', {
     emptyTitle: 'No categories',
     emptyMessage: 'Categories show where your money goes.',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteMessage: 'Its movements stay, without a category.',
+    deleteMessage: 'Its movements stay, without a category. Its budget, if it has one, is removed.',
   },
   es: {
     title: 'Categorías',
@@ -41,7 +41,7 @@ export const { useTranslate } = defineTranslations('categories', {
     emptyTitle: 'No hay categorías',
     emptyMessage: 'Las categorías te muestran a dónde va tu plata.',
     deleteTitle: '¿Eliminar “{{name}}”?',
-    deleteMessage: 'Sus movimientos quedan, sin categoría.',
+    deleteMessage: 'Sus movimientos quedan, sin categoría. Si tiene un presupuesto, se quita.',
   },
 });
 

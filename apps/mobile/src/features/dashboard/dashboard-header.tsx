@@ -47,7 +47,7 @@ export function DashboardHeader(): ReactNode {
           </Column>
           {totals && <TransferMenuButton />}
         </Row>
-        {totals && <ResultAndSavings totals={totals} />}
+        {totals && <ResultAndSavings totals={totals} hasOtherCurrency={selection !== 'total'} />}
       </Column>
     </Column>
   );

@@ -12,6 +12,7 @@ import { SearchLink } from '../search';
 import { TodayTasks } from '../tasks';
 import { UpcomingSection } from '../upcoming';
 import { DashboardHeader } from './dashboard-header';
+import { MoneyLinks } from './money-links';
 import { RecentMovements } from './recent-movements';
 import { useTranslate } from './translations';
 
@@ -25,24 +26,19 @@ function SyncStatusChip(): ReactNode {
 }
 
 function PhoneContent(): ReactNode {
-  const t = useTranslate();
-  const chipProps = { containerStyle: useStyles().link };
   return (
     <>
       <DashboardHeader />
       <SearchLink />
-      <Row isWrapping gap="sm">
-        <Chip {...chipProps} icon="receipt-outline" label={t('movements')} {...getLinkProps('/movements')} />
-        <Chip {...chipProps} icon="pie-chart-outline" label={t('metrics')} {...getLinkProps('/metrics')} />
-        <Chip {...chipProps} icon="swap-vertical-outline" label={t('debts')} {...getLinkProps('/debts')} />
-      </Row>
+      <MoneyLinks />
       <SyncStatusChip />
       <TodayTasks />
       <BudgetAlerts />
+      <UpcomingSection urgency="high" />
       <UpdateNotice />
       <RecentMovements />
       <OpenGroupBalances />
-      <UpcomingSection />
+      <UpcomingSection urgency="low" />
     </>
   );
 }
@@ -88,7 +84,6 @@ export function DashboardScreen(): ReactNode {
 
 const useStyles = defineStyles((colors) => ({
   statusBarBackground: { backgroundColor: colors.headerBackground },
-  link: { flexGrow: 1 },
   columns: { alignItems: 'flex-start', paddingTop: SPACING.xl },
   mainColumn: { flex: 3 },
   sideColumn: { flex: 2 },

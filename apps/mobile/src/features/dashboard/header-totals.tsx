@@ -1,7 +1,6 @@
 import { getOtherCurrency } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatMoney } from '../../i18n';
 import { AmountText, Column, LargeAmount, Row, Text } from '../../ui';
 import type { DashboardTotals } from './queries';
 import { useTranslate } from './translations';
@@ -31,23 +30,30 @@ export function Balance({ totals }: TotalsProps): ReactNode {
   );
 }
 
-export function OtherBalance({ currency, otherBalanceMinor }: DashboardTotals): ReactNode {
+export function OtherBalance({ currency, otherTotals }: DashboardTotals): ReactNode {
   const otherCurrency = getOtherCurrency(currency);
   return (
-    <Text {...LABEL_PROPS} testID="other-balance">
-      {useTranslate()(`balanceIn${otherCurrency}`, { amount: formatMoney(otherBalanceMinor, otherCurrency) })}
-    </Text>
+    <Row accessible isWrapping testID="other-balance">
+      <Text {...LABEL_PROPS}>{`${useTranslate()(`balanceIn${otherCurrency}`)}:\u00A0`}</Text>
+      <AmountText {...LABEL_PROPS} isTabular={false} amountMinor={otherTotals.balanceMinor} currency={otherCurrency} />
+    </Row>
   );
 }
 
-export function ResultAndSavings({ totals }: TotalsProps): ReactNode {
+interface ResultAndSavingsProps extends TotalsProps {
+  /** Adds under each figure that of the other currency, unless it is zero. */
+  hasOtherCurrency: boolean;
+}
+
+export function ResultAndSavings({ totals, hasOtherCurrency }: ResultAndSavingsProps): ReactNode {
+  const [firstTotals] = totals;
   const t = useTranslate();
   const figures = [
     { field: 'resultMinor', label: t('monthResult'), testID: 'month-result' },
     { field: 'savingsMinor', label: t('savings'), testID: 'savings' },
   ] as const;
   return (
-    <Row isWrapping gap="md">
+    <Row isWrapping gap="md" style={styles.figures}>
       {figures.map(({ field, label, testID }) => (
         <Column key={field} accessible style={styles.figure}>
           <Text {...LABEL_PROPS}>{label}</Text>
@@ -61,10 +67,20 @@ export function ResultAndSavings({ totals }: TotalsProps): ReactNode {
               color="textOnBrand"
             />
           ))}
+          {hasOtherCurrency && firstTotals && firstTotals.otherTotals[field] !== 0 && (
+            <AmountText
+              {...LABEL_PROPS}
+              isTabular={false}
+              hasPlusSign={field === 'resultMinor'}
+              testID={`other-${testID}`}
+              amountMinor={firstTotals.otherTotals[field]}
+              currency={getOtherCurrency(firstTotals.currency)}
+            />
+          )}
         </Column>
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' }, figure: { flexGrow: 1, minWidth: '45%' } });

@@ -25,7 +25,7 @@ it('combines the metrics of both currencies once the user sets a rate', async ()
   await expectText('metrics-expense', '$ 3.200');
 
   fireEvent(screen.getByTestId('line-chart'), 'layout', { nativeEvent: { layout: { width: 318 } } });
-  expect(screen.getByLabelText(/^Result by month: .*−\$ 3\.200$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Result by month: .*−\u2060\$ 3\.200$/)).toBeOnTheScreen();
 });
 
 it('creates and deletes a budget', async () => {

@@ -14,8 +14,8 @@ import { sumMovements } from '../movements';
 
 export interface DashboardTotals extends MoneyTotals {
   currency: Currency;
-  /** The balance of the other currency alone. */
-  otherBalanceMinor: number;
+  /** The totals of the other currency alone. */
+  otherTotals: MoneyTotals;
 }
 
 /** For each of `views`: the balance and the savings over all time, and the result of the month of `today`. */
@@ -30,12 +30,15 @@ export const useDashboardTotals = defineQuery(
       sumMovements(database.reader, {}),
       sumMovements(database.reader, getPeriodRange('month', today)),
     ]);
-    return views.map((view) => ({
-      currency: view.currency,
+    const computeTotals = (view: CurrencyView): MoneyTotals => ({
       balanceMinor: computeViewTotal(allSums, 'balanceMinor', view),
       savingsMinor: computeViewTotal(allSums, 'savingsMinor', view),
       resultMinor: computePeriodTotals(monthSums, view).result,
-      otherBalanceMinor: computeViewTotal(allSums, 'balanceMinor', { currency: getOtherCurrency(view.currency) }),
+    });
+    return views.map((view) => ({
+      ...computeTotals(view),
+      currency: view.currency,
+      otherTotals: computeTotals({ currency: getOtherCurrency(view.currency) }),
     }));
   },
 );

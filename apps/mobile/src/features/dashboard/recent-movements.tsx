@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
-import { ListGroup, QueryView, Section } from '../../ui';
+import { getLinkProps, ListGroup, QueryView, Section } from '../../ui';
 import { MovementRow, NoMovementsState, useRecentMovements } from '../movements';
 import { useTranslate } from './translations';
 
@@ -14,10 +13,7 @@ export function RecentMovements(): ReactNode {
         movements.length === 0 ? (
           <NoMovementsState />
         ) : (
-          <Section
-            title={t('recentMovements')}
-            action={{ label: tCommon('seeAll'), onPress: () => router.push('/movements') }}
-          >
+          <Section title={t('recentMovements')} action={{ label: tCommon('seeAll'), ...getLinkProps('/movements') }}>
             <ListGroup>
               {movements.map((movement) => (
                 <MovementRow key={movement.id} hasDate movement={movement} />

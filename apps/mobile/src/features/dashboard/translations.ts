@@ -4,8 +4,8 @@ export const { useTranslate } = defineTranslations('dashboard', {
   en: {
     title: 'Home',
     balance: 'Balance',
-    balanceInARS: 'In pesos: {{amount}}',
-    balanceInUSD: 'In dollars: {{amount}}',
+    balanceInARS: 'In pesos',
+    balanceInUSD: 'In dollars',
     monthResult: 'Month result',
     savings: 'Savings',
     movements: 'Movements',
@@ -16,8 +16,8 @@ export const { useTranslate } = defineTranslations('dashboard', {
   es: {
     title: 'Inicio',
     balance: 'Saldo',
-    balanceInARS: 'En pesos: {{amount}}',
-    balanceInUSD: 'En dólares: {{amount}}',
+    balanceInARS: 'En pesos',
+    balanceInUSD: 'En dólares',
     monthResult: 'Resultado del mes',
     savings: 'Ahorros',
     movements: 'Movimientos',

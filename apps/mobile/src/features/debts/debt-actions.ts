@@ -1,10 +1,36 @@
 import { DEBT_MOVEMENT_TYPES, type Debt } from '@libreta/domain';
-import { formatMoney, translateCommon } from '../../i18n';
+import { router } from 'expo-router';
+import { formatMoney } from '../../i18n';
 import type { Account } from '../../state';
 import { writeRecords } from '../../sync';
-import { runAction, showToast } from '../../ui';
-import { setDebtStatus, type DebtInput } from './mutations';
+import { showToast, showUndoToast } from '../../ui';
+import { toDebtInput, type DebtValues } from './debt-values';
+import {
+  revertPartialPayment,
+  saveDebt,
+  saveLoanMovement,
+  savePartialPayment,
+  setDebtStatus,
+  type DebtInput,
+  type PartialPayment,
+} from './mutations';
 import { translate } from './translations';
+
+/** Saves a new debt and says so, because it changes no total on the screen behind the form. */
+export async function submitNewDebt(
+  account: Account,
+  values: DebtValues,
+  debtId: string,
+  movementId: string,
+): Promise<void> {
+  const debt = toDebtInput(debtId, values);
+  const note = translate(`${debt.direction}_loan`, { name: debt.counterpart });
+  await writeRecords(account, async (writer) => {
+    await saveDebt(writer, debt);
+    if (values.hasLoanMovement) await saveLoanMovement(writer, debt, { id: movementId, note });
+  });
+  showToast(translate('saved'), { label: translate('seeDebts'), onPress: () => router.navigate('/debts') });
+}
 
 export function changeDebtStatus(account: Account, id: string, status: Debt['status']): Promise<void> {
   return writeRecords(account, (writer) => setDebtStatus(writer, id, status));
@@ -17,8 +43,16 @@ export async function markDebtPaid(
 ): Promise<void> {
   await changeDebtStatus(account, id, 'paid');
   const amount = formatMoney(amountMinor, currency);
-  showToast(translate(`${DEBT_MOVEMENT_TYPES[direction].payment}Recorded`, { amount }), {
-    label: translateCommon('undo'),
-    onPress: () => runAction(() => changeDebtStatus(account, id, 'open')),
-  });
+  showUndoToast(translate(`${DEBT_MOVEMENT_TYPES[direction].payment}Recorded`, { amount }), () =>
+    changeDebtStatus(account, id, 'open'),
+  );
+}
+
+/** Saves `debt` with `payment` taken off it, says what is left, and offers to undo the payment. */
+export async function submitPartialPayment(account: Account, debt: DebtInput, payment: PartialPayment): Promise<void> {
+  await writeRecords(account, (writer) => savePartialPayment(writer, debt, payment));
+  const amount = formatMoney(debt.amountMinor - payment.amountMinor, debt.currency);
+  showUndoToast(translate('partialPaymentRecorded', { amount }), () =>
+    writeRecords(account, (writer) => revertPartialPayment(writer, debt.id, payment.id)),
+  );
 }

@@ -27,7 +27,7 @@ export function DebtFields({ fields, isNew, children }: DebtFieldsProps): ReactN
       />
       <TextField label={t(`${direction.value}_counterpart`)} autoCapitalize="words" {...fields.counterpart} />
       <ListGroup>
-        <TextRow icon="create-outline" label={t('note')} {...fields.note} />
+        <TextRow icon="create-outline" label={tCommon('noteOptional')} {...fields.note} />
         <DateRow label={tCommon('date')} today={today} {...fields.date} />
         <DateRow
           label={t('dueDate')}

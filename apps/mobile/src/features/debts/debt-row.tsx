@@ -1,9 +1,8 @@
 import { countDaysBetween, getDueStatus, produceDebtMovements, RECORD_COLORS, type Debt } from '@libreta/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
-import { AmountText, IconTile, ListRow, Text, type ColorToken } from '../../ui';
+import { AmountText, getLinkProps, IconTile, ListRow, Text, type ColorToken, type ListRowProps } from '../../ui';
 import { useTranslate } from './translations';
 
 const DUE_COLORS = { overdue: 'danger', soon: 'warning', later: 'textSecondary' } as const;
@@ -22,20 +21,23 @@ function useStatusText(debt: Debt): { text: string; color: ColorToken } | null {
   return { text, color: DUE_COLORS[status] };
 }
 
-interface DebtRowProps {
+interface DebtRowProps extends Pick<ListRowProps, 'leadingControl' | 'trailingControl'> {
   debt: Debt;
   /** For lists whose section title does not say who owes whom. */
   hasDirection?: boolean;
-  trailingControl?: ReactNode;
 }
 
-export function DebtRow({ debt, hasDirection, trailingControl }: DebtRowProps): ReactNode {
+export function DebtRow({ debt, hasDirection, ...controls }: DebtRowProps): ReactNode {
   const t = useTranslate();
   const statusText = useStatusText(debt);
   const { id, counterpart, direction, amountMinor, currency, note } = debt;
   const isPaid = debt.status === 'paid';
   const directionText = isPaid ? t(`${direction}_paid`) : hasDirection && t(direction);
-  const detail = (statusText && directionText) || [directionText, note].filter(Boolean).join(' · ');
+  const tile = isPaid ? (
+    <IconTile icon="checkmark-outline" />
+  ) : (
+    <IconTile icon="swap-vertical-outline" color={RECORD_COLORS.violet.light} />
+  );
   return (
     <ListRow
       testID="debt-row"
@@ -43,22 +45,17 @@ export function DebtRow({ debt, hasDirection, trailingControl }: DebtRowProps): 
       subtitle={
         statusText ? (
           <>
-            {detail && `${detail} · `}
+            {directionText && `${directionText} · `}
             <Text variant="footnote" color={statusText.color}>
               {statusText.text}
             </Text>
+            {!directionText && note !== '' && `\n${note}`}
           </>
         ) : (
-          detail
+          [directionText, note].filter(Boolean).join(' · ')
         )
       }
-      leading={
-        isPaid ? (
-          <IconTile icon="checkmark-outline" />
-        ) : (
-          <IconTile icon="swap-vertical-outline" color={RECORD_COLORS.violet.light} />
-        )
-      }
+      leading={!controls.leadingControl && tile}
       value={
         <AmountText
           amountMinor={amountMinor}
@@ -66,8 +63,8 @@ export function DebtRow({ debt, hasDirection, trailingControl }: DebtRowProps): 
           color={isPaid || hasDirection ? 'textSecondary' : undefined}
         />
       }
-      trailingControl={trailingControl}
-      onPress={() => router.push(`/debts/${id}`)}
+      {...controls}
+      {...getLinkProps(`/debts/${id}`)}
     />
   );
 }

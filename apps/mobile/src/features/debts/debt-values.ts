@@ -1,10 +1,5 @@
 import { amountDraftField, debtSchema, parseAmountOrZero, type CalendarDate, type Debt } from '@libreta/domain';
-import { router } from 'expo-router';
-import type { Account } from '../../state';
-import { writeRecords } from '../../sync';
-import { showToast } from '../../ui';
-import { saveDebt, saveLoanMovement, type DebtInput } from './mutations';
-import { translate } from './translations';
+import type { DebtInput } from './mutations';
 
 export interface DebtValues extends Pick<Debt, 'direction' | 'counterpart' | 'currency' | 'dueDate' | 'note'> {
   amount: string;
@@ -24,26 +19,18 @@ export const debtFormSchema = debtSchema
   .pick(['direction', 'counterpart', 'currency', 'date', 'dueDate', 'note'])
   .shape({ amount: amountDraftField });
 
+/** `paymentAmount` must leave a part of `amount` unpaid. */
+export const partialPaymentFormSchema = debtFormSchema.shape({
+  paymentAmount: amountDraftField.test('payment_not_partial', 'payment_not_partial', (text, { parent }) => {
+    const paymentMinor = parseAmountOrZero(text);
+    return paymentMinor === 0 || paymentMinor < parseAmountOrZero((parent as DebtValues).amount);
+  }),
+});
+
 export function toDebtInput(
   id: string,
   { direction, counterpart, amount, currency, date, dueDate, note }: DebtValues,
 ): DebtInput {
   const amountMinor = parseAmountOrZero(amount);
   return { id, direction, counterpart: counterpart.trim(), amountMinor, currency, date, dueDate, note: note.trim() };
-}
-
-/** Saves a new debt and says so, because it changes no total on the screen behind the form. */
-export async function submitNewDebt(
-  account: Account,
-  values: DebtValues,
-  debtId: string,
-  movementId: string,
-): Promise<void> {
-  const debt = toDebtInput(debtId, values);
-  const note = translate(`${debt.direction}_loan`, { name: debt.counterpart });
-  await writeRecords(account, async (writer) => {
-    await saveDebt(writer, debt);
-    if (values.hasLoanMovement) await saveLoanMovement(writer, debt, { id: movementId, note });
-  });
-  showToast(translate('saved'), { label: translate('seeDebts'), onPress: () => router.navigate('/debts') });
 }

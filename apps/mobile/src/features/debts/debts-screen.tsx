@@ -1,6 +1,7 @@
 import { DEBT_DIRECTIONS, type Debt, type DebtDirection } from '@libreta/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../state';
 import {
   Button,
@@ -24,7 +25,8 @@ function getSectionKey({ status, direction }: Debt): SectionKey {
   return status === 'paid' ? status : direction;
 }
 
-function MarkPaidButton({ debt }: { debt: Debt }): ReactNode {
+/** A phone has no room for both a tile and a button, so the button takes the position of the tile, as in a task's row. */
+function OpenDebtRow({ debt }: { debt: Debt }): ReactNode {
   const t = useTranslate();
   const account = useAccount();
   const buttonProps = {
@@ -33,9 +35,14 @@ function MarkPaidButton({ debt }: { debt: Debt }): ReactNode {
     onPress: () => runAction(() => markDebtPaid(account, debt)),
   };
   return useIsWideLayout() ? (
-    <TextButton {...buttonProps} />
+    <DebtRow debt={debt} trailingControl={<TextButton {...buttonProps} />} />
   ) : (
-    <IconButton {...buttonProps} icon="checkmark-circle-outline" color="textSecondary" />
+    <DebtRow
+      debt={debt}
+      leadingControl={
+        <IconButton {...buttonProps} icon="ellipse-outline" color="brandText" containerStyle={styles.tileButton} />
+      }
+    />
   );
 }
 
@@ -51,9 +58,7 @@ export function DebtsScreen(): ReactNode {
     <Screen title={t('title')} level="section" isScrollable={false} actions={<IconButton icon="add" {...addAction} />}>
       <PagedList
         query={useDebtPages()}
-        renderRow={(debt) => (
-          <DebtRow debt={debt} trailingControl={debt.status === 'open' && <MarkPaidButton debt={debt} />} />
-        )}
+        renderRow={(debt) => (debt.status === 'open' ? <OpenDebtRow debt={debt} /> : <DebtRow debt={debt} />)}
         getSectionKey={getSectionKey}
         formatSectionTitle={(sectionKey) => t(sectionKey as SectionKey)}
         header={openTotals.length > 0 && <CurrencyTotals totals={totals} />}
@@ -67,8 +72,5 @@ export function DebtsScreen(): ReactNode {
   );
 }
 
-export function useDebtsSummary(): string | undefined {
-  const t = useTranslate();
-  const totals = useOpenDebtTotals().data;
-  return totals && t('openCount', { count: totals.reduce((sum, { debtCount }) => sum + debtCount, 0) });
-}
+// Aligns the title with those of the rows that have a tile.
+const styles = StyleSheet.create({ tileButton: { marginHorizontal: 6 } });

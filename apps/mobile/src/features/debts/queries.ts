@@ -1,6 +1,6 @@
 import {
   getDebtDate,
-  listSearchTerms,
+  listMoneySearchTerms,
   parseAmountOrZero,
   type CalendarDate,
   type Currency,
@@ -71,7 +71,7 @@ export const useOpenDebts = defineQuery(
   [debts],
   async ({ database }, filter: DebtFilter): Promise<DatedDebt[]> => {
     const { currency, startDate, endDate, searchText = '' } = filter;
-    const termConditions = listSearchTerms(searchText).map((term) =>
+    const termConditions = listMoneySearchTerms(searchText).map((term) =>
       or(matchesSearch(debts, term), eq(debts.amountMinor, parseAmountOrZero(term))),
     );
     return (await listOpenDebts(database.reader, and(currency && eq(debts.currency, currency), ...termConditions)))

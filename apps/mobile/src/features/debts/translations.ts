@@ -1,4 +1,4 @@
-import { defineTranslations } from '../../i18n';
+import { defineErrorTexts, defineTranslations } from '../../i18n';
 
 export const { useTranslate, translate } = defineTranslations('debts', {
   en: {
@@ -22,7 +22,6 @@ export const { useTranslate, translate } = defineTranslations('debts', {
     i_owe_loan: 'Loan from {{name}}',
     owed_to_me_loan: 'Loan to {{name}}',
     moneyMovesNow: 'Money moves now',
-    note: 'Note (optional)',
     dueDate: 'Due date',
     noDueDate: 'No date',
     paidDate: 'Payment date',
@@ -34,6 +33,10 @@ export const { useTranslate, translate } = defineTranslations('debts', {
     later: 'Due {{date}}',
     markPaid: 'Mark paid',
     undoPayment: 'Undo payment',
+    partialPayment: 'Partial payment',
+    paymentAmount: 'Amount paid',
+    recordPayment: 'Record payment',
+    partialPaymentRecorded: 'Payment recorded. {{amount}} is still owed.',
     expenseRecorded: 'Debt paid. An expense of {{amount}} was recorded.',
     incomeRecorded: 'Debt paid. An income of {{amount}} was recorded.',
     paidMessage: 'This debt is paid. What you change here also changes its movement.',
@@ -64,7 +67,6 @@ export const { useTranslate, translate } = defineTranslations('debts', {
     i_owe_loan: 'Préstamo de {{name}}',
     owed_to_me_loan: 'Préstamo a {{name}}',
     moneyMovesNow: 'La plata se mueve ahora',
-    note: 'Nota (opcional)',
     dueDate: 'Vencimiento',
     noDueDate: 'Sin fecha',
     paidDate: 'Fecha de pago',
@@ -76,6 +78,10 @@ export const { useTranslate, translate } = defineTranslations('debts', {
     later: 'Vence el {{date}}',
     markPaid: 'Marcar pagada',
     undoPayment: 'Deshacer el pago',
+    partialPayment: 'Pago parcial',
+    paymentAmount: 'Monto pagado',
+    recordPayment: 'Registrar pago',
+    partialPaymentRecorded: 'Pago registrado. Faltan {{amount}}.',
     expenseRecorded: 'Deuda pagada. Se registró un gasto de {{amount}}.',
     incomeRecorded: 'Deuda cobrada. Se registró un ingreso de {{amount}}.',
     paidMessage: 'Esta deuda está pagada. Lo que cambies acá también cambia su movimiento.',
@@ -84,5 +90,16 @@ export const { useTranslate, translate } = defineTranslations('debts', {
     deleteTitle: '¿Eliminar esta deuda?',
     deleteOpenMessage: 'Tu saldo no cambia.',
     deletePaidMessage: 'También se elimina el movimiento de su pago, y eso cambia tu saldo.',
+  },
+});
+
+defineErrorTexts({
+  en: {
+    payment_not_partial: 'Enter less than the debt. If all of it was paid, turn off “Partial payment”.',
+    debt_already_paid: 'This debt is already marked paid, so the payment was not recorded.',
+  },
+  es: {
+    payment_not_partial: 'Ingresá menos que la deuda. Si se pagó todo, desactivá “Pago parcial”.',
+    debt_already_paid: 'Esta deuda ya figura como pagada, así que el pago no se registró.',
   },
 });

@@ -1,7 +1,7 @@
 import { CASH_FLOWS, RECORD_COLORS } from '@libreta/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatMoney, NUMBER_SEPARATORS, useLanguage } from '../../i18n';
+import { formatMoney, NUMBER_SEPARATORS, useCommonTranslate, useLanguage } from '../../i18n';
 import {
   AmountText,
   Card,
@@ -25,6 +25,7 @@ import { useTranslate } from './translations';
 /** The period's totals, as the legend of their donut, and its result. */
 export function DistributionCard({ report: { totals, view } }: { report: MetricsReport }): ReactNode {
   const t = useTranslate();
+  const tCommon = useCommonTranslate();
   const styles = useStyles();
   const language = useLanguage();
   const { success, savings } = useColors();
@@ -34,7 +35,7 @@ export function DistributionCard({ report: { totals, view } }: { report: Metrics
   const totalMinor = CASH_FLOWS.reduce((sum, flow) => sum + Math.max(totals[flow], 0), 0);
   const series = CASH_FLOWS.map((flow) => {
     const value = totals[flow];
-    const share = value > 0 ? t('percent', { percent: formatShare(value, totalMinor) }) : null;
+    const share = value > 0 ? tCommon('percent', { percent: formatShare(value, totalMinor) }) : null;
     return { flow, value, share, color: flowColors[flow], label: share ? `${t(flow)} · ${share}` : t(flow) };
   });
   const selectedItem = series.find((_, index) => index === selectedIndex);

@@ -16,6 +16,7 @@ import {
   useIsWideLayout,
   type FieldProps,
 } from '../../ui';
+import { formatPeriod } from '../movements';
 import {
   CURRENCY_SELECTIONS,
   RateCaption,
@@ -23,7 +24,6 @@ import {
   useCurrencyViews,
   type CurrencySelection,
 } from '../rates';
-import { formatPeriod } from './format-period';
 import { useMetrics } from './queries';
 import { Report } from './report';
 import { ResponsiveColumns } from './responsive-columns';

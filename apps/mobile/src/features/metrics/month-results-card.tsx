@@ -21,7 +21,7 @@ export function MonthResultsCard({ report: { monthResults, view } }: { report: M
           index,
           startDate,
           month: capitalizeText(formatDate(startDate, 'monthYear')),
-          amount: formatMoney(resultMinor, view.currency, { hasPlusSign: true }),
+          amount: formatMoney(resultMinor, view.currency, { hasPlusSign: true, isInSentence: true }),
         },
   );
   const selectedRow = rows.find(({ startDate }) => startDate === selectedDate) ?? rows.at(-1);

@@ -1,8 +1,9 @@
 import { CASH_FLOWS } from '@libreta/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatMoney, formatNumber, useDateFormatter } from '../../i18n';
-import { AmountText, ListGroup, ListRow, Section } from '../../ui';
-import { formatPeriod } from './format-period';
+import { AmountText, ListGroup, ListRow, Section, SPACING, Text } from '../../ui';
+import { formatPeriod } from '../movements';
 import type { MetricsReport } from './read-metrics';
 import { useTranslate } from './translations';
 
@@ -10,16 +11,25 @@ const COMPARED_TOTALS = [...CASH_FLOWS, 'result'] as const;
 
 export function PeriodComparison({ report }: { report: MetricsReport }): ReactNode {
   const t = useTranslate();
-  const { totals, previousTotals, view } = report;
+  const dateFormatter = useDateFormatter();
+  const { totals, previousTotals, previousExpenseToDate, today, view } = report;
   return (
-    <Section title={t('changeFrom', { period: formatPeriod(useDateFormatter(), report, -1) })}>
+    <Section title={t('changeFrom', { period: formatPeriod(dateFormatter, report, -1) })}>
+      {previousExpenseToDate && (
+        <Text variant="footnote" color="textSecondary" style={styles.note}>
+          {t('periodInProgress', {
+            date: dateFormatter.formatDay(previousExpenseToDate.date, today),
+            amount: formatMoney(previousExpenseToDate.amountMinor, view.currency),
+          })}
+        </Text>
+      )}
       <ListGroup>
         {COMPARED_TOTALS.filter((name) => totals[name] !== 0 || previousTotals[name] !== 0).map((name) => {
           const changeMinor = totals[name] - previousTotals[name];
           // A percentage of a zero or negative base has no meaning.
           const percent = previousTotals[name] > 0 ? Math.round(Math.abs(changeMinor / previousTotals[name]) * 100) : 0;
           const textKey = percent === 0 ? 'previousAmount' : changeMinor > 0 ? 'percentMore' : 'percentLess';
-          const amount = formatMoney(previousTotals[name], view.currency);
+          const amount = formatMoney(previousTotals[name], view.currency, { isInSentence: true });
           return (
             <ListRow
               key={name}
@@ -34,3 +44,5 @@ export function PeriodComparison({ report }: { report: MetricsReport }): ReactNo
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ note: { marginBottom: SPACING.md } });

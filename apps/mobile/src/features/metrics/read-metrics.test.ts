@@ -70,13 +70,12 @@ function computeExpectedMetrics(movements, { period, date, view }) {
       };
     })
       .filter(({ movementCount }) => movementCount > 0)
-      .sort((first, second) => second.amountMinor - first.amountMinor)
-      .slice(0, 5);
+      .sort((first, second) => second.amountMinor - first.amountMinor);
   const pointCount = period === 'month' ? 6 : monthCount;
   return {
     totals: computeTotals(periodMovements),
     previousTotals: computeTotals(selectMonths(startIndex - monthCount, monthCount)),
-    topCategories: { expense: rankCategories('expense'), income: rankCategories('income') },
+    categoryTotals: { expense: rankCategories('expense'), income: rankCategories('income') },
     monthResults: Array.from({ length: pointCount }, (_, index) => ({
       resultMinor: computeTotals(selectMonths(startIndex + monthCount - pointCount + index, 1)).result,
     })),
@@ -112,4 +111,20 @@ it('ends the line at the later of the current month and the last month with a mo
   expect(await readResults()).toEqual([0, null, null]);
   await device.saveRecord('movements', buildMovement({ date: '2027-02-01', amountMinor: 300 }));
   expect(await readResults()).toEqual([0, -300, null]);
+});
+
+it.each([
+  ['month', '2027-03-07', { date: '2027-02-07', amountMinor: 1_000 }],
+  ['month', '2027-03-30', { date: '2027-02-28', amountMinor: 11_000 }],
+  ['quarter', '2027-05-07', { date: '2027-02-07', amountMinor: 1_100 }],
+  ['month', '2027-03-31', null],
+])('sums the expenses of the previous %s through the day that corresponds to %s', async (period, today, expected) => {
+  const device = await createTestDevice(testServer, user);
+  const amountsByDate = { '2026-12-31': 10, '2027-01-31': 100, '2027-02-07': 1_000, '2027-02-08': 10_000 };
+  for (const [date, amountMinor] of Object.entries(amountsByDate)) {
+    await device.saveRecord('movements', buildMovement({ date, amountMinor }));
+    await device.saveRecord('movements', buildMovement({ date, currency: 'USD' }));
+  }
+  const report = await readMetrics(device.database.reader, { period, date: today, today, view: { currency: 'ARS' } });
+  expect(report.previousExpenseToDate).toEqual(expected);
 });

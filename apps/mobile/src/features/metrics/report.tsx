@@ -1,7 +1,7 @@
 import { CASH_FLOWS } from '@libreta/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Button, EmptyState, Text } from '../../ui';
+import { Button, Column, EmptyState, Text } from '../../ui';
 import { DistributionCard } from './distribution-card';
 import { MonthResultsCard } from './month-results-card';
 import { PeriodComparison } from './period-comparison';
@@ -18,7 +18,9 @@ interface ReportProps {
 
 export const Report = memo(function Report({ report, hasHeading }: ReportProps): ReactNode {
   const t = useTranslate();
-  const { totals, previousTotals, topCategories, monthResults, view } = report;
+  const { totals, previousTotals, categoryTotals, monthResults, view } = report;
+  const hasIncomes = categoryTotals.income.length > 0;
+  const hasPreviousTotals = CASH_FLOWS.some((flow) => previousTotals[flow] !== 0);
   return (
     <>
       {hasHeading && (
@@ -40,13 +42,15 @@ export const Report = memo(function Report({ report, hasHeading }: ReportProps):
         )}
         {monthResults.some(({ resultMinor }) => resultMinor) && <MonthResultsCard report={report} />}
       </ResponsiveColumns>
-      {totals.expense + totals.income > 0 && (
-        <ResponsiveColumns>
-          {topCategories.expense.length > 0 && <TopCategories flow="expense" report={report} />}
-          {topCategories.income.length > 0 && <TopCategories flow="income" report={report} />}
-        </ResponsiveColumns>
-      )}
-      {CASH_FLOWS.some((flow) => previousTotals[flow] !== 0) && <PeriodComparison report={report} />}
+      <ResponsiveColumns>
+        {categoryTotals.expense.length > 0 && <TopCategories flow="expense" report={report} />}
+        {(hasIncomes || hasPreviousTotals) && (
+          <Column gap="lg">
+            {hasIncomes && <TopCategories flow="income" report={report} />}
+            {hasPreviousTotals && <PeriodComparison report={report} />}
+          </Column>
+        )}
+      </ResponsiveColumns>
     </>
   );
 });

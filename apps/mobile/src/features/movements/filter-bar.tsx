@@ -1,57 +1,34 @@
-import { getEarlierDate, getLaterDate, getPeriodRange } from '@libreta/domain';
-import { useState, type ReactNode } from 'react';
-import { useCommonTranslate } from '../../i18n';
+import { getEarlierDate, getLaterDate, MOVEMENT_TYPE_LABELS } from '@libreta/domain';
+import type { ReactNode } from 'react';
+import { useCommonTranslate, useLanguage } from '../../i18n';
 import { useToday } from '../../state';
-import { Chip, DateRow, ListGroup, OptionSheet, Row, type ChoiceProps } from '../../ui';
-import { toCategoryOption, useCategories } from '../categories';
-import { NO_CATEGORY_ID, TYPE_GROUP_NAMES, type MovementFilter } from './movement-filter';
+import { Chip, DateRow, ListGroup, Row } from '../../ui';
+import { toCategoryOption, useCategories, useNoCategoryOption } from '../categories';
+import { FilterChip } from './filter-chip';
+import { NO_CATEGORY_ID, TYPE_GROUP_NAMES, type FilterParameters, type TypeGroup } from './movement-filter';
 import { useTranslate } from './translations';
-
-const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'customRange'] as const;
-type PeriodPreset = (typeof PERIOD_PRESETS)[number];
-
-/** An undefined `value` means that the filter is off. */
-function FilterChip<Value>({ label, ...choiceProps }: ChoiceProps<Value | undefined> & { label: string }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  const { options, value } = choiceProps;
-  const selectedLabel = value === undefined ? undefined : options.find((option) => option.value === value)?.label;
-  return (
-    <>
-      <Chip
-        label={selectedLabel ?? label}
-        aria-label={selectedLabel ? `${label}: ${selectedLabel}` : label}
-        trailingIcon="chevron-down"
-        isActive={value !== undefined}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet {...choiceProps} title={label} isVisible={isOpen} onClose={() => setIsOpen(false)} />
-    </>
-  );
-}
+import { usePeriodFilter } from './use-period-filter';
 
 interface FilterBarProps {
-  filter: MovementFilter;
-  onChange: (changedFields: MovementFilter) => void;
+  filter: FilterParameters;
+  onChange: (changedFields: FilterParameters) => void;
 }
 
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
+  const language = useLanguage();
   const today = useToday();
-  const [isRangeCustom, setIsRangeCustom] = useState(false);
+  const periodFilter = usePeriodFilter(filter, onChange);
+  const noCategoryOption = useNoCategoryOption(NO_CATEGORY_ID);
   const { type, currency, categoryId, startDate, endDate } = filter;
   const categories = (useCategories().data ?? []).filter(({ id, kind }) => !type || kind === type || id === categoryId);
 
-  const getPresetRange = (preset: PeriodPreset) => getPeriodRange('month', today, preset === 'lastMonth' ? -1 : 0);
-  const matchingPreset = PERIOD_PRESETS.find((preset) => {
-    const range = getPresetRange(preset);
-    return !isRangeCustom && range.startDate === startDate && range.endDate === endDate;
-  });
-  const period = startDate || endDate ? (matchingPreset ?? 'customRange') : undefined;
-  const selectPeriod = (preset: PeriodPreset | undefined): void => {
-    setIsRangeCustom(preset === 'customRange');
-    if (preset === 'customRange' && period) return;
-    onChange(preset ? getPresetRange(preset) : { startDate: undefined, endDate: undefined });
+  const getTypeLabel = (group: TypeGroup): string =>
+    group === 'exchange' || group === 'adjustment' ? t(group) : MOVEMENT_TYPE_LABELS[group][language];
+  const selectType = (newType: TypeGroup | undefined): void => {
+    const excludesCategory = newType && categories.some(({ id, kind }) => id === categoryId && kind !== newType);
+    onChange({ type: newType, categoryId: excludesCategory ? undefined : categoryId });
   };
 
   return (
@@ -61,30 +38,22 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
           label={t('type')}
           options={[
             { value: undefined, label: t('allTypes') },
-            ...TYPE_GROUP_NAMES.map((value) => ({ value, label: t(value) })),
+            ...TYPE_GROUP_NAMES.map((value) => ({ value, label: getTypeLabel(value) })),
           ]}
           value={type}
-          onChange={(value) => onChange({ type: value })}
+          onChange={selectType}
         />
         <FilterChip
           label={t('category')}
           options={[
             { value: undefined, label: t('allCategories') },
             ...categories.map(toCategoryOption),
-            { value: NO_CATEGORY_ID, label: t('noCategory') },
+            noCategoryOption,
           ]}
           value={categoryId}
           onChange={(value) => onChange({ categoryId: value })}
         />
-        <FilterChip
-          label={t('period')}
-          options={[
-            { value: undefined, label: t('allTime') },
-            ...PERIOD_PRESETS.map((value) => ({ value, label: t(value) })),
-          ]}
-          value={period}
-          onChange={selectPeriod}
-        />
+        <FilterChip label={t('period')} {...periodFilter.chipProps} />
         {currency && (
           <Chip
             isActive
@@ -95,7 +64,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
           />
         )}
       </Row>
-      {period === 'customRange' && (
+      {periodFilter.hasDateFields && (
         <ListGroup>
           <DateRow
             label={t('from')}

@@ -22,24 +22,28 @@ function useDebtCountText(filter: MovementFilter): string | undefined {
 export function FilterSummary({ filter }: { filter: MovementFilter }): ReactNode {
   const movementCountText = useMovementsSummary(filter);
   const debtCountText = useDebtCountText(filter);
-  const sums = useMovementSums(filter).data ?? [];
+  const { data: sums = [], error } = useMovementSums(filter);
   const totals = computeMoneyTotals(sums);
   const isSigned = !filter.type || TYPE_GROUPS[filter.type].length > 1;
-  if (sums.length === 0 && !debtCountText) return null;
+  // After an `error`, `sums` are still those of the previous filter.
+  if (error || (sums.length === 0 && !debtCountText)) return null;
 
+  const amounts = (filter.currency ? [filter.currency] : CURRENCIES).flatMap((currency) => {
+    const currencySum = sums.find((sum) => sum.currency === currency);
+    const effectMinor = totals[currency].balanceMinor + (filter.type ? totals[currency].savingsMinor : 0);
+    if (!currencySum && effectMinor === 0) return [];
+    return { currency, amountMinor: currencySum && !isSigned ? currencySum.amountMinor : effectMinor };
+  });
+  const nonZeroAmounts = amounts.filter(({ amountMinor }) => amountMinor !== 0);
   return (
     <Row isSpread isWrapping gap="sm" role="status" testID="filter-summary">
       <Text variant="secondary" color="textSecondary">
         {[sums.length > 0 && movementCountText, debtCountText].filter(Boolean).join(' · ')}
       </Text>
       <Row isWrapping gap="md" style={{ flexShrink: 1 }}>
-        {(filter.currency ? [filter.currency] : CURRENCIES).map((currency) => {
-          const currencySum = sums.find((sum) => sum.currency === currency);
-          const effectMinor = totals[currency].balanceMinor + (filter.type ? totals[currency].savingsMinor : 0);
-          if (!currencySum && effectMinor === 0) return null;
-          const amountMinor = currencySum && !isSigned ? currencySum.amountMinor : effectMinor;
-          return <AmountText key={currency} amountMinor={amountMinor} currency={currency} hasPlusSign={isSigned} />;
-        })}
+        {(nonZeroAmounts.length > 0 ? nonZeroAmounts : amounts).map((amount) => (
+          <AmountText key={amount.currency} {...amount} hasPlusSign={isSigned} />
+        ))}
       </Row>
     </Row>
   );

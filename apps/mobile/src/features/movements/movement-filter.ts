@@ -4,6 +4,7 @@ import {
   TRANSFER_TYPES,
   type Currency,
   type DateRange,
+  type Language,
   type MovementType,
 } from '@libreta/domain';
 
@@ -18,19 +19,24 @@ export const TYPE_GROUPS = {
   debt: ['debt'],
   ...TRANSFER_TYPES,
 } satisfies Record<string, readonly MovementType[]>;
-type TypeGroup = keyof typeof TYPE_GROUPS;
+export type TypeGroup = keyof typeof TYPE_GROUPS;
 
 export const TYPE_GROUP_NAMES = Object.keys(TYPE_GROUPS) as TypeGroup[];
 
 /** The field names are also the query parameters of `/movements`. */
-export interface MovementFilter extends Partial<DateRange> {
+export interface FilterParameters extends Partial<DateRange> {
   type?: TypeGroup;
   currency?: Currency;
   categoryId?: string;
   searchText?: string;
 }
 
-export const EMPTY_FILTER: Record<keyof MovementFilter, undefined> = {
+export interface MovementFilter extends FilterParameters {
+  /** Makes `searchText` also match the label that the row of a transfer shows in this language. */
+  language?: Language;
+}
+
+export const EMPTY_FILTER: Record<keyof FilterParameters, undefined> = {
   type: undefined,
   currency: undefined,
   categoryId: undefined,
@@ -45,7 +51,7 @@ export function canMatchDebts({ type = 'debt', categoryId }: MovementFilter): bo
 }
 
 /** Reads a filter from URL parameters, leaving out any that is malformed. */
-export function parseMovementFilter(parameters: Record<string, unknown>): MovementFilter {
+export function parseMovementFilter(parameters: Record<string, unknown>): FilterParameters {
   const readText = (value: unknown): string | undefined => (typeof value === 'string' && value) || undefined;
   const readDate = (value: unknown): string | undefined =>
     isCalendarDate(readText(value) ?? '') ? readText(value) : undefined;
@@ -57,4 +63,10 @@ export function parseMovementFilter(parameters: Record<string, unknown>): Moveme
     endDate: readDate(parameters.endDate),
     searchText: readText(parameters.searchText),
   };
+}
+
+/** Returns the address of the Movements list with `parameters`. `parseMovementFilter` inverts it. */
+export function getMovementsPath(parameters: FilterParameters): string {
+  const entries = Object.entries(parameters).filter((entry): entry is [string, string] => Boolean(entry[1]));
+  return `/movements?${new URLSearchParams(entries)}`;
 }

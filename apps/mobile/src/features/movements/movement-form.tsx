@@ -1,7 +1,13 @@
-import { CATEGORY_KINDS, parseAmountOrZero, TEMPLATE_TYPES, type Movement } from '@libreta/domain';
+import {
+  CATEGORY_KINDS,
+  MOVEMENT_TYPE_LABELS,
+  parseAmountOrZero,
+  TEMPLATE_TYPES,
+  type Movement,
+} from '@libreta/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { formatMoney, useCommonTranslate } from '../../i18n';
+import { formatLabelWithAmount, useCommonTranslate, useLanguage } from '../../i18n';
 import { useToday } from '../../state';
 import {
   AmountInput,
@@ -23,7 +29,6 @@ import { CategoryPicker } from '../categories';
 import { DebtFields } from '../debts';
 import { PostingNotice, REPEAT_MODES, RepeatFields, RuleLinkRow } from '../recurring';
 import { getMovementPath, isEditableMovement } from './movement-path';
-import { useOriginTranslate } from './origin-translations';
 import { useStoredMovement } from './queries';
 import { useTranslate } from './translations';
 import { useMovementForm, type MovementFormOptions } from './use-movement-form';
@@ -32,25 +37,25 @@ function MovementForm(options: MovementFormOptions): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const today = useToday();
+  const language = useLanguage();
   const { movement } = options;
   const { form, isNewDebt, rule, confirmAndDelete } = useMovementForm(options);
   const { type, amount, currency, repeat } = form.values;
   const fields = getFormFields(form);
-  const amountMinor = parseAmountOrZero(amount);
   const categoryKind = CATEGORY_KINDS.find((kind) => kind === type);
   const types = movement && movement.type !== 'debt' ? CATEGORY_KINDS : TEMPLATE_TYPES;
-  const saveLabel = t('save', { type: t(type).toLowerCase() });
+  const saveLabel = t('save', { type: MOVEMENT_TYPE_LABELS[type][language].toLowerCase() });
   return (
     <FormScreen
       form={form}
       title={t(movement ? 'editMovement' : 'newMovement')}
-      submitLabel={amountMinor ? `${saveLabel} · ${formatMoney(amountMinor, currency)}` : saveLabel}
+      submitLabel={formatLabelWithAmount(saveLabel, parseAmountOrZero(amount), currency)}
       notice={rule && <PostingNotice rule={rule} />}
       onDelete={confirmAndDelete}
     >
       <SegmentedControl
         label={t('type')}
-        options={types.map((value) => ({ value, label: t(value) }))}
+        options={types.map((value) => ({ value, label: MOVEMENT_TYPE_LABELS[value][language] }))}
         value={type}
         onChange={(newType) =>
           form.setValues({ type: newType, categoryId: null, repeat: repeat === 'installments' ? 'none' : repeat })
@@ -58,6 +63,7 @@ function MovementForm(options: MovementFormOptions): ReactNode {
       />
       <AmountInput
         autoFocus={!movement}
+        label={repeat === 'installments' ? t('purchaseTotal') : undefined}
         currency={currency}
         onCurrencyChange={fields.currency.onChange}
         {...fields.amount}
@@ -67,12 +73,12 @@ function MovementForm(options: MovementFormOptions): ReactNode {
         <DebtFields isNew fields={fields} />
       ) : (
         <ListGroup>
-          <TextRow icon="create-outline" label={t('note')} {...fields.note} />
+          <TextRow icon="create-outline" label={tCommon('noteOptional')} {...fields.note} />
           <DateRow label={tCommon('date')} today={today} {...fields.date} />
           {movement?.recurringRuleId ? (
             <RuleLinkRow ruleId={movement.recurringRuleId} installmentLabel={movement.installmentLabel} />
           ) : (
-            <RepeatFields fields={fields} rule={rule} canUseInstallments={type === 'expense'} />
+            <RepeatFields fields={fields} canUseInstallments={type === 'expense'} />
           )}
         </ListGroup>
       )}
@@ -81,7 +87,7 @@ function MovementForm(options: MovementFormOptions): ReactNode {
 }
 
 function GroupShare({ movement }: { movement: Movement }): ReactNode {
-  const t = useOriginTranslate();
+  const t = useTranslate();
   return (
     <ModalScreen
       title={t('groupShare')}

@@ -2,20 +2,19 @@ import {
   ADJUSTMENT_TYPES,
   getOtherCurrency,
   MOVEMENT_EFFECTS,
+  MOVEMENT_TYPE_LABELS,
   type Movement,
   type MovementType,
 } from '@libreta/domain';
-import { router } from 'expo-router';
+import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
-import isEqual from 'react-fast-compare';
 import { StyleSheet } from 'react-native';
-import { useDateFormatter } from '../../i18n';
+import { useDateFormatter, useLanguage } from '../../i18n';
 import { useToday } from '../../state';
-import { AmountText, Column, ListRow, type ColorToken, type IconName } from '../../ui';
+import { AmountText, Column, getLinkProps, ListRow, type ColorToken, type IconName } from '../../ui';
 import { CategoryTile } from '../categories';
 import { usePostingLabelFormatter } from '../recurring';
 import { getMovementPath } from './movement-path';
-import { useOriginTranslate } from './origin-translations';
 import type { ListedMovement } from './read-movements';
 import { useTranslate } from './translations';
 
@@ -68,7 +67,7 @@ function MovementAmounts({ movement }: { movement: Movement }): ReactNode {
 
 /** Names what produced `movement`, when the user did not enter it. */
 function useOriginLabel({ groupId, debtId, recurringRuleId, installmentLabel }: Movement): string | undefined {
-  const t = useOriginTranslate();
+  const t = useTranslate();
   const formatPostingLabel = usePostingLabelFormatter();
   if (groupId) return t('groupShare');
   if (debtId) return t('debtPayment');
@@ -83,12 +82,12 @@ interface MovementRowProps {
 
 /** Compared by value, because an insertion gives each later movement of a query's result a new identity. */
 export const MovementRow = memo(function MovementRow({ movement, hasDate }: MovementRowProps): ReactNode {
-  const t = useTranslate();
+  const language = useLanguage();
   const today = useToday();
   const { formatDay } = useDateFormatter();
   const originLabel = useOriginLabel(movement);
   const { type, category, note, date } = movement;
-  const [title = '', detail] = [note, category?.name, t(type)].filter(Boolean);
+  const [title = '', detail] = [note, category?.name, MOVEMENT_TYPE_LABELS[type][language]].filter(Boolean);
   return (
     <ListRow
       testID="movement-row"
@@ -96,9 +95,9 @@ export const MovementRow = memo(function MovementRow({ movement, hasDate }: Move
       subtitle={[originLabel ?? detail, hasDate && formatDay(date, today)].filter(Boolean).join(' · ')}
       leading={<CategoryTile category={category} fallbackIcon={TYPE_STYLES[type].icon} />}
       value={<MovementAmounts movement={movement} />}
-      onPress={() => router.push(getMovementPath(movement))}
+      {...getLinkProps(getMovementPath(movement))}
     />
   );
-}, isEqual);
+}, dequal);
 
 const styles = StyleSheet.create({ amounts: { alignItems: 'flex-end' } });

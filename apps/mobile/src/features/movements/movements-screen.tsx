@@ -1,14 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useDateFormatter } from '../../i18n';
+import { useDateFormatter, useLanguage } from '../../i18n';
 import { useToday } from '../../state';
 import { Button, EmptyState, IconButton, PagedList, Screen, SearchField, useDebouncedValue } from '../../ui';
 import { DebtRow } from '../debts';
 import { FilterBar } from './filter-bar';
 import { FilterSummary } from './filter-summary';
-import { EMPTY_FILTER, parseMovementFilter, type MovementFilter } from './movement-filter';
+import { EMPTY_FILTER, parseMovementFilter, type FilterParameters, type MovementFilter } from './movement-filter';
 import { MovementRow } from './movement-row';
 import { NoMovementsState } from './no-movements-state';
+import { SearchParameter } from './search-parameter';
 import { useTranslate } from './translations';
 import { useLedgerEntries, type LedgerEntry } from './use-ledger-entries';
 
@@ -29,8 +30,9 @@ export function MovementsScreen({ renderFilterAction }: MovementsScreenProps): R
   const { formatDay } = useDateFormatter();
   const urlFilter = parseMovementFilter(useLocalSearchParams());
   const [searchText, setSearchText] = useState(urlFilter.searchText ?? '');
-  const filter = { ...urlFilter, searchText: useDebouncedValue(searchText, SEARCH_DELAY_MS) };
-  const changeFilter = (changedFields: MovementFilter): void => router.setParams({ ...changedFields });
+  const parameters = { ...urlFilter, searchText: useDebouncedValue(searchText, SEARCH_DELAY_MS) };
+  const filter = { ...parameters, language: useLanguage() };
+  const changeFilter = (changedFields: FilterParameters): void => router.setParams({ ...changedFields });
   const resetFilter = (): void => {
     setSearchText('');
     changeFilter(EMPTY_FILTER);
@@ -48,6 +50,7 @@ export function MovementsScreen({ renderFilterAction }: MovementsScreenProps): R
         </>
       }
     >
+      <SearchParameter searchText={searchText} />
       <PagedList
         query={useLedgerEntries(filter)}
         renderRow={(entry) =>
@@ -63,7 +66,7 @@ export function MovementsScreen({ renderFilterAction }: MovementsScreenProps): R
           </>
         }
         emptyState={
-          Object.values(filter).some(Boolean) ? (
+          Object.values(parameters).some(Boolean) ? (
             <EmptyState icon="search-outline" title={t('noMatchesTitle')} message={t('noMatchesMessage')}>
               <Button label={t('resetFilters')} variant="secondary" onPress={resetFilter} />
             </EmptyState>

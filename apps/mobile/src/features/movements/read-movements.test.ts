@@ -23,6 +23,7 @@ it.each([
   ['_', []],
   ['pets kibble', ['Kibble']],
   ['4,70', ['Kibble']],
+  ['$ 4,70', ['Kibble']],
 ])('finds by "%s" the notes %j', async (searchText, expectedNotes) => {
   const category = buildCategory({ name: 'Pets' });
   const movements = ['Puré', 'limón', '50% off'].map((note) => buildMovement({ note }));
@@ -55,6 +56,15 @@ it('lists a dollar purchase under both currencies', async () => {
   expect(computeMoneyTotals(await sumMovements(reader, { currency: 'ARS' })).ARS.balanceMinor).toBe(-3_000);
   expect(await listMovements(reader, { currency: 'ARS' }, 10)).toHaveLength(2);
   expect(await listMovements(reader, { currency: 'USD' }, 10)).toHaveLength(1);
+});
+
+it('finds a transfer by the label that its row shows', async () => {
+  const purchase = buildMovement({ type: 'usd_purchase', currency: 'USD', counterAmountMinor: 2_900 });
+  const { reader } = await createLedger([buildMovement(), buildMovement({ type: 'withdrawal' }), purchase]);
+  const findIds = async (searchText) =>
+    (await listMovements(reader, { searchText, language: 'es' }, 10)).map(({ id }) => id);
+  expect(await findIds('compra DOLARES')).toEqual([purchase.id]);
+  expect([...(await findIds('bought')), ...(await findIds('gas'))]).toEqual([]);
 });
 
 it('agrees with an independent sum after random inserts, edits and deletions', async () => {

@@ -1,9 +1,11 @@
 import {
   getMonthKey,
   getPeriodRange,
-  listSearchTerms,
+  listMoneySearchTerms,
+  MOVEMENT_TYPE_LABELS,
   normalizeSearchText,
   parseAmountOrZero,
+  TRANSFER_TYPES,
   type Category,
   type Movement,
 } from '@libreta/domain';
@@ -38,20 +40,27 @@ function matchesClassification(
   );
 }
 
-/** Each word of `searchText` must be in the note, be in the category's name, or be an amount. */
-async function buildSearchCondition(reader: Reader, searchText = ''): Promise<SQL | undefined> {
-  const terms = listSearchTerms(searchText);
+/** Each word of `searchText` must be an amount, or be in the note, the category's name or a transfer's label. */
+async function buildSearchCondition(
+  reader: Reader,
+  { searchText = '', language }: MovementFilter,
+): Promise<SQL | undefined> {
+  const terms = listMoneySearchTerms(searchText);
   if (terms.length === 0) return undefined;
   const liveCategories = await reader.select().from(categories).where(isLive(categories));
   const termConditions = terms.map((term) => {
     const categoryIds = liveCategories
       .filter(({ name }) => normalizeSearchText(name).includes(term))
       .map(({ id }) => id);
+    const types = Object.values(TRANSFER_TYPES)
+      .flat()
+      .filter((type) => language && normalizeSearchText(MOVEMENT_TYPE_LABELS[type][language]).includes(term));
     return or(
       matchesSearch(movements, term),
       eq(movements.amountMinor, parseAmountOrZero(term)),
       eq(movements.counterAmountMinor, parseAmountOrZero(term)),
       categoryIds.length > 0 ? isAnyOf(movements.categoryId, categoryIds) : undefined,
+      types.length > 0 ? inArray(movements.type, types) : undefined,
     );
   });
   return and(...termConditions);
@@ -63,7 +72,7 @@ async function buildFilterCondition(reader: Reader, filter: MovementFilter): Pro
     matchesClassification(movements, filter),
     filter.startDate ? gte(movements.date, filter.startDate) : undefined,
     filter.endDate ? lte(movements.date, filter.endDate) : undefined,
-    await buildSearchCondition(reader, filter.searchText),
+    await buildSearchCondition(reader, filter),
   );
 }
 

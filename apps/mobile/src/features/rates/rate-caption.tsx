@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, MIN_TARGET_SIZE, RADII, SPACING, Text, Touchable, type ColorToken } from '../../ui';
+import { getLinkProps, Icon, MIN_TARGET_SIZE, RADII, SPACING, Text, Touchable, type ColorToken } from '../../ui';
 import { useRates } from './queries';
 import { useTranslate } from './translations';
 import { useRateDescription } from './use-rate-description';
@@ -15,7 +14,7 @@ export function RateCaption({ color = 'textSecondary' }: { color?: ColorToken })
   useRateRefresh();
   if (!rates) return null;
   return (
-    <Touchable role="link" feedback="tint" style={styles.caption} onPress={() => router.push('/settings/rate')}>
+    <Touchable feedback="tint" style={styles.caption} {...getLinkProps('/settings/rate')}>
       <Text testID="rate-caption" variant="footnote" color={color} style={styles.text}>
         {description ?? t('totalsSplit')}
       </Text>

@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Icon, ListRow } from '../../ui';
+import { getLinkProps, Icon, ListRow } from '../../ui';
 import { useRates } from './queries';
 import { useTranslate } from './translations';
 import { useRateDescription } from './use-rate-description';
@@ -14,7 +13,7 @@ export function RateSettingsRow(): ReactNode {
       title={t('title')}
       subtitle={useRateDescription(rates?.appliedRate) ?? (rates && t('notSet'))}
       leading={<Icon name="swap-horizontal-outline" />}
-      onPress={() => router.push('/settings/rate')}
+      {...getLinkProps('/settings/rate')}
     />
   );
 }

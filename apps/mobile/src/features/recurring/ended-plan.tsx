@@ -6,13 +6,14 @@ import { Button, Column, ErrorNotice, LargeAmount, ModalScreen, Notice, Text, ty
 import { confirmAndDeleteRule } from './rule-dialogs';
 import { useTranslate } from './translations';
 
-/** A plan with no installment left has nothing to edit. */
+/** A plan with no installment left has nothing to edit. It shows what was posted. */
 export function EndedPlan({ plan, form }: { plan: RecurringRule; form: FormStatus }): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const account = useAccount();
-  const { note, amountMinor, currency } = getLatestTemplate(plan);
-  const { postedCount } = computeInstallmentProgress(plan, useToday());
+  const { note, currency } = getLatestTemplate(plan);
+  const { postedCount, postedAmounts } = computeInstallmentProgress(plan, useToday());
+  const amounts = postedAmounts.length > 0 ? postedAmounts : [{ amountMinor: 0, currency }];
   const footer = (
     <>
       <ErrorNotice error={form.error} />
@@ -27,7 +28,9 @@ export function EndedPlan({ plan, form }: { plan: RecurringRule; form: FormStatu
     <ModalScreen title={t('editPlan')} footer={footer}>
       <Column>
         <Text color="textSecondary">{note}</Text>
-        <LargeAmount amountMinor={amountMinor} currency={currency} />
+        {amounts.map((amount) => (
+          <LargeAmount key={amount.currency} {...amount} />
+        ))}
       </Column>
       <Notice message={t('endedPlanMessage', { postedCount, installmentCount: plan.installmentCount ?? 0 })} />
     </ModalScreen>

@@ -1,8 +1,9 @@
 export { InstallmentsScreen } from './installments-screen';
 export { createRule, deleteFuturePostings, updateFuturePostings } from './mutations';
+export { PostingNotice } from './posting-notice';
 export { listLiveRules } from './queries';
 export { RecurringScreen } from './recurring-screen';
-export { PostingNotice, RepeatFields } from './repeat-fields';
+export { RepeatFields } from './repeat-fields';
 export {
   INITIAL_REPEAT_VALUES,
   REPEAT_FORM_SCHEMAS,
@@ -13,5 +14,6 @@ export {
 export { askPostingScope, showFutureRuleToast } from './rule-dialogs';
 export { EditRuleScreen } from './rule-form';
 export { RuleLinkRow } from './rule-link-row';
-export { RuleRow, usePostingLabelFormatter } from './rule-row';
+export { RuleRow } from './rule-row';
 export { useInstallmentsSummary, useRecurringSummary } from './summaries';
+export { usePostingLabelFormatter } from './use-posting-label-formatter';

@@ -2,7 +2,7 @@ import { getLatestTemplate, sumByCurrency, type InstallmentMonth } from '@libret
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { capitalizeText, formatMoney, useCommonTranslate, useDateFormatter } from '../../i18n';
+import { capitalizeText, useCommonTranslate, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
 import {
   AmountText,
@@ -14,12 +14,11 @@ import {
   ListGroup,
   ListRow,
   PagedList,
-  ProgressBar,
   Screen,
   Section,
   SPACING,
-  Text,
 } from '../../ui';
+import { PlanProgress } from './plan-progress';
 import { getRuleStatus, useInstallmentOverview, type ListedPlan } from './queries';
 import { RuleRow } from './rule-row';
 import { useTranslate } from './translations';
@@ -28,16 +27,18 @@ const COLLAPSED_MONTH_COUNT = 3;
 
 function PlanRow({ plan }: { plan: ListedPlan }): ReactNode {
   const t = useTranslate();
-  const { id, nextPosting, postedCount, remainingAmounts } = plan;
-  const installmentCount = plan.installmentCount ?? 1;
-  const progressText = t('planProgress', { postedCount, installmentCount });
+  const { id, nextPosting, postedCount, postedAmounts } = plan;
   const rowProps = { ruleId: id, fallbackIcon: 'card-outline' } as const;
-  if (!nextPosting)
+  if (!nextPosting) {
+    const detail = t('planProgress', { postedCount, installmentCount: plan.installmentCount ?? 0 });
     return (
-      <RuleRow {...rowProps} posting={{ ...getLatestTemplate(plan), ...plan.postedAmounts[0] }} detail={progressText} />
+      <RuleRow
+        {...rowProps}
+        posting={{ ...getLatestTemplate(plan), amountMinor: 0, ...postedAmounts[0] }}
+        detail={detail}
+      />
     );
-
-  const amount = remainingAmounts.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency)).join(' + ');
+  }
   return (
     <>
       <RuleRow
@@ -45,12 +46,7 @@ function PlanRow({ plan }: { plan: ListedPlan }): ReactNode {
         posting={nextPosting}
         detail={t('installmentLabel', { label: nextPosting.installmentLabel ?? '' })}
       />
-      <Column gap="xs" style={styles.progress}>
-        <ProgressBar ratio={postedCount / installmentCount} />
-        <Text variant="footnote" color="textSecondary">
-          {`${progressText} · ${t('planRemainder', { amount })}`}
-        </Text>
-      </Column>
+      <PlanProgress plan={plan} style={styles.progress} />
     </>
   );
 }

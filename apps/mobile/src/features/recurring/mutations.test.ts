@@ -1,5 +1,5 @@
 import { MAX_RECURRING_RULE_COUNT } from '@libreta/domain';
-import { enqueueDueRules } from '@libreta/server/recurring/post-due-rules';
+import { enqueueDueRules } from '@libreta/server/recurring/enqueue-due-rules';
 import { expect, it } from 'vitest';
 import { buildRule } from '../../../../../test/support/records';
 import { createTestDevice } from '../../../../../test/support/test-device';

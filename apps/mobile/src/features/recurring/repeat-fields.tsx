@@ -1,27 +1,19 @@
-import {
-  addMonthsToDate,
-  countOccurrences,
-  getRuleSchedule,
-  listRulePostings,
-  MAX_DATE,
-  RULE_FREQUENCIES,
-  type RuleTerms,
-} from '@libreta/domain';
-import type { ReactNode } from 'react';
-import { capitalizeText, formatMoney, formatNumber, useDateFormatter } from '../../i18n';
+import { addMonthsToDate, RULE_FREQUENCIES } from '@libreta/domain';
+import { useState, type ReactNode } from 'react';
+import { capitalizeText, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
 import {
   DateRow,
   defineStyles,
   Icon,
   ListRow,
-  Notice,
   PlainInput,
   RADII,
   SelectRow,
   Separator,
   SPACING,
   SwitchRow,
+  useFontScale,
   type FieldProps,
   type FormFields,
 } from '../../ui';
@@ -29,6 +21,7 @@ import type { RepeatValues } from './repeat-values';
 import { useTranslate } from './translations';
 
 const FIRST_MONTH_OPTION_COUNT = 13;
+const COUNT_INPUT_WIDTH = 56;
 
 /** Two rows of a `ListGroup`. */
 export function ScheduleRows({
@@ -56,28 +49,16 @@ export function ScheduleRows({
   );
 }
 
-/** Says how much each installment of `plan` is, once it has an amount. */
-function useInstallmentsText(plan: RuleTerms | null): string | undefined {
-  const t = useTranslate();
-  const installments = plan?.installmentCount && plan.template.amountMinor ? listRulePostings(plan, MAX_DATE) : [];
-  const amounts = installments.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency));
-  const groups = [...new Set(amounts)].map((amount) =>
-    t('installmentGroup', { amount, installmentCount: amounts.filter((candidate) => candidate === amount).length }),
-  );
-  return groups.join(' + ') || undefined;
-}
-
 interface RepeatFieldsProps {
   fields: FormFields<RepeatValues>;
-  /** The rule that the form would save. */
-  rule: RuleTerms | null;
   canUseInstallments: boolean;
 }
 
-function InstallmentRows({ fields }: Pick<RepeatFieldsProps, 'fields'>): ReactNode {
+function InstallmentRows({ fields, autoFocus }: Pick<RepeatFieldsProps, 'fields'> & { autoFocus: boolean }): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const { formatDate } = useDateFormatter();
+  const fontScale = useFontScale();
   const countField = fields.installmentCount;
   const monthOptions = Array.from({ length: FIRST_MONTH_OPTION_COUNT }, (_, offset) => ({
     value: offset,
@@ -95,9 +76,10 @@ function InstallmentRows({ fields }: Pick<RepeatFieldsProps, 'fields'>): ReactNo
           <PlainInput
             {...countField}
             selectTextOnFocus
+            autoFocus={autoFocus}
             label={t('installmentCountLabel')}
             inputMode="numeric"
-            style={styles.countInput}
+            style={[styles.countInput, { width: COUNT_INPUT_WIDTH * fontScale }]}
           />
         }
       />
@@ -113,53 +95,34 @@ function InstallmentRows({ fields }: Pick<RepeatFieldsProps, 'fields'>): ReactNo
 }
 
 /** The "Recurring" and "In installments" switches of the Movement form, with the fields of the one that is on. */
-export function RepeatFields({ fields, rule, canUseInstallments }: RepeatFieldsProps): ReactNode {
+export function RepeatFields({ fields, canUseInstallments }: RepeatFieldsProps): ReactNode {
   const t = useTranslate();
-  const installmentsText = useInstallmentsText(rule);
   const { value: repeat, onChange } = fields.repeat;
+  // Focusing the count after the switch is turned on scrolls it out from under the form's footer.
+  const [initialRepeat] = useState(repeat);
   const getSwitchProps = (mode: RepeatValues['repeat']): FieldProps<boolean> => ({
     value: repeat === mode,
     onChange: (isOn) => onChange(isOn ? mode : 'none'),
   });
+  const hasRecurringSwitch = repeat !== 'installments';
+  const hasInstallmentsSwitch = canUseInstallments && repeat !== 'recurring';
   return (
     <>
-      <SwitchRow icon="repeat-outline" label={t('recurring')} {...getSwitchProps('recurring')} />
-      {repeat === 'recurring' && (
-        <>
-          <Separator />
-          <ScheduleRows frequency={fields.frequency} endDate={fields.endDate} />
-        </>
+      {hasRecurringSwitch && (
+        <SwitchRow icon="repeat-outline" label={t('recurring')} {...getSwitchProps('recurring')} />
       )}
-      {canUseInstallments && repeat !== 'recurring' && (
-        <>
-          <Separator />
-          <SwitchRow
-            icon="card-outline"
-            label={t('inInstallments')}
-            subtitle={installmentsText}
-            {...getSwitchProps('installments')}
-          />
-        </>
+      {hasRecurringSwitch && (hasInstallmentsSwitch || repeat === 'recurring') && <Separator />}
+      {repeat === 'recurring' && <ScheduleRows frequency={fields.frequency} endDate={fields.endDate} />}
+      {hasInstallmentsSwitch && (
+        <SwitchRow icon="card-outline" label={t('inInstallments')} {...getSwitchProps('installments')} />
       )}
-      {repeat === 'installments' && <InstallmentRows fields={fields} />}
+      {repeat === 'installments' && <InstallmentRows fields={fields} autoFocus={initialRepeat !== repeat} />}
     </>
-  );
-}
-
-/** Says how many movements saving `rule` posts at once, or else when its first one is due. */
-export function PostingNotice({ rule }: { rule: Omit<RuleTerms, 'template' | 'templateChanges'> }): ReactNode {
-  const t = useTranslate();
-  const { formatDate } = useDateFormatter();
-  const count = countOccurrences(getRuleSchedule(rule), useToday());
-  const values = { count, formattedCount: formatNumber(count), date: formatDate(rule.startDate, 'dayMonthYear') };
-  return (
-    <Notice tone={count > 1 ? 'warning' : 'neutral'} message={t(count > 0 ? 'willPost' : 'willPostLater', values)} />
   );
 }
 
 const useStyles = defineStyles((colors) => ({
   countInput: {
-    width: 64,
     marginRight: SPACING.sm,
     borderRadius: RADII.segment,
     backgroundColor: colors.surfaceMuted,

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Icon, ListRow } from '../../ui';
 import { useStoredRule } from './queries';
-import { usePostingLabelFormatter } from './rule-row';
 import { useTranslate } from './translations';
+import { usePostingLabelFormatter } from './use-posting-label-formatter';
 
 /** In the form of a posted movement: names its origin, and opens the rule while that exists. */
 export function RuleLinkRow({

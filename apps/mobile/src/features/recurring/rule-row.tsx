@@ -1,19 +1,11 @@
-import { getDueStatus, type CalendarDate, type MovementTemplate } from '@libreta/domain';
-import { router } from 'expo-router';
+import { getDueStatus, MOVEMENT_TYPE_LABELS, type CalendarDate, type MovementTemplate } from '@libreta/domain';
 import type { ReactNode } from 'react';
-import { useDateFormatter } from '../../i18n';
+import { useDateFormatter, useLanguage } from '../../i18n';
 import { useToday } from '../../state';
-import { AmountText, ListRow, Text, type ColorToken, type IconName } from '../../ui';
+import { AmountText, getLinkProps, ListRow, Text, type ColorToken, type IconName } from '../../ui';
 import { CategoryTile, useCategory } from '../categories';
-import { useTranslate } from './translations';
 
 const AMOUNT_COLORS: Partial<Record<MovementTemplate['type'], ColorToken>> = { income: 'success', saving: 'savings' };
-
-/** Returns a function that names a posting: "Recurring", or "Installment 1/3" for an `installmentLabel`. */
-export function usePostingLabelFormatter(): (installmentLabel: string | null) => string {
-  const t = useTranslate();
-  return (label) => (label ? t('installmentLabel', { label }) : t('recurring'));
-}
 
 interface RuleRowProps {
   ruleId: string;
@@ -24,7 +16,7 @@ interface RuleRowProps {
 }
 
 export function RuleRow({ ruleId, posting, detail, fallbackIcon = 'repeat-outline' }: RuleRowProps): ReactNode {
-  const t = useTranslate();
+  const language = useLanguage();
   const today = useToday();
   const { formatDay } = useDateFormatter();
   const { type, amountMinor, currency, categoryId, note, date } = posting;
@@ -33,7 +25,7 @@ export function RuleRow({ ruleId, posting, detail, fallbackIcon = 'repeat-outlin
   return (
     <ListRow
       testID="rule-row"
-      title={note || category?.name || t(type)}
+      title={note || category?.name || MOVEMENT_TYPE_LABELS[type][language]}
       subtitle={
         date ? (
           <>
@@ -55,7 +47,7 @@ export function RuleRow({ ruleId, posting, detail, fallbackIcon = 'repeat-outlin
           color={AMOUNT_COLORS[type]}
         />
       }
-      onPress={() => router.push(`/recurring/${ruleId}`)}
+      {...getLinkProps(`/recurring/${ruleId}`)}
     />
   );
 }

@@ -9,7 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { formatMoney } from '../../i18n';
 import { useToday } from '../../state';
-import { Notice } from '../../ui';
+import { ErrorNotice, Notice } from '../../ui';
 import { useFundAmounts } from './queries';
 import { useTranslate } from './translations';
 
@@ -26,12 +26,12 @@ interface AvailableAmountProps {
 /** Shows what a fund holds and warns when a form takes more. It never blocks, since the ledger may be incomplete. */
 export function AvailableAmount({ fund, currency, amountMinor, movement, onUseAll }: AvailableAmountProps): ReactNode {
   const t = useTranslate();
-  const amounts = useFundAmounts({ fund, currency, today: useToday() }).currentData;
-  if (!amounts) return null;
+  const { currentData: amounts, error, refetch } = useFundAmounts({ fund, currency, today: useToday() });
+  if (error || !amounts) return <ErrorNotice error={error} onRetry={refetch} />;
   const storedEffectMinor = computeMoneyTotals(movement ? [movement] : [])[currency][`${fund}Minor`];
   const availableMinor = amounts.currentMinor + amounts.futureMinor - storedEffectMinor;
   const isExceeded = amountMinor > Math.max(availableMinor, 0);
-  const message = t(`${fund}Available`, { amount: formatMoney(availableMinor, currency) });
+  const message = t(`${fund}Available`, { amount: formatMoney(availableMinor, currency, { isInSentence: true }) });
   const canUseAll = availableMinor > 0 && availableMinor <= MAX_AMOUNT_MINOR;
   return (
     <Notice

@@ -20,6 +20,7 @@ import {
   SwitchRow,
   TextField,
   useAmountInputProps,
+  useFontScale,
   useForm,
   type FieldProps,
 } from '../../ui';
@@ -27,6 +28,10 @@ import { saveMovement } from '../movements';
 import { AvailableAmount } from './available-amount';
 import { TransferFormScreen } from './transfer-form-screen';
 import { useTranslate } from './translations';
+
+/** The widths, at a font scale of 1, below which the two fields stack. */
+const PESOS_FIELD_WIDTH = 162;
+const RATE_FIELD_WIDTH = 106;
 
 const DIRECTIONS = ['increase', 'decrease'] as const;
 const formSchema = movementSchema
@@ -37,6 +42,7 @@ export function ExchangeForm({ movement }: { movement?: Movement }): ReactNode {
   const t = useTranslate();
   const account = useAccount();
   const today = useToday();
+  const fontScale = useFontScale();
   const id = useRecordId(movement?.id);
   const form = useForm({
     schema: formSchema,
@@ -84,11 +90,11 @@ export function ExchangeForm({ movement }: { movement?: Movement }): ReactNode {
         {...form.getFieldProps('direction')}
       />
       <AmountInput autoFocus={!movement} label={t('dollars')} currency="USD" {...usdField} />
-      <Row gap="md" style={{ alignItems: 'flex-start' }}>
-        <Column isFlexible style={{ flex: 3 }}>
+      <Row isWrapping gap="md" style={{ alignItems: 'flex-start' }}>
+        <Column style={{ flexGrow: 3, flexShrink: 1, flexBasis: PESOS_FIELD_WIDTH * fontScale }}>
           <TextField label={t(`${operation}Pesos`)} placeholder="0" {...useAmountInputProps(arsField)} />
         </Column>
-        <Column isFlexible style={{ flex: 2 }}>
+        <Column style={{ flexGrow: 2, flexShrink: 1, flexBasis: RATE_FIELD_WIDTH * fontScale }}>
           <TextField label={t('rate')} placeholder="0" {...useAmountInputProps(rateField)} />
         </Column>
       </Row>

@@ -1,9 +1,10 @@
 import { fundAmountDraftField, FUNDS, movementSchema, parseAmountOrZero, type Fund } from '@libreta/domain';
 import type { ReactNode } from 'react';
-import { formatMoney, useCommonTranslate } from '../../i18n';
+import { formatLabelWithAmount, formatMoney, useCommonTranslate } from '../../i18n';
 import { useAccount, usePreferences, useToday } from '../../state';
 import {
   AmountInput,
+  ErrorNotice,
   FormScreen,
   ListGroup,
   ListRow,
@@ -37,15 +38,16 @@ export function FundAmountForm(): ReactNode {
   });
 
   const { fund, amount, currency } = form.values;
-  const amounts = useFundAmounts({ fund, currency, today: useToday() }).currentData;
+  const { currentData: amounts, error, refetch } = useFundAmounts({ fund, currency, today: useToday() });
   const hasTarget = fundAmountDraftField.isValidSync(amount);
   const targetMinor = parseAmountOrZero(amount);
-  const formatChange = (changeMinor: number): string => formatMoney(changeMinor, currency, { hasPlusSign: true });
+  const formatChange = (changeMinor: number): string =>
+    formatMoney(changeMinor, currency, { hasPlusSign: true, isInSentence: true });
   return (
     <FormScreen
       form={form}
       title={t('adjustment')}
-      submitLabel={hasTarget ? `${tCommon('save')} · ${formatMoney(targetMinor, currency)}` : undefined}
+      submitLabel={formatLabelWithAmount(tCommon('save'), targetMinor, currency)}
     >
       <SegmentedControl
         label={t('fund')}
@@ -58,13 +60,14 @@ export function FundAmountForm(): ReactNode {
         onCurrencyChange={form.getFieldProps('currency').onChange}
         {...form.getFieldProps('amount')}
       />
+      <ErrorNotice error={error} onRetry={refetch} />
       <ListGroup>
         <ListRow title={t('recordedAmount')} value={amounts && formatMoney(amounts.currentMinor, currency)} />
         <ListRow
           title={t('difference')}
           value={amounts && hasTarget ? formatChange(targetMinor - amounts.currentMinor) : '—'}
         />
-        <TextRow icon="create-outline" label={t('note')} {...form.getFieldProps('note')} />
+        <TextRow icon="create-outline" label={tCommon('noteOptional')} {...form.getFieldProps('note')} />
       </ListGroup>
       {amounts && amounts.futureMinor !== 0 && (
         <Notice message={t('futureMovements', { amount: formatChange(amounts.futureMinor) })} />

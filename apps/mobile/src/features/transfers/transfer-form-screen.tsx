@@ -1,6 +1,6 @@
 import type { Currency, Movement } from '@libreta/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { formatMoney, useCommonTranslate } from '../../i18n';
+import { formatLabelWithAmount, useCommonTranslate } from '../../i18n';
 import { useAccount, useToday } from '../../state';
 import {
   confirmDestructiveAction,
@@ -36,6 +36,7 @@ export function TransferFormScreen({
   children,
 }: TransferFormScreenProps): ReactNode {
   const t = useTranslate();
+  const tCommon = useCommonTranslate();
   const account = useAccount();
   const confirmAndDelete = async (id: string): Promise<unknown> =>
     (await confirmDestructiveAction({ title: t('deleteTitle'), message: t('deleteMessage') })) &&
@@ -44,13 +45,13 @@ export function TransferFormScreen({
     <FormScreen
       form={form}
       title={title}
-      submitLabel={amountMinor ? `${saveLabel} · ${formatMoney(amountMinor, currency)}` : saveLabel}
+      submitLabel={formatLabelWithAmount(saveLabel, amountMinor, currency)}
       onDelete={movement && (() => confirmAndDelete(movement.id))}
     >
       {children}
       <ListGroup>
-        <TextRow icon="create-outline" label={t('note')} {...form.getFieldProps('note')} />
-        <DateRow label={useCommonTranslate()('date')} today={useToday()} {...form.getFieldProps('date')} />
+        <TextRow icon="create-outline" label={tCommon('noteOptional')} {...form.getFieldProps('note')} />
+        <DateRow label={tCommon('date')} today={useToday()} {...form.getFieldProps('date')} />
       </ListGroup>
     </FormScreen>
   );

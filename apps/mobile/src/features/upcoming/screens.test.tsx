@@ -20,7 +20,7 @@ it('ends a rule that is coming up and lists it as ended', async () => {
 it('adds a purchase in installments', async () => {
   renderApp(await createApiUser(), '/installments');
   fireEvent.press(await screen.findByText('New purchase in installments'));
-  fireEvent.changeText(await screen.findByLabelText('Amount'), '900');
+  fireEvent.changeText(await screen.findByLabelText('Total amount'), '900');
   fireEvent.press(await screen.findByText('Save expense · $ 900'));
   expect(await screen.findByText('1 of 3 posted · $ 600 left')).toBeOnTheScreen();
 });

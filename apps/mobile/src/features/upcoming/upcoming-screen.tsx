@@ -1,17 +1,13 @@
 import { MOVEMENT_EFFECTS, sumByCurrency } from '@libreta/domain';
-import { router } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../../state';
-import { Chip, CurrencyTotals, EmptyState, PagedList, Row, Screen } from '../../ui';
+import { Chip, CurrencyTotals, EmptyState, getLinkProps, PagedList, Row, Screen } from '../../ui';
 import { useUpcomingItems, type UpcomingItem } from './queries';
 import { useTranslate } from './translations';
 import { UpcomingRow } from './upcoming-row';
 
-const SOURCE_LINKS = [
-  { name: 'recurring', icon: 'repeat-outline' },
-  { name: 'installments', icon: 'card-outline' },
-  { name: 'debts', icon: 'swap-vertical-outline' },
-] as const;
+const SOURCE_SCREENS = ['recurring', 'installments', 'debts'] as const;
 
 export function UpcomingScreen(): ReactNode {
   const t = useTranslate();
@@ -35,8 +31,8 @@ export function UpcomingScreen(): ReactNode {
           <>
             <CurrencyTotals totals={totals} />
             <Row isWrapping gap="sm">
-              {SOURCE_LINKS.map(({ name, icon }) => (
-                <Chip key={name} role="link" icon={icon} label={t(name)} onPress={() => router.push(`/${name}`)} />
+              {SOURCE_SCREENS.map((name) => (
+                <Chip key={name} label={t(name)} containerStyle={styles.link} {...getLinkProps(`/${name}`)} />
               ))}
             </Row>
           </>
@@ -46,3 +42,5 @@ export function UpcomingScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ link: { flexGrow: 1 } });
