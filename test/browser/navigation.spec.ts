@@ -1,7 +1,7 @@
 import { createApiGroup } from '../support/groups';
 import { pressDialogButton } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, signIn, test } from './support/fixtures';
-import { navigateInPage } from './support/page-audit';
+import { listAxeViolations, navigateInPage } from './support/page-audit';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
 
@@ -11,6 +11,14 @@ test('Back retraces a long sequence of sidebar links', async ({ page, user }) =>
   for (const title of titles) {
     await page.getByRole('navigation').getByRole('link', { name: title }).click();
     await expect(page).toHaveTitle(`${title} · Libreta`);
+  }
+  for (const [offset, path, title] of [
+    [-6, '/more', 'More'],
+    [6, '/', 'Home'],
+  ]) {
+    await page.evaluate((delta) => history.go(delta), offset);
+    await expect(page).toHaveTitle(`${title} · Libreta`);
+    await expect(page).toHaveURL(path);
   }
   for (const title of ['Home', ...titles].reverse().slice(1)) {
     await page.goBack();
@@ -35,6 +43,11 @@ test('Back in a changed form asks first, and an unknown link has a screen', asyn
   await page.getByTestId('add-button').click();
   await page.getByLabel('Amount', { exact: true }).fill('12');
   await page.goBack();
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' }).locator('[data-sheet]')).toHaveCSS(
+    'opacity',
+    '1',
+  );
+  expect(await listAxeViolations(page)).toEqual([]);
   await pressDialogButton(page, 'Discard your changes?', 'Keep editing');
   await expect(page.getByLabel('Amount', { exact: true })).toHaveValue('12');
   await page.getByRole('button', { name: /^Save expense/ }).click();

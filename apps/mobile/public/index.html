@@ -31,7 +31,7 @@
       input {
         text-overflow: ellipsis;
       }
-      /* Two tones, so that the ring shows on lime, light and dark surfaces; inset, so that a rounded group does not clip it. */
+      /* Inset, so that a rounded group does not clip the ring. */
       :where(:focus-visible) {
         outline: 2px solid light-dark(#131411, #f1f3ec);
         outline-offset: -2px;
@@ -40,13 +40,18 @@
       h1:focus {
         outline: none;
       }
-      :is(button, [role]):not(h1, input, [contenteditable]):focus-visible::after {
-        content: '';
-        position: absolute;
-        inset: 2px;
-        border: 2px solid light-dark(#ffffff, #131411);
-        border-radius: inherit;
-        pointer-events: none;
+      /* A control's fill covers its outline, so ::after draws the ring, in two tones for lime, light and dark fills. */
+      [role]:not(h1, input, [contenteditable]):focus-visible {
+        outline-color: transparent;
+        &::after {
+          content: '';
+          position: absolute;
+          inset: 0;
+          border: 2px solid light-dark(#131411, #f1f3ec);
+          border-radius: inherit;
+          box-shadow: inset 0 0 0 2px light-dark(#ffffff, #131411);
+          pointer-events: none;
+        }
       }
     </style>
   </head>

@@ -16,9 +16,11 @@ function getNextKey(target) {
 /** Runs in the page. Returns why a user cannot see which element has the focus, or null when they can. */
 function getFocusFault() {
   const element = document.activeElement;
-  const { outlineStyle, outlineWidth } = getComputedStyle(element);
+  const { outlineStyle, outlineWidth, outlineColor } = getComputedStyle(element);
+  const hasOutline = outlineStyle !== 'none' && outlineWidth !== '0px' && outlineColor !== 'rgba(0, 0, 0, 0)';
+  const hasRing = getComputedStyle(element, '::after').content !== 'none';
   const hasCaret = element.matches('input, textarea, [contenteditable=true]');
-  if (!hasCaret && (outlineStyle === 'none' || parseFloat(outlineWidth) === 0)) return 'it has no outline';
+  if (!hasOutline && !hasRing && !hasCaret) return 'it has no focus ring';
   if (!element.checkVisibility({ opacityProperty: true })) return 'it is transparent';
   const { left, right, top, bottom } = element.getBoundingClientRect();
   const centerY = (Math.max(top, 0) + Math.min(bottom, innerHeight)) / 2;

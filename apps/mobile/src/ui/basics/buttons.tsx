@@ -125,7 +125,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.tile,
   },
-  chip: { ...centeredRow, gap: 6, minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.md, borderRadius: RADII.pill },
+  chip: {
+    ...centeredRow,
+    gap: 6,
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+  },
   bounded: { maxWidth: '100%' },
   label: { flexShrink: 1, textAlign: 'center' },
 });

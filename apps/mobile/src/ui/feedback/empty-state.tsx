@@ -8,18 +8,20 @@ import { Column } from '../basics/stack';
 import { Text } from '../basics/text';
 import { Card } from '../lists/list-group';
 import { useColors } from '../theme/theme';
+import type { ColorToken } from '../theme/tokens';
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
+  iconColor?: ColorToken;
   title: string;
   message: string;
 }
 
 /** `children` are the buttons that say what to do next. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, iconColor = 'brandText', title, message, children }: EmptyStateProps): ReactNode {
   return (
     <Card>
-      <IconTile icon={icon} color={useColors().brandText} />
+      <IconTile icon={icon} color={useColors()[iconColor]} />
       <Column gap="xs">
         <Text variant="cardTitle" headingLevel={2}>
           {title}

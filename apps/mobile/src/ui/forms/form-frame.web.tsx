@@ -1,14 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../platform/keyboard';
 import { ToastHost } from '../feedback/toast-host';
+import { StackedModal } from '../overlays/stacked-modal';
 import { defineStyles, useHasCenteredDialogs, useScaledWidth } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import type { FormFrameProps } from './form-frame.types';
 
-const DIALOG_WIDTH = 480;
+/** Holds the colors of `ColorPicker` in one row. */
+const DIALOG_WIDTH = 544;
 
 /** `Modal` traps the focus and closes on Escape. The form fills a narrow window and is a dialog in a wider one. */
 export function FormFrame({ title, onClose, children }: FormFrameProps): ReactNode {
@@ -19,12 +21,12 @@ export function FormFrame({ title, onClose, children }: FormFrameProps): ReactNo
   const margins = { marginTop: top, marginLeft: left, marginRight: right, marginBottom: useKeyboardHeight() };
   if (!useIsFocused()) return null;
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <StackedModal aria-label={title} onRequestClose={onClose}>
       <View style={isDialog ? styles.scrim : styles.fullScreen}>
         <View style={[isDialog ? [styles.dialog, { width }] : styles.fullScreen, margins]}>{children}</View>
         <ToastHost />
       </View>
-    </Modal>
+    </StackedModal>
   );
 }
 
@@ -38,7 +40,6 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    width: 480,
     maxHeight: '100%',
     borderRadius: RADII.sheet,
     borderWidth: 1,

@@ -4,6 +4,7 @@ import { playHaptic } from '../../platform/haptics';
 import { IconButton } from '../basics/buttons';
 import { Row } from '../basics/stack';
 import { Text } from '../basics/text';
+import { MAX_HEADER_FONT_SCALE } from '../theme/tokens';
 
 interface PeriodStepperProps {
   title: string;
@@ -21,7 +22,13 @@ export function PeriodStepper({ title, previousLabel, nextLabel, onStep }: Perio
   return (
     <Row>
       <IconButton icon="chevron-back" label={previousLabel} onPress={() => stepPeriod(-1)} />
-      <Text variant="cardTitle" headingLevel={2} aria-live="polite" style={styles.title}>
+      <Text
+        variant="cardTitle"
+        headingLevel={2}
+        aria-live="polite"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <IconButton icon="chevron-forward" label={nextLabel} onPress={() => stepPeriod(1)} />

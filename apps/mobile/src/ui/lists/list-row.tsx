@@ -4,10 +4,14 @@ import { Icon } from '../basics/icon';
 import { Text } from '../basics/text';
 import { Touchable, type TouchableProps } from '../basics/touchable';
 import { useFontScale } from '../theme/font-scale';
-import { SPACING, type ColorToken } from '../theme/tokens';
+import { RADII, SPACING, type ColorToken } from '../theme/tokens';
 
 /** When the title would get less than this, times the font scale, `value` moves under it. */
 const MIN_TITLE_WIDTH = 104;
+/** When the texts would get less than this, times the font scale, they move under `leading`. */
+const MIN_DETAILS_WIDTH = 112;
+/** A title of at most this length, without a subtitle, needs only its own width. */
+const MAX_SHORT_TITLE_LENGTH = 12;
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' | 'containerStyle'> {
   title: string;
@@ -39,16 +43,19 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactNode {
   const fontScale = useFontScale();
+  const isWrapping = fontScale > 1 && Boolean(leading);
+  const isTitleShort = !subtitle && title.length <= MAX_SHORT_TITLE_LENGTH;
+  const textsStyle = isTitleShort ? styles.shortTexts : fontScale > 1 && { flexBasis: MIN_TITLE_WIDTH * fontScale };
   const contentStyle = [
     styles.content,
+    isWrapping && styles.wrappingContent,
     Boolean(leadingControl) && styles.afterControl,
     Boolean(trailingControl) && styles.beforeControl,
   ];
-  const content = (
+  const details = (
     <>
-      {leading}
       <View style={styles.body}>
-        <View style={[styles.texts, fontScale > 1 && { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <View style={[styles.texts, textsStyle]}>
           <Text color={titleColor} numberOfLines={Math.ceil((trailingControl ? 4 : 2) * fontScale)}>
             {title}
           </Text>
@@ -67,6 +74,16 @@ export function ListRow({
         )}
       </View>
       {hasChevron && <Icon name="chevron-forward" size={16} color="textTertiary" />}
+    </>
+  );
+  const content = (
+    <>
+      {leading}
+      {isWrapping ? (
+        <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>{details}</View>
+      ) : (
+        details
+      )}
     </>
   );
 
@@ -97,13 +114,18 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 64,
+    // Rounds the focus ring, which the group's corners would clip.
+    borderRadius: RADII.list,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  wrappingContent: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.xs },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexGrow: 1, flexShrink: 1 },
   afterControl: { paddingLeft: SPACING.xs },
   beforeControl: { paddingRight: SPACING.xs },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },
+  shortTexts: { flexBasis: 'auto' },
   valueText: { flexShrink: 1 },
   leadingControl: { paddingLeft: SPACING.sm },
   trailingControl: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: SPACING.sm },

@@ -1,9 +1,9 @@
 import { useRef, useState, type CSSProperties, type MouseEvent, type PointerEvent, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../basics/icon';
 import { Touchable } from '../basics/touchable';
 import { TransitionView } from '../motion/transition-view';
-import { useColors } from '../theme/theme';
+import { useColors, useScaledWidth } from '../theme/theme';
 import { DURATIONS_MS, MIN_TARGET_SIZE, RADII } from '../theme/tokens';
 import { ListRow } from './list-row';
 import { SwipeRowActions } from './swipe-row-actions';
@@ -11,6 +11,9 @@ import { resolveSwipeRelease, SWIPE_ACTIVATION_DISTANCE } from './swipe-row-rele
 import type { SwipeRowProps } from './swipe-row.types';
 
 const CONTAINER_STYLE: CSSProperties = { position: 'relative', touchAction: 'pan-y pinch-zoom', userSelect: 'none' };
+
+/** In a narrower window the buttons stack, which leaves the title more room. */
+const BUTTON_ROW_MIN_WINDOW_WIDTH = 340;
 
 /** The second click of a double click would act on the row that has replaced the first one. */
 function ignoreRepeatedClick(event: MouseEvent): void {
@@ -22,6 +25,7 @@ function ignoreRepeatedClick(event: MouseEvent): void {
 /** Uses pointer events, so the web app downloads no gesture library. Each action is also a visible button. */
 export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): ReactNode {
   const colors = useColors();
+  const isNarrow = useWindowDimensions().width < useScaledWidth(BUTTON_ROW_MIN_WINDOW_WIDTH);
   const startXRef = useRef<number | null>(null);
   const [restingOffset, setRestingOffset] = useState(0);
   const [dragOffset, setDragOffset] = useState<number | null>(null);
@@ -76,7 +80,11 @@ export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): Reac
         durationMs={dragOffset === null ? DURATIONS_MS.segment : 0}
         style={{ backgroundColor: colors.surface, transform: [{ translateX: offset }] }}
       >
-        <ListRow {...rowProps} trailingControl={actionButtons} onPress={offset === 0 ? onPress : closeRow} />
+        <ListRow
+          {...rowProps}
+          trailingControl={isNarrow ? <View>{actionButtons}</View> : actionButtons}
+          onPress={offset === 0 ? onPress : closeRow}
+        />
       </TransitionView>
     </div>
   );

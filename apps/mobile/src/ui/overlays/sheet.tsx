@@ -1,5 +1,5 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTranslate } from '../../i18n';
 import { browserPage } from '../../platform/browser-page';
@@ -13,6 +13,7 @@ import { useDelayedVisibility } from '../motion/use-delayed-visibility';
 import { useBottomInset } from '../screens/use-bottom-inset';
 import { defineStyles, useHasCenteredDialogs, useScaledWidth } from '../theme/theme';
 import { DURATIONS_MS, MAX_HEADER_FONT_SCALE, RADII, SPACING } from '../theme/tokens';
+import { StackedModal } from './stacked-modal';
 import { useHistoryListener } from './use-history-listener';
 
 const MAX_SHEET_WIDTH = 440;
@@ -55,14 +56,7 @@ function SheetModal({
   };
   const closedStyle = [styles.transparent, !useReducedMotion() && styles.lowered];
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onShow={onShow}
-      onRequestClose={onClose}
-    >
+    <StackedModal aria-label={title} onShow={onShow} onRequestClose={onClose}>
       <View style={frameStyle} onAccessibilityEscape={onClose}>
         <TransitionView durationMs={durationMs} style={[styles.scrim, !isOpen && styles.transparent]}>
           <View style={styles.dismissArea} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
@@ -89,7 +83,7 @@ function SheetModal({
         </TransitionView>
         {isVisible && <ToastHost />}
       </View>
-    </Modal>
+    </StackedModal>
   );
 }
 

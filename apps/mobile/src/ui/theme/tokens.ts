@@ -74,8 +74,8 @@ export const CONTROL_HEIGHT = 52;
 export const TAB_BAR_HEIGHT = 60;
 export const CENTERED_DIALOG_MIN_WIDTH = 600;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
-/** A header does not scroll, so its text grows less than the content's. */
-export const MAX_HEADER_FONT_SCALE = 1.4;
+/** A title between buttons has little room, so it grows less than the content. */
+export const MAX_HEADER_FONT_SCALE = 1.5;
 
 export const FONT_FAMILIES = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' } as const;
 export type FontWeight = keyof typeof FONT_FAMILIES;
