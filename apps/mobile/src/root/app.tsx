@@ -42,7 +42,7 @@ interface AppProps {
 }
 
 function SessionGate({ services, signInFooter }: AppProps): ReactNode {
-  const { session, signIn, endSession } = useSession(services);
+  const { session, hasExpired, signIn, endSession } = useSession(services);
   const { Component, hasFailed, retryLoad } = useSignedInApp(Boolean(session));
   const areFontsReady = useAreFontsReady();
   const isAwaitingSignIn = session === null && Boolean(Component);
@@ -58,7 +58,7 @@ function SessionGate({ services, signInFooter }: AppProps): ReactNode {
   }, [areFontsReady, session]);
 
   if (!areFontsReady || session === undefined) return null;
-  if (!session) return <SignInScreen onSignIn={signIn} footer={signInFooter} />;
+  if (!session) return <SignInScreen hasExpired={hasExpired} onSignIn={signIn} footer={signInFooter} />;
   if (Component)
     return (
       <Component

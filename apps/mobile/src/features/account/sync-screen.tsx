@@ -57,7 +57,12 @@ export function SyncScreen(): ReactNode {
 
   return (
     <Screen title={t('syncTitle')}>
-      <EmptyState icon={status.icon} title={status.label} message={status.detail}>
+      <EmptyState
+        icon={status.icon}
+        iconColor={status.kind === 'attention' ? 'warning' : undefined}
+        title={status.label}
+        message={status.detail}
+      >
         <Button label={t('syncNow')} variant="secondary" isBusy={isSyncing} onPress={syncNow} />
       </EmptyState>
       {rejectedChanges.length > 0 && (

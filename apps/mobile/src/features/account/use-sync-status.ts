@@ -17,10 +17,9 @@ export function useSyncStatus(): SyncStatus {
   const { unsentCount: count = 0, rejectedCount = 0 } = useOutboxCounts().data ?? {};
   const oversizedNoteCount = useOversizedNoteIds().data?.length ?? 0;
 
-  if (rejectedCount > 0 || connectionState === 'failing') {
-    const detail = t(rejectedCount > 0 ? 'rejectedDetail' : 'failingDetail');
-    return { kind: 'attention', icon: 'alert-circle-outline', label: t('attention'), detail };
-  }
+  const attention = { kind: 'attention', icon: 'alert-circle-outline', label: t('attention') } as const;
+  if (rejectedCount > 0) return { ...attention, detail: t('rejectedDetail') };
+  if (connectionState === 'failing') return { ...attention, detail: t('failingDetail') };
   if (connectionState === 'offline') {
     const label = t(count > 0 ? 'offlineWaiting' : 'offline', { count });
     return { kind: 'offline', icon: 'cloud-offline-outline', label, detail: t('offlineDetail') };
@@ -29,9 +28,7 @@ export function useSyncStatus(): SyncStatus {
     const label = t(count > 0 ? 'waiting' : 'syncing', { count });
     return { kind: 'waiting', icon: 'cloud-upload-outline', label, detail: t('waitingDetail') };
   }
-  if (oversizedNoteCount > 0) {
-    return { kind: 'attention', icon: 'alert-circle-outline', label: t('attention'), detail: t('oversizedDetail') };
-  }
+  if (oversizedNoteCount > 0) return { ...attention, detail: t('oversizedDetail') };
   return { kind: 'synced', icon: 'cloud-done-outline', label: t('synced'), detail: t('syncedDetail') };
 }
 

@@ -7,6 +7,7 @@ export const { useTranslate } = defineTranslations('auth', {
     groups: 'Shared expenses without the arguments',
     offline: 'Works offline and syncs by itself',
     signIn: 'Sign in with Google',
+    sessionExpired: 'Your session ended. Sign in again with the same account to send what you saved on this device.',
     signInFailed: 'We could not sign you in. Check your connection and try again.',
   },
   es: {
@@ -15,6 +16,8 @@ export const { useTranslate } = defineTranslations('auth', {
     groups: 'Gastos compartidos sin discusiones',
     offline: 'Anda sin conexión y se sincroniza',
     signIn: 'Ingresar con Google',
+    sessionExpired:
+      'Tu sesión terminó. Volvé a ingresar con la misma cuenta para enviar lo que guardaste en este dispositivo.',
     signInFailed: 'No pudimos iniciar tu sesión. Revisá la conexión y probá de nuevo.',
   },
 });

@@ -11,6 +11,8 @@ import { rememberIncomingLinks } from './incoming-links';
 interface SessionState {
   /** Undefined until the stored session has been read. */
   session: Session | null | undefined;
+  /** True after the server refused the last session. */
+  hasExpired: boolean;
   signIn: () => Promise<void>;
   endSession: EndSession;
 }
@@ -18,6 +20,7 @@ interface SessionState {
 export function useSession(services: AppServices): SessionState {
   const { sessionStorage, identityProvider } = services;
   const [session, setSession] = useState<Session | null>();
+  const [hasExpired, setHasExpired] = useState(false);
 
   useEffect(() => {
     sessionStorage.readSession().then(setSession, () => setSession(null));
@@ -35,6 +38,7 @@ export function useSession(services: AppServices): SessionState {
     const body = { ...credentials, language: getLanguage(), timeZone: getCalendars()[0].timeZone ?? undefined };
     const newSession = await createApiClient(services).request<Session>('POST', '/auth/google', { body });
     await sessionStorage.writeSession(newSession);
+    setHasExpired(false);
     setSession(newSession);
   };
 
@@ -42,10 +46,11 @@ export function useSession(services: AppServices): SessionState {
     async (reason) => {
       await sessionStorage.writeSession(null);
       if (reason === 'signed_out') browserPage?.resetUrl();
+      setHasExpired(reason === 'unauthorized');
       setSession(null);
     },
     [sessionStorage],
   );
 
-  return { session, signIn, endSession };
+  return { session, hasExpired, signIn, endSession };
 }
