@@ -21,6 +21,10 @@ test('one search finds every kind offline, and lists the rest of one kind', asyn
   await page.getByRole('searchbox').fill('asado 90');
   await expect(getResult(page, /^Asado Mendoza/)).toBeVisible();
 
+  await expect(page).toHaveURL(/q=asado/);
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue('asado 90');
+
   await context.setOffline(true);
   await page.getByRole('searchbox').fill('RAMON');
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Movements', 'Debts', 'Tasks', 'Notes', 'Groups']);

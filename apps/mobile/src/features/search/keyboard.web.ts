@@ -17,7 +17,8 @@ export const useSearchShortcut: SearchKeyboard['useSearchShortcut'] = () => {
   useEffect(
     () =>
       subscribeToKeyDown(document, (event) => {
-        if (!isShortcut(event, SHORTCUT_KEY)) return;
+        // In a note's body the same keys add a link.
+        if (!isShortcut(event, SHORTCUT_KEY) || (event.target as HTMLElement).isContentEditable) return;
         event.preventDefault();
         router.navigate('/search');
       }),

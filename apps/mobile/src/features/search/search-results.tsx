@@ -50,8 +50,13 @@ export function SearchResults({ searchText, selectedKind, onSelectKind }: Search
   const queries = RESULT_KINDS.map((kind) => sources[kind].query);
   const failedQuery = queries.find(({ error }) => error);
   const isLoading = queries.some(({ data, error }) => !data && !error);
-  const isBusy = debouncedText !== searchText || queries.some(({ isFetching }) => isFetching);
-  const emptyState = (
+  const isFetching = queries.some((query) => query.isFetching);
+  // Enter opens the first result, so it does not wait for the kinds after that one.
+  const isFirstResultPending = queries.find((query) => query.isFetching || query.data?.length)?.isFetching;
+  const isBusy = debouncedText !== searchText || isFirstResultPending;
+  const emptyState = isFetching ? (
+    <LoadingIndicator />
+  ) : (
     <EmptyState icon="search-outline" title={t('noResultsTitle')} message={t('noResultsMessage')}>
       {selectedKind && <Button label={t('searchEverything')} variant="secondary" onPress={() => onSelectKind()} />}
     </EmptyState>
