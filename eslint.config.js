@@ -45,6 +45,12 @@ const unbundledImports = ['date-fns', 'date-fns/locale', 'date-fns-tz', '@expo/v
   message: 'Metro does not tree-shake; import the single module.',
 }));
 
+const LITERAL_WORD = '[value=/[a-z]{2}/][value!=/^\\s*(Libreta|kcal|km)\\s*$/]';
+const untranslatedTexts = [
+  `JSXText${LITERAL_WORD}`,
+  `JSXAttribute[name.name=/(label|title|message|placeholder|text)$/i] > Literal${LITERAL_WORD}`,
+].map((selector) => ({ selector, message: 'Text that users see comes from defineTranslations.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/android', '**/ios', '**/expo-env.d.ts', 'test-results']),
   javascript.configs.recommended,
@@ -88,6 +94,7 @@ export default defineConfig(
     rules: {
       'no-restricted-properties': ['error', ...hermesGaps],
       'no-restricted-imports': ['error', { paths: unbundledImports }],
+      'no-restricted-syntax': ['error', ...untranslatedTexts],
     },
   },
   {

@@ -1,13 +1,8 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
-import { defineTranslations } from '../../i18n';
 import { offlineApp } from '../../platform/offline-app';
 import type { OfflineApp } from '../../platform/offline-app.types';
 import { Notice } from '../../ui';
-
-const { useTranslate } = defineTranslations('appUpdate', {
-  en: { message: 'A new version of Libreta is ready.', update: 'Update' },
-  es: { message: 'Hay una versión nueva de Libreta.', update: 'Actualizar' },
-});
+import { useTranslate } from './translations';
 
 function AvailableUpdateNotice({ subscribeToUpdate, hasUpdate, applyUpdate }: OfflineApp): ReactNode {
   const t = useTranslate();
