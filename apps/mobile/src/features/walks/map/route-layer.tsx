@@ -32,7 +32,9 @@ function NativeRouteLayer({ points, viewport, isLive }: RouteLayerProps): ReactN
   const [initialViewport] = useState(viewport);
   useEffect(() => {
     if (!isMapReady || viewport === initialViewport) return;
-    (appleMapRef.current ?? googleMapRef.current)?.setCameraPosition(toCameraPosition(viewport));
+    appleMapRef.current?.setCameraPosition(toCameraPosition(viewport));
+    // The next point or a touch would cancel an animation, and expo-maps leaves that rejection unhandled.
+    googleMapRef.current?.setCameraPosition({ ...toCameraPosition(viewport), duration: 0 });
   }, [isMapReady, viewport, initialViewport]);
 
   const mapProps = {
