@@ -17,5 +17,3 @@ export function NoteResultRow({ note }: Pick<ComponentProps<typeof NoteRow>, 'no
     </>
   );
 }
-
-const styles = StyleSheet.create({ date: { paddingLeft: SPACING.sm, paddingRight: SPACING.lg } });
