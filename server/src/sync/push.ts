@@ -1,12 +1,12 @@
 import {
   appendChanges,
   completeRecord,
+  createBatchValidator,
   ENTITY_DEFINITIONS,
   ENTITY_NAMES,
   EPOCH_TIMESTAMP,
   indexById,
   isRecordId,
-  listValidationIssues,
   RECORD_GENERATORS,
   reconcileSources,
   type EntityName,
@@ -44,23 +44,31 @@ async function validateVersions<Name extends EntityName>(
   const ids = inputs.map(getInputId).filter(isRecordId);
   await assertStoredSize(writer, entity, ids);
   const storedRecords = indexById(await writer.findRecords(entity, 'id', ids));
-  const versions = new Map<string, PushedVersion<EntityRecord<Name>>>();
-  for (const input of inputs) {
+  const candidates = inputs.map((input) => {
     const id = getInputId(input);
+    const storedRecord = storedRecords.get(id ?? '');
+    return {
+      id,
+      input: input as object,
+      storedRecord,
+      pushedRecord: completeRecord(entity, input ?? {}, storedRecord),
+    };
+  });
+  const pushedRecords = candidates.map(({ pushedRecord }) => pushedRecord);
+  const listIssues = createBatchValidator(ENTITY_DEFINITIONS[entity].schema, pushedRecords);
+
+  const versions = new Map<string, PushedVersion<EntityRecord<Name>>>();
+  for (const version of candidates) {
+    const { id, pushedRecord } = version;
     if (id === null) {
       rejectedRecords.push({ entity, id, code: 'id_invalid' });
       continue;
     }
-    const storedRecord = storedRecords.get(id);
-    const pushedRecord = completeRecord(entity, input as object, storedRecord);
     // The epoch marks generated records, which are never pushed.
-    const code =
-      pushedRecord.updatedAt === EPOCH_TIMESTAMP
-        ? 'timestamp_invalid'
-        : listValidationIssues(ENTITY_DEFINITIONS[entity].schema, pushedRecord)[0]?.code;
+    const code = pushedRecord.updatedAt === EPOCH_TIMESTAMP ? 'timestamp_invalid' : listIssues(pushedRecord)[0]?.code;
     if (code) rejectedRecords.push({ entity, id, code });
     else if (pushedRecord.updatedAt > (versions.get(id)?.pushedRecord.updatedAt ?? EPOCH_TIMESTAMP)) {
-      versions.set(id, { pushedRecord, storedRecord, input: input as object });
+      versions.set(id, version);
     }
   }
   return [...versions.values()];

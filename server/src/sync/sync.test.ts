@@ -76,6 +76,17 @@ describe('push', () => {
     expect(await user.pullRecords('movements')).toMatchObject([validMovement]);
   });
 
+  it('merges text into a note that has the last valid timestamp', async () => {
+    const user = await signIn();
+    const note = buildNote({ updatedAt: '9999-12-31T23:59:59.999Z' });
+    await user.pushChanges({ notes: [note] }, 'phone');
+    await user.pushChanges(
+      { notes: [buildNote({ id: note.id, title: 'Edited', baseUpdatedAt: note.updatedAt })] },
+      'laptop',
+    );
+    expect(await user.pullRecords('notes')).toMatchObject([{ title: 'Edited', updatedAt: note.updatedAt }]);
+  });
+
   it('rejects non-records, unknown entities and rules past their limits', async () => {
     const user = await signIn();
     const futureRules = Array.from({ length: 501 }, () => buildRule({ startDate: '2030-01-01' }));

@@ -1,11 +1,12 @@
 import {
   CodedError,
   completeRecord,
+  createBatchValidator,
   ENTITY_DEFINITIONS,
   getNextTimestamp,
   indexById,
+  InvalidValueError,
   reconcileSources,
-  validateValue,
   type BaseVersion,
   type CalendarDate,
   type EntityName,
@@ -58,10 +59,10 @@ export class RecordWriter {
       const storedRecord = storedRecordsById.get(input.id);
       const editTimeMs = preservesUpdatedAt && input.updatedAt ? Math.min(Date.parse(input.updatedAt), nowMs) : nowMs;
       const updatedAt = getNextTimestamp(storedRecord?.updatedAt, editTimeMs);
-      const record = completeRecord(entity, { deleted: false, ...(input as object), updatedAt }, storedRecord);
-      validateValue<unknown>(ENTITY_DEFINITIONS[entity].schema, record);
-      return record;
+      return completeRecord(entity, { deleted: false, ...(input as object), updatedAt }, storedRecord);
     });
+    const [issue] = records.flatMap(createBatchValidator(ENTITY_DEFINITIONS[entity].schema, records));
+    if (issue) throw new InvalidValueError(issue);
 
     const baseVersions =
       entity === 'notes' ? await readBaseVersions(this.transaction, storedRecords as EntityRecord[] as Note[]) : null;

@@ -66,7 +66,13 @@ function replaceIds(value: unknown, idMap: ReadonlyMap<string, string>, depth = 
   if (typeof value === 'string') return idMap.get(value) ?? value;
   if (Array.isArray(value)) return value.map((item) => replaceIds(item, idMap, depth + 1));
   if (typeof value !== 'object' || value === null) return value;
-  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, replaceIds(item, idMap, depth + 1)]));
+  // An object is copied only when it changes, which the points of walks never do.
+  let fields = value as Record<string, unknown>;
+  for (const key in value) {
+    const item = replaceIds(fields[key], idMap, depth + 1);
+    if (item !== fields[key]) fields = { ...fields, [key]: item };
+  }
+  return fields;
 }
 
 export function createRestoreRules(backup: Backup, target: RestoreTarget): RestoreRules {

@@ -1,2 +1,3 @@
 export * from './fields';
 export * from './validate';
+export * from './batch-validator';
