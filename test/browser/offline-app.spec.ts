@@ -11,11 +11,19 @@ test.use({ serviceWorkers: 'allow' });
 test.describe.configure({ mode: 'default' });
 
 test.beforeEach(async ({ page, user }) => {
+  await page.addInitScript(`{
+    const persist = navigator.storage.persist.bind(navigator.storage);
+    navigator.storage.persist = () => ((window.hasRequestedPersistence = true), persist());
+  }`);
   await signIn(page, user);
   await expect.poll(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller))).toBe(true);
 });
 
-test('the app reloads offline and keeps what was saved offline', async ({ page, context }) => {
+test('the app asks for persistent storage, reloads offline and keeps what was saved offline', async ({
+  page,
+  context,
+}) => {
+  expect(await page.evaluate('window.hasRequestedPersistence')).toBe(true);
   await context.setOffline(true);
   await addExpense(page, '250', 'Offline');
   await page.goto('/movements');

@@ -3,6 +3,7 @@ import { runStatement } from '@libreta/server/database/local-postgres';
 import pg from 'pg';
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { signInApiUser } from '../support/api-user';
+import { createApiGroup } from '../support/groups';
 import { buildCategory, buildMovement, buildTask } from '../support/records';
 import { startServerProcess } from '../support/server-process';
 import { createTestDevice } from '../support/test-device';
@@ -41,11 +42,11 @@ async function queryNumber(statement) {
 const countRequests = () => queryNumber('select sum(request_count) from rate_limit_counters');
 
 /** Returns the promises of `pollCount` long polls, once `api` has accepted them all. */
-async function startLongPolls(api, user, pollCount = 1) {
+async function startLongPolls(api, user, pollCount = 1, querySuffix = '') {
   const { nextCursor } = await user.requestBody('GET', '/sync/pull');
   const expectedCount = (await countRequests()) + pollCount;
   const pollPromises = Array.from({ length: pollCount }, async () =>
-    (await fetch(`${api.url}/sync/events?since=${nextCursor}`, { headers: user.headers })).json(),
+    (await fetch(`${api.url}/sync/events?since=${nextCursor}${querySuffix}`, { headers: user.headers })).json(),
   );
   await waitUntil(async () => (await countRequests()) === expectedCount);
   return pollPromises;
@@ -79,6 +80,15 @@ describe('two API processes', () => {
     );
     await user.seedRecords({ movements: [buildMovement()] });
     expect(await Promise.all(pollPromises)).toEqual(Array(50).fill({ hasRecordChanges: true, groupsVersion: 0 }));
+  });
+
+  it("wakes a member's waiting client when another member changes the group on the other process", async () => {
+    const member = await signIn(secondApi);
+    const group = await createApiGroup(await signIn(firstApi), [member]);
+    const { groupsVersion } = await member.requestBody('GET', '/sync/events');
+    const [pollPromise] = await startLongPolls(secondApi, member, 1, `&groupsVersion=${groupsVersion}`);
+    await group.addExpense(group.memberIds[0], 100);
+    expect(await pollPromise).toEqual({ hasRecordChanges: false, groupsVersion: groupsVersion + 1 });
   });
 
   it('serves other users while more writes of one user wait than there are connections', async () => {

@@ -32,6 +32,11 @@ export async function startServerProcess(entryPath: string, environment: Record<
 /** Like `startServerProcess`, on a new database that `stopServer` drops. */
 export async function startThrowawayServer(entryPath: string, environment: Record<string, string> = {}) {
   const { databaseUrl, dropDatabase } = await createThrowawayDatabase();
-  const server = await startServerProcess(entryPath, { ...environment, DATABASE_URL: databaseUrl });
+  const server = await startServerProcess(entryPath, { ...environment, DATABASE_URL: databaseUrl }).catch(
+    async (error) => {
+      await dropDatabase();
+      throw error;
+    },
+  );
   return { ...server, databaseUrl, stopServer: () => server.stopServer().then(dropDatabase) };
 }
