@@ -46,6 +46,7 @@ test('a 401 keeps unsent changes for the same user and hides them from another',
   await runStatement(`delete from sessions where user_id = '${user.id}'`, process.env.TEST_DATABASE_URL);
   await page.context().setOffline(false);
 
+  await expect(page.getByText(/^Your session ended/)).toBeVisible();
   await submitSignIn(page, otherUser);
   await expect(page.getByText('No movements yet')).toBeVisible();
   await page.goto('/settings');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { completeRecord, produceRuleMovements } from '@libreta/domain';
 import { eq } from 'drizzle-orm';
-import { v5 as createUuidV5 } from 'uuid';
 import { beforeEach, expect, it } from 'vitest';
 import { buildMovement, buildRule, buildTemplate } from '../../../test/support/records';
 import { createTestServer, TEST_START_MS } from '../../../test/support/test-server';
@@ -96,7 +96,8 @@ it('keeps apart users whose rules share an id, over several pages, and leaves an
     const template = buildTemplate({ note: user.name });
     await user.seedRecords({ recurringRules: rules.map((rule) => ({ ...rule, template })) });
   }
-  const editedMovement = buildMovement({ id: createUuidV5('2027-04-01', rules[0].id), note: users[0].name });
+  const [{ id }] = produceRuleMovements(completeRecord('recurringRules', rules[0], undefined), '2027-04-01');
+  const editedMovement = buildMovement({ id, note: users[0].name });
   await users[0].seedRecords({ movements: [editedMovement] });
 
   await runScheduledJob('2027-04-01T12:00Z');
