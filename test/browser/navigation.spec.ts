@@ -31,6 +31,10 @@ test('the keyboard follows links, and a closed form returns the focus to its ope
   const currentLink = page.getByRole('navigation').locator('a[aria-current=page]');
   await page.getByRole('link', { name: /^Budgets/ }).press('Enter');
   await expect(page).toHaveTitle('Budgets · Libreta');
+  await page.getByLabel('New budget').press('Enter');
+  await expect(page.getByRole('dialog').getByRole('textbox'), 'a form that loads first').toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByLabel('New budget')).toBeFocused();
   await page.getByTestId('add-button').press('Enter');
   await expect(page.getByLabel('Amount', { exact: true })).toBeFocused();
   await expect(currentLink).toHaveAttribute('href', '/more');

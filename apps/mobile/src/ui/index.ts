@@ -29,6 +29,7 @@ export * from './inputs/select-row';
 export * from './inputs/switch-row';
 export * from './inputs/text-field';
 export { focusTitle } from './keyboard/focus';
+export { INITIAL_FOCUS_PROPS } from './keyboard/focus.types';
 export { formatShortcut, isShortcut } from './keyboard/shortcuts';
 export * from './lists/list-group';
 export * from './lists/list-row';

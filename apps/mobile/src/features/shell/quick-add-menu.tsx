@@ -4,6 +4,7 @@ import { useLanguage } from '../../i18n';
 import {
   defineStyles,
   IconTile,
+  INITIAL_FOCUS_PROPS,
   ListGroup,
   ListRow,
   RADII,
@@ -30,7 +31,13 @@ export function QuickAddMenu({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet isVisible title={useTranslate()('record')} onClose={onClose}>
       <Row isWrapping gap="sm">
         {MOVEMENT_ADD_ACTIONS.map(({ path, icon, color, label }) => (
-          <Touchable key={path} containerStyle={slotStyle} style={styles.tile} onPress={() => openForm(path)}>
+          <Touchable
+            key={path}
+            {...INITIAL_FOCUS_PROPS}
+            containerStyle={slotStyle}
+            style={styles.tile}
+            onPress={() => openForm(path)}
+          >
             <IconTile icon={`${icon}-outline`} color={color} />
             <Text variant="footnote" weight="semibold">
               {label[language]}

@@ -13,14 +13,21 @@ export interface LoadState<Data> {
   refetch: () => unknown;
 }
 
+/** Turns true once `isLoading` has lasted long enough to be shown. */
+export function useIsLoadingSlow(isLoading: boolean): boolean {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (!isLoading) return undefined;
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isLoading]);
+  return isSlow;
+}
+
 export function LoadingIndicator(): ReactNode {
   const t = useCommonTranslate();
   const colors = useColors();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useIsLoadingSlow(true);
   return (
     <View testID="loading-indicator" style={styles.indicator}>
       {isVisible && <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />}

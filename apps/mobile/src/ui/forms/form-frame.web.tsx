@@ -23,6 +23,7 @@ export function FormFrame({ title, onClose, children }: FormFrameProps): ReactNo
   return (
     <StackedModal aria-label={title} onRequestClose={onClose}>
       <View style={isDialog ? styles.scrim : styles.fullScreen}>
+        {isDialog && <View style={styles.topSpace} />}
         <View style={[isDialog ? [styles.dialog, { width }] : styles.fullScreen, margins]}>{children}</View>
         <ToastHost />
       </View>
@@ -35,12 +36,13 @@ const useStyles = defineStyles((colors) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     padding: SPACING.xxl,
     backgroundColor: colors.scrim,
   },
+  // A vertically centered dialog would move under the pointer whenever a field appears.
+  topSpace: { height: '6%', flexShrink: 1_000 },
   dialog: {
-    maxHeight: '100%',
+    flexShrink: 1,
     borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: colors.border,

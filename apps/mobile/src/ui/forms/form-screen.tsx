@@ -3,10 +3,14 @@ import { useCommonTranslate } from '../../i18n';
 import { Button } from '../basics/buttons';
 import { MissingState } from '../feedback/empty-state';
 import { ErrorNotice } from '../feedback/notice';
-import { QueryView, type LoadState } from '../feedback/query-view';
+import { QueryView, useIsLoadingSlow, type LoadState } from '../feedback/query-view';
+import { useFontScale } from '../theme/font-scale';
 import { ModalScreen } from './modal-screen';
 import { useDiscardConfirmation } from './use-discard-confirmation';
 import { InvalidInputContext, SubmitContext, type FormStatus } from './use-form';
+
+/** Above this scale a notice in the footer would leave the fields no room, so it scrolls with them. */
+const MAX_FOOTER_NOTICE_FONT_SCALE = 1.3;
 
 interface FormScreenProps extends PropsWithChildren {
   form: FormStatus;
@@ -21,9 +25,10 @@ interface FormScreenProps extends PropsWithChildren {
 export function FormScreen({ form, title, submitLabel, notice, onDelete, children }: FormScreenProps): ReactNode {
   const t = useCommonTranslate();
   useDiscardConfirmation(form);
+  const isNoticeInFooter = useFontScale() <= MAX_FOOTER_NOTICE_FONT_SCALE;
   const footer = (
     <>
-      {form.error ? <ErrorNotice error={form.error} /> : notice}
+      {form.error ? <ErrorNotice error={form.error} /> : isNoticeInFooter && notice}
       <Button label={submitLabel ?? t('save')} isBusy={form.isSubmitting} onPress={form.submit} />
     </>
   );
@@ -32,6 +37,7 @@ export function FormScreen({ form, title, submitLabel, notice, onDelete, childre
       <SubmitContext value={form.submit}>
         <InvalidInputContext value={form.onInvalidInput}>{children}</InvalidInputContext>
       </SubmitContext>
+      {!isNoticeInFooter && notice}
       {onDelete && <Button label={t('delete')} variant="destructive" onPress={() => form.completeWith(onDelete)} />}
     </ModalScreen>
   );
@@ -46,8 +52,11 @@ interface FormLoaderProps<Data> {
 /** Loads what a form edits, once: a later change or deletion by another device never takes the draft away. */
 export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
   const [loadedData, setLoadedData] = useState<Data | null>(null);
+  const isLoadingSlow = useIsLoadingSlow(!loadedData);
   if (loadedData) return children(loadedData);
   if (query.data && !query.isFetching) setLoadedData(query.data);
+  // An empty dialog would flash before the form.
+  if (!isLoadingSlow) return null;
   return (
     <ModalScreen title={title}>
       <QueryView query={query}>{() => !query.isFetching && <MissingState />}</QueryView>

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../basics/icon';
 import { Column, Row } from '../basics/stack';
 import { Text } from '../basics/text';
 import { InvalidInputContext, SubmitContext, type FieldProps } from '../forms/use-form';
+import { INITIAL_FOCUS_PROPS } from '../keyboard/focus.types';
 import { toFontLength } from '../theme/font-scale';
 import { ColorSchemeContext, defineStyles, useColors } from '../theme/theme';
 import { CONTROL_HEIGHT, FONT_FAMILIES, MIN_TARGET_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../theme/tokens';
@@ -31,6 +32,7 @@ export function PlainInput({ label, onChange, error, style, ref, ...props }: Inp
   return (
     <TextInput
       ref={inputRef}
+      {...(props.autoFocus && INITIAL_FOCUS_PROPS)}
       // react-native-web would drop the focus on Enter, and does not read `submitBehavior`.
       blurOnSubmit={Platform.OS === 'web' && submitForm ? false : undefined}
       aria-label={label}

@@ -1,8 +1,8 @@
 import type { FocusManagement } from './focus.types';
 
 /** Android and iOS move the focus into a new screen or modal by themselves. */
-export const { focusTitle, useTitleFocus, focusCheckedOption }: FocusManagement = {
+export const { focusTitle, useTitleFocus, focusInitialControl }: FocusManagement = {
   focusTitle: () => undefined,
   useTitleFocus: () => undefined,
-  focusCheckedOption: () => undefined,
+  focusInitialControl: () => undefined,
 };

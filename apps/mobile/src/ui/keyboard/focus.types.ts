@@ -4,6 +4,8 @@ export interface FocusManagement {
   focusTitle: () => void;
   /** When the route opens or is returned to, focuses its title unless the focus is on a control in view. */
   useTitleFocus: () => void;
-  /** Focuses the checked radio of the sheet that has just opened, unless a field of it has the focus. */
-  focusCheckedOption: () => void;
+  /** Focuses the first control of the top modal that has `INITIAL_FOCUS_PROPS`. */
+  focusInitialControl: () => void;
 }
+
+export const INITIAL_FOCUS_PROPS = { dataSet: { initialFocus: true } };

@@ -29,11 +29,10 @@ function scheduleTitleFocus(): () => void {
 
 export const useTitleFocus: FocusManagement['useTitleFocus'] = () => useFocusEffect(scheduleTitleFocus);
 
-export const focusCheckedOption: FocusManagement['focusCheckedOption'] = () => {
-  const sheet = [...document.querySelectorAll('[data-sheet]')].at(-1);
-  if (!sheet || sheet.contains(document.activeElement)) return;
-  const option = sheet.querySelector<HTMLElement>('[role=radio][aria-checked=true]');
-  option?.focus({ preventScroll: true });
-  // After a tap the sheet stays at its top, where its other controls are.
-  if (option?.matches(':focus-visible')) option.scrollIntoView({ block: 'nearest' });
+export const focusInitialControl: FocusManagement['focusInitialControl'] = () => {
+  const control = document.querySelector<HTMLElement>('[role=dialog] [data-initial-focus]');
+  if (!control || control === document.activeElement) return;
+  control.focus({ preventScroll: true });
+  // After a tap a sheet of options stays at its top, where its other controls are.
+  if (control.matches(':focus-visible')) control.scrollIntoView({ block: 'nearest' });
 };

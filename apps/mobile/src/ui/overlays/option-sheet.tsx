@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { playHaptic } from '../../platform/haptics';
 import { Icon } from '../basics/icon';
-import { focusCheckedOption } from '../keyboard/focus';
+import { INITIAL_FOCUS_PROPS } from '../keyboard/focus.types';
 import { ListGroup } from '../lists/list-group';
 import { ListRow } from '../lists/list-row';
 import { Sheet, type SheetProps } from './sheet';
@@ -33,12 +33,13 @@ export function OptionSheet<Value>({
     onChange(option.value);
   };
   return (
-    <Sheet {...sheetProps} onShow={focusCheckedOption}>
+    <Sheet {...sheetProps}>
       {children}
       <ListGroup role="radiogroup" aria-label={sheetProps.title}>
         {options.map((option) => (
           <ListRow
             key={String(option.value)}
+            {...(option.value === value && INITIAL_FOCUS_PROPS)}
             role="radio"
             aria-checked={option.value === value}
             title={option.label}

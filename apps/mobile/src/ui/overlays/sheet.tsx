@@ -24,18 +24,10 @@ export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
   title: string;
   onClose: () => void;
-  onShow?: () => void;
 }
 
 /** `isOpen` is false at the start of the entry transition and during the exit transition. */
-function SheetModal({
-  isVisible,
-  isOpen,
-  title,
-  onClose,
-  onShow,
-  children,
-}: SheetProps & { isOpen: boolean }): ReactNode {
+function SheetModal({ isVisible, isOpen, title, onClose, children }: SheetProps & { isOpen: boolean }): ReactNode {
   const t = useCommonTranslate();
   const styles = useStyles();
   // Captured while rendering, because an `autoFocus` field takes the focus before `Modal` records the opener.
@@ -56,7 +48,7 @@ function SheetModal({
   };
   const closedStyle = [styles.transparent, !useReducedMotion() && styles.lowered];
   return (
-    <StackedModal aria-label={title} onShow={onShow} onRequestClose={onClose}>
+    <StackedModal aria-label={title} onRequestClose={onClose}>
       <View style={frameStyle} onAccessibilityEscape={onClose}>
         <TransitionView durationMs={durationMs} style={[styles.scrim, !isOpen && styles.transparent]}>
           <View style={styles.dismissArea} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
