@@ -6,7 +6,7 @@ import { translateCommon } from './common-texts';
 import { getLanguage, useLanguage } from './i18n';
 
 const DATE_PATTERNS = {
-  dayMonth: { en: 'MMM d', es: 'd MMM' },
+  dayMonth: { en: 'MMM\u00A0d', es: 'd\u00A0MMM' },
   dayMonthYear: { en: 'MMM d, yyyy', es: 'd MMM yyyy' },
   weekdayDay: { en: 'EEEE d', es: 'EEEE d' },
   weekdayDayMonth: { en: 'EEEE, MMMM d', es: "EEEE d 'de' MMMM" },

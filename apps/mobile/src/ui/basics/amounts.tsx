@@ -11,9 +11,6 @@ interface AmountProps extends AmountFormatOptions {
   currency: Currency;
 }
 
-/** What a row with an icon leaves for its amount on the narrowest phone. */
-const AMOUNT_WIDTH = 196;
-
 export function AmountText({
   amountMinor,
   currency,
@@ -23,12 +20,7 @@ export function AmountText({
 }: AmountProps & TextProps): ReactNode {
   const text = formatMoney(amountMinor, currency, { hasPlusSign });
   return (
-    <Text
-      variant={variant}
-      isTabular
-      maxFontSizeMultiplier={useFittedFontScale(text, variant, AMOUNT_WIDTH)}
-      {...props}
-    >
+    <Text variant={variant} isTabular maxFontSizeMultiplier={useFittedFontScale(text, variant)} {...props}>
       {text}
     </Text>
   );

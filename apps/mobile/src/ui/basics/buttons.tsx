@@ -42,6 +42,7 @@ export function Button({ label, variant = 'primary', icon, isBusy, onPress, ...p
       {...props}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
+      containerStyle={[styles.bounded, props.containerStyle]}
       style={[styles.button, { backgroundColor: colors[fillColor] }]}
     >
       {isBusy ? (

@@ -7,7 +7,10 @@ import { SPACING, TEXT_VARIANTS, type TextVariant } from '../theme/tokens';
 const DIGIT_WIDTH_EM = 0.66;
 const SEPARATOR_WIDTH_EM = 0.3;
 
-function estimateWidthEm(text: string): number {
+/** What a row with an icon leaves for its texts on the narrowest phone. */
+const ROW_TEXT_WIDTH = 196;
+
+export function estimateWidthEm(text: string): number {
   const separatorCount = text.replace(/[^.,\s]/g, '').length;
   return (text.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
 }
@@ -24,7 +27,11 @@ export function useFittedFontSize(text: string): { fontSize: number; onLayout: (
 }
 
 /** Returns the `maxFontSizeMultiplier` with which no word or amount of `text` outgrows `availableWidth` and breaks. */
-export function useFittedFontScale(text: string, variant: TextVariant, availableWidth: number): number | undefined {
+export function useFittedFontScale(
+  text: string,
+  variant: TextVariant,
+  availableWidth = ROW_TEXT_WIDTH,
+): number | undefined {
   if (useFontScale() <= 1) return undefined;
   const widthEm = Math.max(...text.split(' ').map(estimateWidthEm));
   return Math.max(1, availableWidth / (widthEm * TEXT_VARIANTS[variant].fontSize));

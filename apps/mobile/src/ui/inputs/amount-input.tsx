@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { NUMBER_SEPARATORS, useCommonTranslate } from '../../i18n';
 import { Column, Row } from '../basics/stack';
 import { Text } from '../basics/text';
-import { useFittedFontSize } from '../basics/text-fitting';
+import { estimateWidthEm, useFittedFontSize } from '../basics/text-fitting';
 import type { FieldProps } from '../forms/use-form';
 import { FONT_FAMILIES, RADII } from '../theme/tokens';
 import { FieldError } from './field-error';
@@ -13,6 +13,8 @@ import { PlainInput } from './text-field';
 import { useStableCaret } from './use-stable-caret';
 
 const MAX_DISPLAYED_LENGTH = 32;
+/** When the amount would be smaller than this, the currency control moves under it. */
+const MIN_FONT_SIZE = 22;
 const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
 interface AmountInputProps
@@ -62,11 +64,12 @@ export function AmountInput({
 }: LargeAmountInputProps): ReactNode {
   const t = useCommonTranslate();
   const inputProps = useAmountInputProps(field);
-  const { fontSize, onLayout } = useFittedFontSize(`${CURRENCY_SYMBOLS[currency]} ${inputProps.value}`);
+  const text = `${CURRENCY_SYMBOLS[currency]} ${inputProps.value}`;
+  const { fontSize, onLayout } = useFittedFontSize(text);
   return (
     <Column gap="xs">
-      <Row gap="sm">
-        <Column isFlexible>
+      <Row isWrapping gap="sm">
+        <Column style={[styles.amount, { flexBasis: MIN_FONT_SIZE * estimateWidthEm(text) }]}>
           <Text aria-hidden variant="footnote" color="textSecondary">
             {label ?? t('amount')}
           </Text>
@@ -98,6 +101,7 @@ export function AmountInput({
 }
 
 const styles = StyleSheet.create({
+  amount: { flexGrow: 1, flexShrink: 1 },
   // The large caret shows the focus, so the input needs no outline.
   input: {
     flex: 1,

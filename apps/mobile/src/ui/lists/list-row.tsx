@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../basics/icon';
 import { Text } from '../basics/text';
+import { useFittedFontScale } from '../basics/text-fitting';
 import { Touchable, type TouchableProps } from '../basics/touchable';
 import { useFontScale } from '../theme/font-scale';
 import { RADII, SPACING, type ColorToken } from '../theme/tokens';
@@ -27,6 +28,15 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' 
   /** Controls with their own action. They sit beside the pressable area, never inside it. */
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
+}
+
+function ValueText({ text }: { text: string }): ReactNode {
+  const maxFontScale = useFittedFontScale(text, 'secondary');
+  return (
+    <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={maxFontScale} style={styles.valueText}>
+      {text}
+    </Text>
+  );
 }
 
 /** A row that assistive technology reads as one element. It is pressable when it has `onPress`. */
@@ -65,13 +75,7 @@ export function ListRow({
             </Text>
           )}
         </View>
-        {typeof value === 'string' ? (
-          <Text variant="secondary" weight="semibold" style={styles.valueText}>
-            {value}
-          </Text>
-        ) : (
-          value
-        )}
+        {typeof value === 'string' ? <ValueText text={value} /> : value}
       </View>
       {hasChevron && <Icon name="chevron-forward" size={16} color="textTertiary" />}
     </>
@@ -119,7 +123,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  wrappingContent: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.xs },
+  wrappingContent: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.xs, paddingRight: SPACING.sm },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexGrow: 1, flexShrink: 1 },
   afterControl: { paddingLeft: SPACING.xs },
   beforeControl: { paddingRight: SPACING.xs },
