@@ -85,7 +85,7 @@ test('every format goes from the web editor through the server to TenTap and bac
       '«Strikethrough»strike«Strikethrough»\n<b> & "ñ"  two spaces{Shift+Enter}line\n- yerba\n{Tab}suave\n\n\n' +
       '«Numbered list: 1, 2, 3»first\n\n«Checklist»done\nopen\n\n«Quote»quote\n\nsite{Shift+Home}',
   );
-  await getButton(page, 'Link').click();
+  await page.keyboard.press('Control+k');
   await page.getByLabel('Web or email address').fill('example.com/?a=1&b=2');
   await page.keyboard.press('Enter');
   await getBody(page).getByRole('checkbox', { name: 'done' }).check();
@@ -233,6 +233,12 @@ test('a note is written and formatted with the keyboard alone, and its longest t
   await expect
     .poll(() => pullBodies(user))
     .toEqual(['<ul><li><p>yerba</p></li><li><p><strong>pan</strong></p></li></ul>']);
+
+  await activateButtons(page, 'Close note');
+  await activateWithKeyboard(getNoteRows(page));
+  await expect(getBody(page)).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Close note')).toBeFocused();
 
   await page.setViewportSize({ width: 320, height: 568 });
   const title = page.getByRole('textbox', { name: 'Title' });

@@ -1,8 +1,5 @@
-export { deleteNoteWithUndo } from './delete-note-with-undo';
 export { ListedNoteOptions } from './list/listed-note-options';
 export { NoteRow } from './list/note-row';
-export { updateNote } from './mutations';
-export { NoteOptionsSheet } from './note-options-sheet';
 export { NoteScreen, NotesScreen } from './notes-screens';
 export { useNoteFolder, useNotePages, useOversizedNoteIds } from './queries';
 export { countUnqueuedNoteEdits, recoverDrafts } from './session/note-drafts';

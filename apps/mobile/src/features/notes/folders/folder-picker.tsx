@@ -30,4 +30,4 @@ export function FolderPicker({ value, onChange }: FieldProps<string | null>): Re
   );
 }
 
-const styles = StyleSheet.create({ header: { marginTop: -SPACING.md, marginRight: -SPACING.sm } });
+const styles = StyleSheet.create({ header: { marginRight: -SPACING.sm } });
