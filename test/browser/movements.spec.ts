@@ -53,6 +53,8 @@ test('filters and search list only matching movements, with their count and tota
   await expect(getMovementRows(page)).toHaveCount(3);
   await chooseOption(page, 'Period', 'Custom range');
   await page.getByLabel('From', { exact: true }).fill('2026-04-01');
+  await page.getByLabel('To', { exact: true }).fill('2026-01-30');
+  await expect(page.getByText('It cannot be before “From”.')).toBeVisible();
   await page.getByLabel('To', { exact: true }).fill('2026-04-30');
   await expect(getMovementRows(page)).toHaveText([/Puré/]);
 });

@@ -1,4 +1,4 @@
-import { getEarlierDate, getLaterDate, MOVEMENT_TYPE_LABELS } from '@libreta/domain';
+import { MOVEMENT_TYPE_LABELS } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { useCommonTranslate, useLanguage } from '../../i18n';
 import { useToday } from '../../state';
@@ -70,13 +70,14 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
             label={t('from')}
             today={today}
             value={startDate ?? null}
-            onChange={(date) => onChange({ startDate: date, endDate: getLaterDate(date, endDate) })}
+            onChange={(date) => periodFilter.changeBound({ startDate: date })}
           />
           <DateRow
             label={t('to')}
             today={today}
             value={endDate ?? null}
-            onChange={(date) => onChange({ startDate: getEarlierDate(date, startDate), endDate: date })}
+            error={startDate && endDate && endDate < startDate ? t('rangeReversed') : undefined}
+            onChange={(date) => periodFilter.changeBound({ endDate: date })}
           />
         </ListGroup>
       )}

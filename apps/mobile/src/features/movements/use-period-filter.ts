@@ -17,6 +17,8 @@ interface PeriodFilter {
   chipProps: ChoiceProps<PeriodOption | undefined> & { valueText?: string };
   /** True when the user asked for a custom range, or when the range is no calendar period that the chip could name. */
   hasDateFields: boolean;
+  /** Never moves the other bound, because a date field also reports the intermediate dates of a typed one. */
+  changeBound: (bound: Partial<DateRange>) => void;
 }
 
 export function usePeriodFilter(
@@ -42,6 +44,10 @@ export function usePeriodFilter(
   };
   return {
     hasDateFields: hasRange && !period,
+    changeBound(bound) {
+      setIsRangeCustom(true);
+      onChange(bound);
+    },
     chipProps: {
       options: [
         { value: undefined, label: t('allTime') },
