@@ -2,22 +2,20 @@ import { DEBT_DIRECTIONS, type Debt, type DebtDirection } from '@libreta/domain'
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../state';
 import {
   Button,
   CurrencyTotals,
   EmptyState,
   IconButton,
   PagedList,
-  runAction,
   Screen,
   TextButton,
   useIsWideLayout,
 } from '../../ui';
-import { markDebtPaid } from './debt-actions';
 import { DebtRow } from './debt-row';
 import { useDebtPages, useOpenDebtTotals } from './queries';
 import { useTranslate } from './translations';
+import { useMarkPaid } from './use-mark-paid';
 
 type SectionKey = DebtDirection | 'paid';
 
@@ -26,13 +24,12 @@ function getSectionKey({ status, direction }: Debt): SectionKey {
 }
 
 /** A phone has no room for both a tile and a button, so the button takes the position of the tile, as in a task's row. */
-function OpenDebtRow({ debt }: { debt: Debt }): ReactNode {
+function OpenDebtRow({ debt, onMarkPaid }: { debt: Debt; onMarkPaid: (debt: Debt) => void }): ReactNode {
   const t = useTranslate();
-  const account = useAccount();
   const buttonProps = {
     label: t('markPaid'),
     'aria-label': `${t('markPaid')}: ${debt.counterpart}`,
-    onPress: () => runAction(() => markDebtPaid(account, debt)),
+    onPress: () => onMarkPaid(debt),
   };
   return useIsWideLayout() ? (
     <DebtRow debt={debt} trailingControl={<TextButton {...buttonProps} />} />
@@ -48,6 +45,7 @@ function OpenDebtRow({ debt }: { debt: Debt }): ReactNode {
 
 export function DebtsScreen(): ReactNode {
   const t = useTranslate();
+  const markPaid = useMarkPaid();
   const openTotals = useOpenDebtTotals().data ?? [];
   const totals = DEBT_DIRECTIONS.map((direction) => ({
     label: t(direction),
@@ -58,7 +56,9 @@ export function DebtsScreen(): ReactNode {
     <Screen title={t('title')} level="section" isScrollable={false} actions={<IconButton icon="add" {...addAction} />}>
       <PagedList
         query={useDebtPages()}
-        renderRow={(debt) => (debt.status === 'open' ? <OpenDebtRow debt={debt} /> : <DebtRow debt={debt} />)}
+        renderRow={(debt) =>
+          debt.status === 'open' ? <OpenDebtRow debt={debt} onMarkPaid={markPaid} /> : <DebtRow debt={debt} />
+        }
         getSectionKey={getSectionKey}
         formatSectionTitle={(sectionKey) => t(sectionKey as SectionKey)}
         header={openTotals.length > 0 && <CurrencyTotals totals={totals} />}
