@@ -127,6 +127,7 @@ test('a budget appears on the Dashboard from 85%', async ({ page, user }) => {
   await page.getByRole('button', { name: 'Create budget' }).click();
   await submitField(page, 'Monthly limit', '1000');
   await page.getByRole('button', { name: 'New budget' }).click();
+  await expect(page.getByLabel('Monthly limit')).toBeFocused();
   await expect(page.getByRole('button', { name: 'Category' })).not.toContainText('All expenses');
   await chooseOption(page, 'Category', 'Food');
   await submitField(page, 'Monthly limit', '300');

@@ -2,7 +2,7 @@ import { selectBudgetAlerts } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
 import { useToday } from '../../state';
-import { ErrorNotice, getLinkProps } from '../../ui';
+import { ErrorNotice, getLinkProps, Section } from '../../ui';
 import { BudgetSection } from './budget-section';
 import { useBudgets } from './queries';
 import { useTranslate } from './translations';
@@ -12,7 +12,13 @@ export function BudgetAlerts(): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const { data: budgets = [], error, refetch } = useBudgets(useToday());
-  if (error) return <ErrorNotice error={error} onRetry={refetch} />;
+  if (error) {
+    return (
+      <Section title={t('title')}>
+        <ErrorNotice error={error} onRetry={refetch} />
+      </Section>
+    );
+  }
   return (
     <BudgetSection
       title={t('title')}

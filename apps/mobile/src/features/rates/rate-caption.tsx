@@ -14,7 +14,12 @@ export function RateCaption({ color = 'textSecondary' }: { color?: ColorToken })
   useRateRefresh();
   if (!rates) return null;
   return (
-    <Touchable feedback="tint" style={styles.caption} {...getLinkProps('/settings/rate')}>
+    <Touchable
+      feedback="tint"
+      containerStyle={styles.container}
+      style={styles.caption}
+      {...getLinkProps('/settings/rate')}
+    >
       <Text testID="rate-caption" variant="footnote" color={color} style={styles.text}>
         {description ?? t('totalsSplit')}
       </Text>
@@ -24,11 +29,13 @@ export function RateCaption({ color = 'textSecondary' }: { color?: ColorToken })
 }
 
 const styles = StyleSheet.create({
+  container: { alignSelf: 'flex-start', maxWidth: '100%', marginLeft: -SPACING.sm },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.segment,
   },
   text: { flexShrink: 1 },

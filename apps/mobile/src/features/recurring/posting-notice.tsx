@@ -1,6 +1,6 @@
 import { countOccurrences, getRuleSchedule, listRulePostings, MAX_DATE, type RuleTerms } from '@libreta/domain';
 import type { ReactNode } from 'react';
-import { formatMoney, formatNumber, useDateFormatter } from '../../i18n';
+import { formatMoney, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
 import { Notice } from '../../ui';
 import { useTranslate } from './translations';
@@ -21,7 +21,7 @@ export function PostingNotice({ rule }: { rule: RuleTerms }): ReactNode {
   const t = useTranslate();
   const { formatDate } = useDateFormatter();
   const count = countOccurrences(getRuleSchedule(rule), useToday());
-  const values = { count, formattedCount: formatNumber(count), date: formatDate(rule.startDate, 'dayMonthYear') };
+  const values = { count, date: formatDate(rule.startDate, 'dayMonthYear') };
   const sentences = [useInstallmentsText(rule), t(count > 0 ? 'willPost' : 'willPostLater', values)];
   return <Notice tone={count > 1 ? 'warning' : 'neutral'} message={sentences.filter(Boolean).join(' ')} />;
 }

@@ -1,6 +1,6 @@
 import { TRANSFER_KINDS, TRANSFER_TYPES, type Movement, type TransferKind } from '@libreta/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormLoader, IconTile, ListGroup, ListRow, ModalScreen, Text, useColors, type IconName } from '../../ui';
 import { useStoredMovement } from '../movements';
 import { ExchangeForm } from './exchange-form';
@@ -17,12 +17,6 @@ const KIND_ICONS: Record<TransferKind, IconName> = {
 function TransferMenu(): ReactNode {
   const t = useTranslate();
   const { brandText } = useColors();
-  const [chosenKind, setChosenKind] = useState<TransferKind>();
-  // The menu unmounts one commit before the form mounts; otherwise its focus trap takes the focus from the amount.
-  useEffect(() => {
-    if (chosenKind) router.setParams({ kind: chosenKind });
-  }, [chosenKind]);
-  if (chosenKind) return null;
   return (
     <ModalScreen title={t('menuTitle')}>
       <ListGroup>
@@ -33,7 +27,7 @@ function TransferMenu(): ReactNode {
             title={t(kind)}
             subtitle={t(`${kind}Description`)}
             leading={<IconTile icon={KIND_ICONS[kind]} color={brandText} />}
-            onPress={() => setChosenKind(kind)}
+            onPress={() => router.setParams({ kind })}
           />
         ))}
       </ListGroup>

@@ -25,14 +25,17 @@ export function UpcomingSection({ urgency }: UpcomingSectionProps): ReactNode {
 
   const nextItems = data.filter((item) => 'debt' in item || item.isNextPosting);
   const items = [...new Set([...urgentDebts, ...nextItems])].slice(0, MAX_ROW_COUNT);
-  if (error || items.length === 0) return <ErrorNotice error={error} onRetry={refetch} />;
+  if (!error && items.length === 0) return null;
   return (
     <Section title={t('title')} action={{ label: tCommon('seeAll'), ...getLinkProps('/upcoming') }}>
-      <ListGroup testID="upcoming-section">
-        {items.map((item) => (
-          <UpcomingRow key={item.id} item={item} />
-        ))}
-      </ListGroup>
+      <ErrorNotice error={error} onRetry={refetch} />
+      {!error && (
+        <ListGroup testID="upcoming-section">
+          {items.map((item) => (
+            <UpcomingRow key={item.id} item={item} />
+          ))}
+        </ListGroup>
+      )}
     </Section>
   );
 }
