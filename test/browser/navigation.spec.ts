@@ -42,6 +42,17 @@ test('the keyboard follows links, and a closed form returns the focus to its ope
   await expect(page.getByTestId('add-button')).toBeFocused();
 });
 
+test('a failed download of the signed-in app can be retried', async ({ page, user }) => {
+  await page.route('**/signed-in-app-*', (route) => route.abort());
+  await page.goto('/tasks');
+  await page.getByTestId('test-user-name').fill(user.name);
+  await page.getByRole('button', { name: /Google/ }).click();
+  await expect(page.getByRole('alert')).toContainText('There is no connection');
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page).toHaveTitle('Tasks · Libreta');
+});
+
 test('Back in a changed form asks first, and an unknown link has a screen', async ({ page, user }) => {
   await signIn(page, user);
   await page.getByTestId('add-button').click();

@@ -16,7 +16,14 @@ const PRELOAD_DELAY_MS = 200;
 
 interface LoadState {
   Component?: typeof SignedInApp;
-  hasFailed?: boolean;
+  error?: unknown;
+}
+
+/** Expo rejects with an `AsyncRequireError` when the download fails. Any other error was thrown by a module. */
+function classifyLoadError(error: Error): unknown {
+  if (error.name === 'AsyncRequireError') return { code: 'offline' };
+  console.error(error);
+  return error;
 }
 
 /** Loads the signed-in app as a separate bundle. Suspense is not used, because React holds its fallback for 300 ms. */
@@ -27,7 +34,7 @@ function useSignedInApp(hasSession: boolean): LoadState & { retryLoad: () => voi
     const loadBundle = (): void =>
       void import('./signed-in-app').then(
         (bundle) => setState({ Component: bundle.SignedInApp }),
-        () => setState({ hasFailed: hasSession }),
+        (error: Error) => setState({ error: hasSession && classifyLoadError(error) }),
       );
     const timer = setTimeout(loadBundle, hasSession ? 0 : PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
@@ -43,7 +50,7 @@ interface AppProps {
 
 function SessionGate({ services, signInFooter }: AppProps): ReactNode {
   const { session, hasExpired, signIn, endSession } = useSession(services);
-  const { Component, hasFailed, retryLoad } = useSignedInApp(Boolean(session));
+  const { Component, error, retryLoad } = useSignedInApp(Boolean(session));
   const areFontsReady = useAreFontsReady();
   const isAwaitingSignIn = session === null && Boolean(Component);
   const [hasShownSignIn, setHasShownSignIn] = useState(false);
@@ -69,7 +76,11 @@ function SessionGate({ services, signInFooter }: AppProps): ReactNode {
         isNewSession={hasShownSignIn}
       />
     );
-  return <StartupScreen>{hasFailed && <ErrorNotice error={{ code: 'offline' }} onRetry={retryLoad} />}</StartupScreen>;
+  return (
+    <StartupScreen>
+      <ErrorNotice error={error} onRetry={retryLoad} />
+    </StartupScreen>
+  );
 }
 
 export function App(props: AppProps): ReactNode {
