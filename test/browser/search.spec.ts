@@ -3,10 +3,6 @@ import { buildDebt, buildMovement, buildNote, buildTask } from '../support/recor
 import { getMovementRows } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, signIn, test } from './support/fixtures';
 
-function getResult(page, name) {
-  return page.getByRole('link', { name }).or(page.getByRole('button', { name }));
-}
-
 test('one search finds every kind offline, and lists the rest of one kind', async ({ page, user, context }) => {
   await user.seedRecords({
     movements: Array.from({ length: 5 }, () => buildMovement({ note: 'Regalo para Ramón' })),
@@ -19,7 +15,7 @@ test('one search finds every kind offline, and lists the rest of one kind', asyn
   await signIn(page, user);
   await page.getByRole('link', { name: 'Search everything' }).click();
   await page.getByRole('searchbox').fill('asado 90');
-  await expect(getResult(page, /^Asado Mendoza/)).toBeVisible();
+  await expect(page.getByRole('link', { name: /^Asado Mendoza/ })).toBeVisible();
 
   await expect(page).toHaveURL(/q=asado/);
   await page.reload();
@@ -33,7 +29,7 @@ test('one search finds every kind offline, and lists the rest of one kind', asyn
   await expect(getMovementRows(page)).toHaveCount(5);
   await page.getByRole('searchbox').fill('mendoza');
   await page.getByRole('button', { name: 'Search everything' }).click();
-  await getResult(page, /^Mendoza/).click();
+  await page.getByRole('link', { name: /^Mendoza/ }).click();
   await expect(page.getByTestId('entry-row')).toContainText('Asado');
 });
 

@@ -54,7 +54,8 @@ export function Touchable({
   return (
     <Pressable
       {...props}
-      {...(!props.disabled && getKeyProps({ role, href: props.href, onPress }))}
+      // A browser would follow the `href` of a disabled link.
+      {...(props.disabled ? { href: undefined } : getKeyProps({ role, href: props.href, onPress }))}
       role={role}
       onPress={handlePress}
       style={[shape, props.disabled && styles.disabled, containerStyle]}

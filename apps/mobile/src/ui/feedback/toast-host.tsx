@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCommonTranslate } from '../../i18n';
 import { useKeyboardHeight } from '../../platform/keyboard';
 import { TextButton } from '../basics/buttons';
 import { Row } from '../basics/stack';
@@ -19,11 +18,10 @@ const MAX_TOAST_WIDTH = 480;
 /** When the message would get less than this, times the font scale, the action moves under it. */
 const MIN_MESSAGE_WIDTH = 140;
 
-function ToastView({ message, action }: Toast): ReactNode {
+function ToastView({ message, action, isUndo }: Toast): ReactNode {
   const styles = useStyles();
   const fontScale = useFontScale();
   const isWide = useIsWideLayout();
-  const isUndo = action?.label === useCommonTranslate()('undo');
   const hasEntered = useDelayedVisibility(true);
   const [isFocused, setIsFocused] = useState(false);
   const pressAction = (): void => {

@@ -1,5 +1,5 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { translateCommon, translateError } from '../../i18n';
 import { playHaptic } from '../../platform/haptics';
 import { createLocalChannel } from '../../platform/local-channel';
@@ -9,6 +9,8 @@ export interface Toast {
   id: number;
   message: string;
   action?: Action;
+  /** Lets the undo shortcut press `action`. */
+  isUndo?: boolean;
 }
 
 const changeChannel = createLocalChannel<void>();
@@ -17,10 +19,15 @@ const mountedHostIds = new Set<string>();
 let current: { toast: Toast; hostIds: string[] } | null = null;
 let toastCount = 0;
 
-export function showToast(message: string, action?: Action): void {
-  current = { toast: { id: ++toastCount, message, action }, hostIds: [...mountedHostIds] };
+function publishToast(toast: Omit<Toast, 'id'>): void {
+  current = { toast: { ...toast, id: ++toastCount }, hostIds: [...mountedHostIds] };
   changeChannel.publish();
-  AccessibilityInfo.announceForAccessibility(message);
+  // Android and browsers read the host's live region.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function showToast(message: string, action?: Action): void {
+  publishToast({ message, action });
 }
 
 export function hideToast(): void {
@@ -37,7 +44,8 @@ export function runAction(action: () => Promise<unknown>): void {
 }
 
 export function showUndoToast(message: string, undoWrite: () => Promise<unknown>): void {
-  showToast(message, { label: translateCommon('undo'), onPress: () => runAction(undoWrite) });
+  const action = { label: translateCommon('undo'), onPress: () => runAction(undoWrite) };
+  publishToast({ message, action, isUndo: true });
 }
 
 /**
