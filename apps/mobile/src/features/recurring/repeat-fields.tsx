@@ -13,7 +13,6 @@ import {
   Separator,
   SPACING,
   SwitchRow,
-  useFontScale,
   type FieldProps,
   type FormFields,
 } from '../../ui';
@@ -21,7 +20,6 @@ import type { RepeatValues } from './repeat-values';
 import { useTranslate } from './translations';
 
 const FIRST_MONTH_OPTION_COUNT = 13;
-const COUNT_INPUT_WIDTH = 56;
 
 /** Two rows of a `ListGroup`. */
 export function ScheduleRows({
@@ -58,7 +56,6 @@ function InstallmentRows({ fields, autoFocus }: Pick<RepeatFieldsProps, 'fields'
   const t = useTranslate();
   const styles = useStyles();
   const { formatDate } = useDateFormatter();
-  const fontScale = useFontScale();
   const countField = fields.installmentCount;
   const monthOptions = Array.from({ length: FIRST_MONTH_OPTION_COUNT }, (_, offset) => ({
     value: offset,
@@ -79,7 +76,7 @@ function InstallmentRows({ fields, autoFocus }: Pick<RepeatFieldsProps, 'fields'
             autoFocus={autoFocus}
             label={t('installmentCountLabel')}
             inputMode="numeric"
-            style={[styles.countInput, { width: COUNT_INPUT_WIDTH * fontScale }]}
+            style={styles.countInput}
           />
         }
       />
@@ -123,6 +120,8 @@ export function RepeatFields({ fields, canUseInstallments }: RepeatFieldsProps):
 
 const useStyles = defineStyles((colors) => ({
   countInput: {
+    // Holds three digits at a font scale of 2.
+    width: 68,
     marginRight: SPACING.sm,
     borderRadius: RADII.segment,
     backgroundColor: colors.surfaceMuted,
