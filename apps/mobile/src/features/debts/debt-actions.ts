@@ -5,15 +5,7 @@ import type { Account } from '../../state';
 import { writeRecords } from '../../sync';
 import { showToast, showUndoToast } from '../../ui';
 import { toDebtInput, type DebtValues } from './debt-values';
-import {
-  revertPartialPayment,
-  saveDebt,
-  saveLoanMovement,
-  savePartialPayment,
-  setDebtStatus,
-  type DebtInput,
-  type PartialPayment,
-} from './mutations';
+import { saveDebt, saveLoanMovement, setDebtStatus, type DebtInput } from './mutations';
 import { translate } from './translations';
 
 /** Saves a new debt and says so, because it changes no total on the screen behind the form. */
@@ -45,14 +37,5 @@ export async function markDebtPaid(
   const amount = formatMoney(amountMinor, currency);
   showUndoToast(translate(`${DEBT_MOVEMENT_TYPES[direction].payment}Recorded`, { amount }), () =>
     changeDebtStatus(account, id, 'open'),
-  );
-}
-
-/** Saves `debt` with `payment` taken off it, says what is left, and offers to undo the payment. */
-export async function submitPartialPayment(account: Account, debt: DebtInput, payment: PartialPayment): Promise<void> {
-  await writeRecords(account, (writer) => savePartialPayment(writer, debt, payment));
-  const amount = formatMoney(debt.amountMinor - payment.amountMinor, debt.currency);
-  showUndoToast(translate('partialPaymentRecorded', { amount }), () =>
-    writeRecords(account, (writer) => revertPartialPayment(writer, debt.id, payment.id)),
   );
 }

@@ -9,7 +9,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatLabelWithAmount, useCommonTranslate } from '../../i18n';
-import { useAccount, useRecordId, useToday } from '../../state';
+import { useAccount, useToday } from '../../state';
 import { writeRecords } from '../../sync';
 import {
   AmountInput,
@@ -19,66 +19,42 @@ import {
   FormLoader,
   FormScreen,
   getFormFields,
-  ListGroup,
   Notice,
-  SwitchRow,
-  TextField,
-  useAmountInputProps,
   useForm,
-  type FieldProps,
 } from '../../ui';
-import { changeDebtStatus, markDebtPaid, submitPartialPayment } from './debt-actions';
+import { changeDebtStatus, markDebtPaid } from './debt-actions';
 import { DebtFields } from './debt-fields';
-import { debtFormSchema, partialPaymentFormSchema, toDebtInput, type DebtValues } from './debt-values';
+import { debtFormSchema, toDebtInput, type DebtValues } from './debt-values';
 import { saveDebt } from './mutations';
 import { useStoredDebt } from './queries';
 import { useTranslate } from './translations';
 
-interface EditedDebtValues extends DebtValues {
-  paidDate: CalendarDate | null;
-  hasPartialPayment: boolean;
-  paymentAmount: string;
-}
-
-function PaymentAmountField(field: FieldProps<string>): ReactNode {
-  return (
-    <TextField autoFocus label={useTranslate()('paymentAmount')} placeholder="0" {...useAmountInputProps(field)} />
-  );
-}
+type EditedDebtValues = DebtValues & { paidDate: CalendarDate | null };
 
 function DebtForm({ debt }: { debt: Debt }): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const account = useAccount();
   const today = useToday();
-  const paymentId = useRecordId();
   const [payment] = produceDebtMovements(debt);
   const saveValues = (values: EditedDebtValues): Promise<void> =>
     writeRecords(account, (writer) =>
       saveDebt(writer, { ...toDebtInput(debt.id, values), paidDate: values.paidDate ?? undefined }),
     );
   const form = useForm<EditedDebtValues>({
-    schema: ({ hasPartialPayment }) => (hasPartialPayment ? partialPaymentFormSchema : debtFormSchema),
+    schema: debtFormSchema,
     initialValues: {
       ...debt,
       amount: toAmountDraft(debt.amountMinor),
       date: getDebtDate(debt),
       paidDate: payment?.date ?? null,
       hasLoanMovement: false,
-      hasPartialPayment: false,
-      paymentAmount: '',
     },
-    onSubmit(values) {
-      if (!values.hasPartialPayment) return saveValues(values);
-      const amountMinor = parseAmountOrZero(values.paymentAmount);
-      return submitPartialPayment(account, toDebtInput(debt.id, values), { id: paymentId, amountMinor });
-    },
+    onSubmit: saveValues,
   });
   const fields = getFormFields(form);
-  const { amount, currency, hasPartialPayment, paymentAmount } = form.values;
-  const submitLabel = hasPartialPayment
-    ? formatLabelWithAmount(t('recordPayment'), parseAmountOrZero(paymentAmount), currency)
-    : formatLabelWithAmount(tCommon('save'), parseAmountOrZero(amount), currency);
+  const { amount, currency } = form.values;
+  const submitLabel = formatLabelWithAmount(tCommon('save'), parseAmountOrZero(amount), currency);
 
   const saveAndToggleStatus = (): void => {
     // Submitting invalid values shows their errors and saves nothing.
@@ -100,21 +76,12 @@ function DebtForm({ debt }: { debt: Debt }): ReactNode {
     <FormScreen form={form} title={t('editDebt')} submitLabel={submitLabel} onDelete={confirmAndDelete}>
       {payment && <Notice message={t('paidMessage')} />}
       <AmountInput currency={currency} onCurrencyChange={fields.currency.onChange} {...fields.amount} />
-      {!payment && (
-        <ListGroup>
-          <SwitchRow icon="pie-chart-outline" label={t('partialPayment')} {...fields.hasPartialPayment} />
-        </ListGroup>
-      )}
-      {hasPartialPayment ? (
-        <PaymentAmountField {...fields.paymentAmount} />
-      ) : (
-        <Button
-          variant="secondary"
-          icon={payment ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
-          label={t(payment ? 'undoPayment' : 'markPaid')}
-          onPress={saveAndToggleStatus}
-        />
-      )}
+      <Button
+        variant="secondary"
+        icon={payment ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
+        label={t(payment ? 'undoPayment' : 'markPaid')}
+        onPress={saveAndToggleStatus}
+      />
       <DebtFields fields={fields}>
         {payment && <DateRow label={t('paidDate')} today={today} {...fields.paidDate} />}
       </DebtFields>

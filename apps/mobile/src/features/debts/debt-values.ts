@@ -19,14 +19,6 @@ export const debtFormSchema = debtSchema
   .pick(['direction', 'counterpart', 'currency', 'date', 'dueDate', 'note'])
   .shape({ amount: amountDraftField });
 
-/** `paymentAmount` must leave a part of `amount` unpaid. */
-export const partialPaymentFormSchema = debtFormSchema.shape({
-  paymentAmount: amountDraftField.test('payment_not_partial', 'payment_not_partial', (text, { parent }) => {
-    const paymentMinor = parseAmountOrZero(text);
-    return paymentMinor === 0 || paymentMinor < parseAmountOrZero((parent as DebtValues).amount);
-  }),
-});
-
 export function toDebtInput(
   id: string,
   { direction, counterpart, amount, currency, date, dueDate, note }: DebtValues,

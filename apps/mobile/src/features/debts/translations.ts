@@ -1,4 +1,4 @@
-import { defineErrorTexts, defineTranslations } from '../../i18n';
+import { defineTranslations } from '../../i18n';
 
 export const { useTranslate, translate } = defineTranslations('debts', {
   en: {
@@ -33,10 +33,6 @@ export const { useTranslate, translate } = defineTranslations('debts', {
     later: 'Due {{date}}',
     markPaid: 'Mark paid',
     undoPayment: 'Undo payment',
-    partialPayment: 'Partial payment',
-    paymentAmount: 'Amount paid',
-    recordPayment: 'Record payment',
-    partialPaymentRecorded: 'Payment recorded. {{amount}} is still owed.',
     expenseRecorded: 'Debt paid. An expense of {{amount}} was recorded.',
     incomeRecorded: 'Debt paid. An income of {{amount}} was recorded.',
     paidMessage: 'This debt is paid. What you change here also changes its movement.',
@@ -78,10 +74,6 @@ export const { useTranslate, translate } = defineTranslations('debts', {
     later: 'Vence el {{date}}',
     markPaid: 'Marcar pagada',
     undoPayment: 'Deshacer el pago',
-    partialPayment: 'Pago parcial',
-    paymentAmount: 'Monto pagado',
-    recordPayment: 'Registrar pago',
-    partialPaymentRecorded: 'Pago registrado. Faltan {{amount}}.',
     expenseRecorded: 'Deuda pagada. Se registró un gasto de {{amount}}.',
     incomeRecorded: 'Deuda cobrada. Se registró un ingreso de {{amount}}.',
     paidMessage: 'Esta deuda está pagada. Lo que cambies acá también cambia su movimiento.',
@@ -90,16 +82,5 @@ export const { useTranslate, translate } = defineTranslations('debts', {
     deleteTitle: '¿Eliminar esta deuda?',
     deleteOpenMessage: 'Tu saldo no cambia.',
     deletePaidMessage: 'También se elimina el movimiento de su pago, y eso cambia tu saldo.',
-  },
-});
-
-defineErrorTexts({
-  en: {
-    payment_not_partial: 'Enter less than the debt. If all of it was paid, turn off “Partial payment”.',
-    debt_already_paid: 'This debt is already marked paid, so the payment was not recorded.',
-  },
-  es: {
-    payment_not_partial: 'Ingresá menos que la deuda. Si se pagó todo, desactivá “Pago parcial”.',
-    debt_already_paid: 'Esta deuda ya figura como pagada, así que el pago no se registró.',
   },
 });
