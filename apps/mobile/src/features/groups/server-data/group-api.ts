@@ -4,6 +4,9 @@ import type { Account } from '../../../state';
 import { serverQueryApi } from '../../../state/queries';
 import { fetchAndCache } from './response-cache';
 
+/** How long a request that a refresh has outdated may still take. */
+const OUTDATED_REQUEST_TIMEOUT_MS = 1_000;
+
 interface PagesRequest {
   path: string;
   query?: Record<string, string>;
@@ -15,6 +18,34 @@ interface PageBody {
   nextCursor?: string | null;
 }
 
+export const groupRefreshChannel = createLocalChannel<null>();
+
+/** Requests everything that this tab shows of groups again, without waiting for the long poll. */
+export function refreshGroups(): void {
+  groupRefreshChannel.publish(null);
+}
+
+/** RTK Query defers a refresh while any request is pending, so an outdated one that stalls is aborted and sent again. */
+async function fetchPage(account: Account, request: PagesRequest, cursor?: string): Promise<PageBody> {
+  const { path, query, isCached } = request;
+  const controller = new AbortController();
+  const { signal } = controller;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = groupRefreshChannel.subscribe(() => {
+    timer ??= setTimeout(() => controller.abort(), OUTDATED_REQUEST_TIMEOUT_MS);
+  });
+  try {
+    if (isCached && !cursor) return await fetchAndCache<PageBody>(account, path, signal);
+    return await account.api.request<PageBody>('GET', path, { query: { ...query, cursor }, signal });
+  } catch (error) {
+    if (!signal.aborted) throw error;
+    return fetchPage(account, request, cursor);
+  } finally {
+    unsubscribe();
+    clearTimeout(timer);
+  }
+}
+
 const groupApi = serverQueryApi.enhanceEndpoints({ addTagTypes: ['groupList', 'groupContent'] }).injectEndpoints({
   endpoints: (build) => ({
     groupPages: build.infiniteQuery<PageBody, PagesRequest, { cursor?: string }>({
@@ -23,15 +54,11 @@ const groupApi = serverQueryApi.enhanceEndpoints({ addTagTypes: ['groupList', 'g
         initialPageParam: {},
         getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : undefined),
       },
-      async queryFn({ queryArg: { path, query, isCached }, pageParam: { cursor } }, { extra, signal }) {
-        const account = extra as Account;
-        try {
-          if (isCached && !cursor) return { data: await fetchAndCache<PageBody>(account, path, signal) };
-          return { data: await account.api.request<PageBody>('GET', path, { query: { ...query, cursor }, signal }) };
-        } catch (error) {
-          return { error: error as CodedError };
-        }
-      },
+      queryFn: ({ queryArg, pageParam }, { extra }) =>
+        fetchPage(extra as Account, queryArg, pageParam.cursor).then(
+          (data) => ({ data }),
+          (error: CodedError) => ({ error }),
+        ),
     }),
   }),
 });
@@ -40,10 +67,3 @@ const groupApi = serverQueryApi.enhanceEndpoints({ addTagTypes: ['groupList', 'g
 export const groupPagesEndpoint = groupApi.endpoints.groupPages;
 
 export const invalidateGroupTags = groupApi.util.invalidateTags;
-
-export const groupRefreshChannel = createLocalChannel<null>();
-
-/** Requests everything that this tab shows of groups again, without waiting for the long poll. */
-export function refreshGroups(): void {
-  groupRefreshChannel.publish(null);
-}
