@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../i18n';
-import { Column, ListGroup, Row, runAction, Section, SPACING, Text, TextButton } from '../../../ui';
+import { AmountText, Column, ListGroup, Row, runAction, Section, SPACING, Text, TextButton } from '../../../ui';
 import { describeTransfer, getMemberName } from '../members';
 import { copyText, shareOrCopyText } from '../text-sharing';
 import { translate, useTranslate } from '../translations';
@@ -28,9 +28,7 @@ function TransferRow({ group, transfer }: { group: GroupDetail; transfer: Transf
       <Row isWrapping>
         <Column accessible testID="transfer-row" style={styles.texts}>
           <Text>{title}</Text>
-          <Text isTabular variant="secondary" weight="semibold" color="textSecondary">
-            {formatMoney(amountMinor, group.currency)}
-          </Text>
+          <AmountText variant="secondary" color="textSecondary" amountMinor={amountMinor} currency={group.currency} />
         </Column>
         <TextButton
           label={t('recordPayment')}

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../../i18n';
 import { useAccount, usePreferences, useRecordId } from '../../../state';
-import { CurrencyControl, FormScreen, ListGroup, ListRow, TextField, useForm } from '../../../ui';
+import { Card, CurrencyControl, FormScreen, Row, Text, TextField, useForm } from '../../../ui';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
 
@@ -30,13 +30,15 @@ export function NewGroupScreen(): ReactNode {
         placeholder={t('groupNameExample')}
         {...form.getFieldProps('name')}
       />
-      <ListGroup>
-        <ListRow
-          title={tCommon('currency')}
-          subtitle={t('currencyHint')}
-          trailingControl={<CurrencyControl {...form.getFieldProps('currency')} />}
-        />
-      </ListGroup>
+      <Card>
+        <Row isSpread isWrapping gap="sm">
+          <Text>{tCommon('currency')}</Text>
+          <CurrencyControl {...form.getFieldProps('currency')} />
+        </Row>
+        <Text variant="footnote" color="textSecondary">
+          {t('currencyHint')}
+        </Text>
+      </Card>
     </FormScreen>
   );
 }
