@@ -72,6 +72,8 @@ test('adding, swiping, undoing and postponing work offline and sync later', asyn
   await quickAddInput.fill('x'.repeat(121));
   await quickAddInput.press('Enter');
   await expect(page.getByText('Use at most 120 characters.')).toBeVisible();
+  for (const name of ['Calendar', 'Day']) await page.getByRole('radio', { name }).click();
+  await expect(quickAddInput).toHaveValue('x'.repeat(121));
   await quickAddInput.clear();
   await page.keyboard.type('Buy yerba\nBuy bread\n');
   await expect(getTaskRows(page)).toHaveText([/Call AnaOverdue: Yesterday/, /Pay rent/, /^Buy yerba/, /^Buy bread/]);

@@ -4,7 +4,6 @@ import { useDateFormatter } from '../../i18n';
 import { useAccount, useToday } from '../../state';
 import { Chip, EmptyState, PagedList, PeriodStepper, Row, runAction } from '../../ui';
 import { useDayTaskPages } from './queries';
-import { QuickAddField } from './quick-add-field';
 import type { ListedTask } from './read-tasks';
 import { rescheduleOverdueTasks } from './task-actions';
 import { TaskRow } from './task-row';
@@ -22,10 +21,11 @@ function getSectionKey(task: ListedTask, today: CalendarDate): SectionKey {
 
 interface DayViewProps {
   date: CalendarDate;
+  quickAddField: ReactNode;
   onChangeDate: (date: CalendarDate) => void;
 }
 
-export function DayView({ date, onChangeDate }: DayViewProps): ReactNode {
+export function DayView({ date, quickAddField, onChangeDate }: DayViewProps): ReactNode {
   const t = useTranslate();
   const { formatDate, formatDay } = useDateFormatter();
   const account = useAccount();
@@ -43,7 +43,7 @@ export function DayView({ date, onChangeDate }: DayViewProps): ReactNode {
         nextLabel={t('nextDay')}
         onStep={(offset) => onChangeDate(addDaysToDate(date, offset))}
       />
-      <QuickAddField date={date} />
+      {quickAddField}
       {isToday && (isOverdueHidden || overdueCount > 0) && (
         <Row isWrapping gap="sm">
           {overdueCount > 0 && (

@@ -1,6 +1,6 @@
 import { createTaskDraft, listValidationIssues, taskDraftSchema, type CalendarDate } from '@libreta/domain';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { translateError, useCommonTranslate } from '../../i18n';
 import { playHaptic } from '../../platform/haptics';
 import { useAccount } from '../../state';
@@ -20,16 +20,25 @@ import {
 import { saveTask } from './mutations';
 import { useTranslate } from './translations';
 
+interface QuickAddFieldProps {
+  date: CalendarDate;
+  initialTitle: string;
+  /** Receives the unsubmitted text, so that choosing a day in Calendar does not lose it. */
+  onUnmount: (title: string) => void;
+}
+
 /** Adds a task on `date` from its title, and keeps the focus for the next one. */
-export function QuickAddField({ date }: { date: CalendarDate }): ReactNode {
+export function QuickAddField({ date, initialTitle, onUnmount }: QuickAddFieldProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const styles = useStyles();
   const account = useAccount();
-  const [title, setTitle] = useState('');
+  const [title, setTitle] = useState(initialTitle);
   const [error, setError] = useState<unknown>(null);
   // Each text has one id, so that submitting it twice writes one task.
   const idRef = useRef<string | null>(null);
+  const reportTitle = useEffectEvent(() => onUnmount(title));
+  useEffect(() => () => reportTitle(), []);
 
   const changeTitle = (text: string): void => {
     idRef.current = null;

@@ -1,6 +1,6 @@
 import { dateField, getMonthKey, type CalendarDate } from '@libreta/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTranslate } from '../../i18n';
 import { useToday } from '../../state';
@@ -18,6 +18,7 @@ import { CalendarRevokedBanner } from '../calendar';
 import { CalendarView } from './calendar-view';
 import { DayView } from './day-view';
 import { HistoryView } from './history-view';
+import { QuickAddField } from './quick-add-field';
 import { parseTaskRouteParams, TASK_VIEWS, type TaskView } from './route-params';
 import { useTranslate } from './translations';
 
@@ -26,6 +27,7 @@ export function TasksScreen(): ReactNode {
   const tCommon = useCommonTranslate();
   const today = useToday();
   const isWide = useIsWideLayout();
+  const [draftTitle, setDraftTitle] = useState('');
   const { view, date = today } = parseTaskRouteParams(useLocalSearchParams());
   const showView = (nextView: TaskView, nextDate = date): void => {
     if (!dateField.isValidSync(nextDate)) return;
@@ -58,7 +60,13 @@ export function TasksScreen(): ReactNode {
         />
         <CalendarRevokedBanner />
       </Column>
-      {view === 'day' && <DayView date={date} onChangeDate={showDay} />}
+      {view === 'day' && (
+        <DayView
+          date={date}
+          quickAddField={<QuickAddField date={date} initialTitle={draftTitle} onUnmount={setDraftTitle} />}
+          onChangeDate={showDay}
+        />
+      )}
       {view === 'calendar' && (
         <CalendarView date={date} onChangeDate={(nextDate) => showView(view, nextDate)} onOpenDay={showDay} />
       )}
