@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
+import { lockUser } from '../auth/lock-user';
 import { users } from '../auth/tables';
 import { retireUserId } from '../auth/user-ids';
 import { requestGrantRevocation } from '../calendar/links';
 import type { ServerContext } from '../context';
 import { runUserTransaction } from '../database/user-transaction';
-import { lockUser } from '../groups/group-lifecycle';
 import { releaseMemberships } from '../groups/release-memberships';
 import { notifyUsers } from '../sync/change-notifications';
 

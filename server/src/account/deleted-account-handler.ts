@@ -2,10 +2,10 @@ import { getErrorCode } from '@libreta/domain';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { getBearerToken } from '../auth/require-session';
+import { readTokenUserId } from '../auth/session-token';
 import type { SessionContext } from '../auth/sessions';
 import { deletedUsers } from '../auth/tables';
 import { HttpError } from '../http/http-error';
-import { readTokenUserId } from './session-token';
 
 /** Turns the 401 of a deleted account's device into `account_deleted`, on which the device removes its data. */
 export function registerDeletedAccountHandler(server: FastifyInstance, context: SessionContext): void {

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { eq, lt, sql } from 'drizzle-orm';
-import { createSessionToken } from '../account/session-token';
 import type { ServerContext } from '../context';
+import { createSessionToken } from './session-token';
 import { sessions } from './tables';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,23 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createJoinCode, isJoinCode, type NewGroup } from '@libreta/domain';
 import { eq } from 'drizzle-orm';
-import { createUnauthorizedError } from '../auth/require-session';
-import { users } from '../auth/tables';
+import { lockUser } from '../auth/lock-user';
 import type { QueryRunner } from '../database/connection';
 import type { GroupRow } from './group-state';
 import { appendMembers, createIdConflictError, GroupWriter } from './group-writer';
 import { enqueueShareSync } from './share-movements';
 import { groups } from './tables';
-
-/** Serializes gaining a membership with deleting the account. It precedes the lock on any group. */
-export async function lockUser(transaction: QueryRunner, userId: string): Promise<void> {
-  const [user] = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (!user) throw createUnauthorizedError();
-}
 
 /** Returns null when a group with this id exists. */
 async function insertGroup(transaction: QueryRunner, input: NewGroup, nowMs: number): Promise<GroupRow | null> {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { normalizeJoinCode, type GroupDetail, type JoinPreview, type JoinRequest } from '@libreta/domain';
 import { eq } from 'drizzle-orm';
+import { lockUser } from '../auth/lock-user';
 import type { QueryRunner } from '../database/connection';
 import { HttpError } from '../http/http-error';
-import { lockUser } from './group-lifecycle';
 import { listMembers, toGroupDetail, toNamedMember, type GroupState } from './group-state';
 import { appendMembers, GroupWriter, requireMemberCapacity, updateMember } from './group-writer';
 import { GUEST_FIELDS } from './members';
