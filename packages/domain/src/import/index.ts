@@ -16,5 +16,4 @@ export * from './statement-columns';
 export { listTitleRows } from './statement-format';
 export type { MovementContent, StatementRow, StatementRowError } from './statement-row';
 export * from './table';
-export { EXPORTED_TYPE_LABELS } from './type-cell';
 export * from './workbook-limits';

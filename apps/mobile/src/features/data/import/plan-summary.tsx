@@ -1,5 +1,4 @@
-import { indexById, type MovementType } from '@libreta/domain';
-import { EXPORTED_TYPE_LABELS } from '@libreta/domain/import';
+import { indexById, MOVEMENT_TYPE_LABELS, type MovementType } from '@libreta/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useDateFormatter, useLanguage } from '../../../i18n';
 import { AmountText, Card, ListRow, Row, Text, type IconName } from '../../../ui';
@@ -51,7 +50,7 @@ export function PlanSummary({ plan, includesDuplicates, children }: PlanSummaryP
           <Text color="textSecondary">
             {total.type === 'income' || total.type === 'expense'
               ? t(total.type)
-              : EXPORTED_TYPE_LABELS[total.type][language]}
+              : MOVEMENT_TYPE_LABELS[total.type][language]}
           </Text>
           <TypedAmount {...total} />
         </Row>
@@ -82,7 +81,7 @@ export function PlannedMovements({ plan }: { plan: ImportPlan }): ReactNode {
         return (
           <ListRow
             key={movement.id}
-            title={movement.note || EXPORTED_TYPE_LABELS[movement.type][language]}
+            title={movement.note || MOVEMENT_TYPE_LABELS[movement.type][language]}
             subtitle={[categoryName, formatDate(movement.date, 'dayMonthYear')].filter(Boolean).join(' · ')}
             leading={
               <CategoryTile category={category} fallbackIcon={TYPE_ICONS[movement.type] ?? 'swap-horizontal-outline'} />
