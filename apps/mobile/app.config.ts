@@ -154,6 +154,7 @@ export function createAppConfig(appDirectory: string, applicationId: string): Ex
           widgets: [TASKS_WIDGET],
         },
       ],
+      `${appDirectory}/plugins/with-private-widget-images.ts`,
       [
         'expo-location',
         {

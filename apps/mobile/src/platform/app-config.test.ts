@@ -1,4 +1,6 @@
 import { execFile } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, it } from 'vitest';
@@ -24,6 +26,16 @@ it('declares the widget receiver in the Android manifest, with a periodic update
   });
   const [, { widgets }] = config.plugins.find(([name]) => name === 'react-native-android-widget');
   expect(widgets).toMatchObject([{ name: 'Tasks', updatePeriodMillis: 1_800_000 }]);
+});
+
+it("overrides the widget library's exported image provider with a private one", () => {
+  const packagePath = createRequire(import.meta.url).resolve('react-native-android-widget/package.json');
+  const libraryManifest = readFileSync(path.join(packagePath, '../android/src/main/AndroidManifestNew.xml'), 'utf8');
+  const [{ $: attributes }] = manifest.application[0].provider;
+
+  expect(attributes).toMatchObject({ 'android:exported': 'false', 'tools:replace': 'android:exported' });
+  expect(libraryManifest).toContain(`android:authorities="${attributes['android:authorities']}"`);
+  expect(libraryManifest).toContain(`android:name=".${attributes['android:name'].split('.').at(-1)}"`);
 });
 
 it('declares only the Android permissions that a feature uses', () => {
