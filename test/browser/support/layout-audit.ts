@@ -57,12 +57,7 @@ function findLayoutFaults() {
 
   function isSmallTarget(control) {
     const { width, height } = (control.closest('label') ?? control).getBoundingClientRect();
-    // The seven days of a week cannot each be 44 px wide in a card on the narrowest phone.
-    const isWeekColumn = listAncestors(control)
-      .slice(1, 3)
-      .some((row) => Math.abs(row.clientWidth - 7 * width) < 2);
-    const minWidth = isWeekColumn ? 32 : MIN_TARGET_SIZE;
-    return Math.round(width) < minWidth || Math.round(height) < MIN_TARGET_SIZE;
+    return Math.round(Math.min(width, height)) < MIN_TARGET_SIZE;
   }
 
   /** Tests the position that the text has once its scroller is at its end. */
