@@ -1,4 +1,4 @@
-import { addDaysToDate, getMonthKey } from '@libreta/domain';
+import { addDaysToDate, createTaskSeries, getMonthKey } from '@libreta/domain';
 import { buildTask } from '../support/records';
 import { chooseOption, pressDialogButton } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, getToday, signIn, test } from './support/fixtures';
@@ -113,6 +113,28 @@ test('deleting a repeating task skips one occurrence or stops the series', async
   await pressDialogButton(page, /^Delete/, 'Stop repeating');
   await expect(page.getByText('No tasks for this day')).toBeVisible();
   await expect.poll(() => user.pullRecords('tasks')).toMatchObject([{ deleted: true }, { deleted: true }]);
+});
+
+test('a later date of a series edits its template, apart from the edits of the open task', async ({ page, user }) => {
+  const task = buildTask({ title: 'Stretch', date: getToday(), repeat: 'daily', time: null, notes: '' });
+  const editedFields = { title: 'Stretch twice', notes: 'Only today' };
+  await user.seedRecords({
+    tasks: [{ ...task, ...editedFields, series: createTaskSeries({ ...task, syncCalendar: false }) }],
+  });
+  await signIn(page, user, `/tasks?date=${addDaysToDate(getToday(), 3)}`);
+  await getTaskRows(page).click();
+  await expect(page.getByLabel('Title')).toHaveValue('Stretch');
+  await page.getByRole('radio', { name: 'High' }).click();
+  await pressDialogButton(page, 'Repeating task', 'Save');
+  await expect
+    .poll(() => user.pullRecords('tasks'))
+    .toMatchObject([{ ...editedFields, priority: 3, series: { title: 'Stretch', notes: '', priority: 3 } }]);
+
+  await getTaskRows(page).click();
+  await pressDialogButton(page, 'Repeating task', 'Delete');
+  await expect(page.getByRole('dialog', { name: 'Delete “Stretch”?' })).not.toContainText('Only this one');
+  await pressDialogButton(page, /^Delete/, 'Stop repeating');
+  await expect(page.getByText('No tasks for this day')).toBeVisible();
 });
 
 test('long lists load in pages and in reading order, and overdue tasks can be hidden', async ({ page, user }) => {

@@ -29,6 +29,18 @@ export function toTaskDraft({ title, notes, date, time, priority, color, repeat,
   return { title, notes, date, time, priority, color, repeat, syncCalendar };
 }
 
+/** Returns the template of the series of `task`, with the date and the repetition of `task`. */
+export function toSeriesDraft(task: Task): TaskDraft {
+  return toTaskDraft({ ...task, ...task.series });
+}
+
+/** Returns the draft of `task` with only the fields in which `seriesDraft` differs from its template replaced. */
+export function applySeriesDraft(task: Task, seriesDraft: TaskDraft): TaskDraft {
+  const storedDraft: Record<string, unknown> = toSeriesDraft(task);
+  const changedEntries = Object.entries(seriesDraft).filter(([field, value]) => value !== storedDraft[field]);
+  return { ...toTaskDraft(task), ...Object.fromEntries(changedEntries) };
+}
+
 /** Returns the series fields to save with `draft`. A new task, or a change of `repeat`, starts a series. */
 export function resolveSeriesFields(
   draft: TaskDraft,

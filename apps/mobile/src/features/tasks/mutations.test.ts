@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { addDaysToDate, createTaskDraft, DEFAULT_TIME_ZONE, getDateInTimeZone, toTaskDraft } from '@libreta/domain';
+import {
+  addDaysToDate,
+  createTaskDraft,
+  DEFAULT_TIME_ZONE,
+  getDateInTimeZone,
+  toSeriesDraft,
+  toTaskDraft,
+} from '@libreta/domain';
 import { expect, it } from 'vitest';
 import { createTestDevice } from '../../../../../test/support/test-device';
 import { createTestServer } from '../../../../../test/support/test-server';
@@ -12,6 +19,7 @@ import {
   reopenTask,
   restoreTasks,
   saveTask,
+  saveTaskSeries,
 } from './mutations';
 
 const testServer = await createTestServer();
@@ -88,6 +96,19 @@ it.each([
   const { device, id, draft } = await createSeries();
   await device.runMutation(saveTask, id, { ...draft, ...changedFields }, scope);
   expect(await device.runMutation(completeTask, id)).toBe(expectedDate);
+});
+
+it.each([
+  [{ time: '10:00' }, getDate(2), getDate(7)],
+  [{ date: getDate(1) }, getDate(1), getDate(8)],
+  [{ repeat: 'daily' }, getDate(2), getDate(3)],
+])('changes %j in a series, and keeps the edits of its open task out of the next', async (fields, date, nextDate) => {
+  const { device, id, draft } = await createSeries();
+  await device.runMutation(saveTask, id, { ...draft, notes: 'Only once', date: getDate(2) });
+  await device.runMutation(saveTaskSeries, id, { ...toSeriesDraft((await device.listOpenTasks())[0]), ...fields });
+  expect(await device.listOpenTasks()).toMatchObject([{ ...fields, notes: 'Only once', date }]);
+  await device.runMutation(completeTask, id);
+  expect(await device.listOpenTasks()).toMatchObject([{ ...fields, notes: '', date: nextDate }]);
 });
 
 it('removes an untouched successor on reopening and keeps an edited one', async () => {

@@ -1,5 +1,6 @@
 import {
   addDaysToDate,
+  applySeriesDraft,
   resolveSeriesFields,
   toTaskDraft,
   type CalendarDate,
@@ -26,6 +27,13 @@ export async function saveTask(
   await writer.saveRecords('tasks', [
     { id, ...draft, ...statusFields, ...resolveSeriesFields(draft, storedTask, scope) },
   ]);
+}
+
+/** Makes `seriesDraft` the template. The task `id` keeps its own edits to the fields that this leaves unchanged. */
+export async function saveTaskSeries(writer: RecordWriter, id: string, seriesDraft: TaskDraft): Promise<void> {
+  const storedTask = await writer.findRecord('tasks', id);
+  await saveTask(writer, id, seriesDraft, 'series');
+  if (storedTask) await saveTask(writer, id, applySeriesDraft(storedTask, seriesDraft), 'occurrence');
 }
 
 type TaskDate = Pick<Task, 'id' | 'date'>;

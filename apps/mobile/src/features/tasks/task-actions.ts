@@ -42,15 +42,16 @@ export async function rescheduleOverdueTasks(replica: Replica): Promise<void> {
   showUndoToast(message, () => writeRecords(replica, (writer) => moveTasks(writer, previousDates)));
 }
 
-async function askDeletionScope({ title, repeat, status }: ListedTask): Promise<TaskScope | null> {
+async function askDeletionScope({ title, repeat, status, isProjected }: ListedTask): Promise<TaskScope | null> {
   if (repeat === 'none' || status === 'done') return 'occurrence';
+  const seriesChoice = { value: 'series', label: translate('deleteSeries'), isDestructive: true } as const;
   return askChoice<TaskScope>({
     title: translate('deleteTitle', { title }),
     message: translate('deleteMessage'),
-    choices: [
-      { value: 'occurrence', label: translate('deleteOccurrence') },
-      { value: 'series', label: translate('deleteSeries'), isDestructive: true },
-    ],
+    // A projected occurrence has the id of the open task, so skipping it would delete that task instead.
+    choices: isProjected
+      ? [seriesChoice]
+      : [{ value: 'occurrence', label: translate('deleteOccurrence') }, seriesChoice],
   });
 }
 

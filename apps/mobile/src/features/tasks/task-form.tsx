@@ -4,6 +4,7 @@ import {
   TASK_PRIORITIES,
   TASK_REPEATS,
   taskDraftSchema,
+  toSeriesDraft,
   toTaskDraft,
   type Task,
   type TaskDraft,
@@ -30,7 +31,7 @@ import {
 } from '../../ui';
 import { CalendarSyncRow } from '../calendar';
 import { ReminderPermissionNotice } from '../reminders';
-import { saveTask } from './mutations';
+import { saveTask, saveTaskSeries } from './mutations';
 import { useStoredTask } from './queries';
 import { parseTaskRouteParams, useUnderlyingDayDate } from './route-params';
 import { requestTaskDeletion } from './task-actions';
@@ -38,7 +39,14 @@ import { useTranslate } from './translations';
 
 const taskFormSchema = taskDraftSchema.shape({ appliesToSeries: booleanField });
 
-function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft }): ReactNode {
+interface TaskFormProps {
+  task?: Task;
+  initialDraft: TaskDraft;
+  /** Opened from a projected occurrence of `task`, so `initialDraft` is the template of its series. */
+  isProjected?: boolean;
+}
+
+function TaskForm({ task, initialDraft, isProjected }: TaskFormProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const account = useAccount();
@@ -46,9 +54,13 @@ function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft
   const id = useRecordId(task?.id);
   const form = useForm({
     schema: taskFormSchema,
-    initialValues: { ...initialDraft, appliesToSeries: useLocalSearchParams().scope === 'series' },
+    initialValues: { ...initialDraft, appliesToSeries: false },
     onSubmit: ({ appliesToSeries, ...draft }) =>
-      writeRecords(account, (writer) => saveTask(writer, id, draft, appliesToSeries ? 'series' : 'occurrence')),
+      writeRecords(account, (writer) =>
+        isProjected
+          ? saveTaskSeries(writer, id, draft)
+          : saveTask(writer, id, draft, appliesToSeries ? 'series' : 'occurrence'),
+      ),
   });
   const { repeat, time, appliesToSeries } = form.values;
   const continuesSeries = task?.status === 'open' && repeat !== 'none' && repeat === task.repeat;
@@ -56,13 +68,13 @@ function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft
   return (
     <FormScreen
       form={form}
-      title={t(task ? 'editTask' : 'newTask')}
-      onDelete={task && (() => requestTaskDeletion(account, task))}
+      title={t(isProjected ? 'editSeries' : task ? 'editTask' : 'newTask')}
+      onDelete={task && (() => requestTaskDeletion(account, { ...task, ...initialDraft, isProjected }))}
     >
       <TextField label={t('titleField')} autoFocus={!task} {...form.getFieldProps('title')} />
       <TextField multiline label={t('notes')} {...form.getFieldProps('notes')} />
       <ListGroup>
-        <DateRow label={tCommon('date')} today={today} {...form.getFieldProps('date')} />
+        <DateRow label={isProjected ? t('nextDate') : tCommon('date')} today={today} {...form.getFieldProps('date')} />
         <TimeRow
           label={t('time')}
           emptyText={t('noTime')}
@@ -75,7 +87,7 @@ function TaskForm({ task, initialDraft }: { task?: Task; initialDraft: TaskDraft
           options={TASK_REPEATS.map((value) => ({ value, label: t(value) }))}
           {...form.getFieldProps('repeat')}
         />
-        {continuesSeries && (
+        {continuesSeries && !isProjected && (
           <SwitchRow
             label={t('applyToSeries')}
             subtitle={appliesToSeries ? undefined : t('occurrenceOnly')}
@@ -111,10 +123,12 @@ export function NewTaskScreen(): ReactNode {
 }
 
 export function EditTaskScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, scope } = useLocalSearchParams<{ id: string; scope?: string }>();
+  const isProjected = scope === 'series';
+  const toDraft = isProjected ? toSeriesDraft : toTaskDraft;
   return (
     <FormLoader title={useTranslate()('editTask')} query={useStoredTask(id)}>
-      {(task) => <TaskForm task={task} initialDraft={toTaskDraft(task)} />}
+      {(task) => <TaskForm task={task} initialDraft={toDraft(task)} isProjected={isProjected} />}
     </FormLoader>
   );
 }
