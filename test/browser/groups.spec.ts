@@ -149,7 +149,7 @@ test('a group chosen beside the list loads its older entries while scrolling, an
   user,
 }) => {
   const group = await createApiGroup(user, ['Bruno'], 'Flat');
-  await group.addExpense(group.memberIds[0], 100, group.memberIds, { description: 'Oldest' });
+  await group.addExpense(group.memberIds[0], 150_000, group.memberIds, { description: 'Oldest' });
   await Promise.all(Array.from({ length: 55 }, () => group.addExpense(group.memberIds[0], 100)));
   await page.setViewportSize(DESKTOP_VIEWPORT);
   await signIn(page, user, (await createApiGroup(user)).path);
@@ -161,6 +161,9 @@ test('a group chosen beside the list loads its older entries while scrolling, an
   }).toPass();
 
   await page.keyboard.press('ControlOrMeta+k');
+  await page.getByRole('searchbox').fill('$ 1.500');
+  await expect(page.getByRole('link', { name: /^Oldest.*Flat/ })).toBeVisible();
+  await page.getByRole('searchbox').fill('');
   await page.getByRole('searchbox').fill('ÓLDEST');
   await pressLink(page, /^Oldest/);
   await expect(page.getByLabel('Description')).toHaveValue('Oldest');

@@ -21,6 +21,7 @@ it('matches debts by name, note and amount, open ones first', async () => {
   const listNames = async (text) => (await listMatchingDebts(reader, text, 0)).map((debt) => debt.counterpart);
   expect(await listNames('RAMON')).toEqual(['Carla', 'Ramón']);
   expect(await listNames('ramón 1.500')).toEqual(['Carla']);
+  expect(await listNames('$ 1.500')).toEqual(['Carla']);
   expect(await listNames('%')).toEqual([]);
 });
 

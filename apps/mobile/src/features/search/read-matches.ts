@@ -1,4 +1,4 @@
-import { listSearchTerms, parseAmountOrZero, type Debt, type Task } from '@libreta/domain';
+import { listMoneySearchTerms, parseAmountOrZero, type Debt, type Task } from '@libreta/domain';
 import { and, desc, eq, or, sql } from 'drizzle-orm';
 import { debts, isLive, matchesSearch, tasks, type Reader } from '../../database';
 
@@ -6,7 +6,7 @@ export const PAGE_SIZE = 60;
 
 /** Returns a page of debts, open first and then newest first. Each word must be in the text, or be the amount. */
 export function listMatchingDebts(reader: Reader, searchText: string, offset: number): Promise<Debt[]> {
-  const termConditions = listSearchTerms(searchText).map((term) =>
+  const termConditions = listMoneySearchTerms(searchText).map((term) =>
     or(matchesSearch(debts, term), eq(debts.amountMinor, parseAmountOrZero(term))),
   );
   return reader

@@ -1,5 +1,5 @@
 import {
-  listSearchTerms,
+  listMoneySearchTerms,
   normalizeSearchText,
   parseAmountOrZero,
   type ExpenseMatch,
@@ -27,7 +27,7 @@ function matchesTerms(terms: string[], text: string, amountMinor?: number): bool
 }
 
 export async function searchGroupCache(replica: Replica, searchText: string): Promise<CachedMatches> {
-  const terms = listSearchTerms(searchText);
+  const terms = listMoneySearchTerms(searchText);
   const groups = (await readCachedResponse<{ groups: GroupSummary[] }>(replica, '/groups'))?.groups ?? [];
   const matches: CachedMatches = { groups, matchingGroups: [], matchingExpenses: [], isPartial: false };
   for (const group of groups) {

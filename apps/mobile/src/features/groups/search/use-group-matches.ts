@@ -1,4 +1,4 @@
-import { indexById, listSearchTerms, type ExpenseMatch, type GroupPage, type GroupSummary } from '@libreta/domain';
+import { indexById, listMoneySearchTerms, type ExpenseMatch, type GroupPage, type GroupSummary } from '@libreta/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import { localValues } from '../../../database';
@@ -21,7 +21,7 @@ const useCachedMatches = defineQuery('cachedGroupMatches', [localValues], search
 /** Gives the cached matches at once. When the cache lacks older expenses, the server's matches then replace them. */
 export function useGroupMatches(searchText: string): QueryResult<GroupMatch[]> & { fetchNextPage: () => void } {
   const { data: cachedMatches, error, isFetching, refetch } = useCachedMatches(searchText);
-  const query = { q: listSearchTerms(searchText).join(' ') };
+  const query = { q: listMoneySearchTerms(searchText).join(' ') };
   const needsServer = cachedMatches?.isPartial && query.q.length <= MAX_SERVER_QUERY_LENGTH;
   const serverQuery = groupPagesEndpoint.useInfiniteQuery(
     needsServer ? { path: '/groups/expenses', query } : skipToken,
