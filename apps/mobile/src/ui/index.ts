@@ -44,6 +44,7 @@ export * from './overlays/sheet';
 export * from './screens/go-back';
 export * from './screens/link-props';
 export * from './screens/screen';
+export * from './screens/url-parameter';
 export * from './screens/use-bottom-inset';
 export * from './theme/font-scale';
 export * from './theme/record-color';

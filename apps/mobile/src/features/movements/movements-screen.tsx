@@ -2,14 +2,22 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useDateFormatter, useLanguage } from '../../i18n';
 import { useToday } from '../../state';
-import { Button, EmptyState, IconButton, PagedList, Screen, SearchField, useDebouncedValue } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchField,
+  UrlParameter,
+  useDebouncedValue,
+} from '../../ui';
 import { DebtRow } from '../debts';
 import { FilterBar } from './filter-bar';
 import { FilterSummary } from './filter-summary';
 import { EMPTY_FILTER, parseMovementFilter, type FilterParameters, type MovementFilter } from './movement-filter';
 import { MovementRow } from './movement-row';
 import { NoMovementsState } from './no-movements-state';
-import { SearchParameter } from './search-parameter';
 import { useTranslate } from './translations';
 import { useLedgerEntries, type LedgerEntry } from './use-ledger-entries';
 
@@ -50,7 +58,7 @@ export function MovementsScreen({ renderFilterAction }: MovementsScreenProps): R
         </>
       }
     >
-      <SearchParameter searchText={searchText} />
+      <UrlParameter name="searchText" value={searchText} />
       <PagedList
         query={useLedgerEntries(filter)}
         renderRow={(entry) =>

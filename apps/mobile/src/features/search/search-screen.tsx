@@ -1,15 +1,12 @@
 import { listSearchTerms } from '@libreta/domain';
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, EmptyState, Screen, SearchField, SPACING, useDebouncedValue } from '../../ui';
+import { Chip, EmptyState, Screen, SearchField, SPACING, UrlParameter } from '../../ui';
 import { useResultKeyboardNavigation } from './keyboard';
 import { RESULT_KINDS, type ResultKind } from './result-sources';
 import { SearchResults } from './search-results';
 import { useTranslate } from './translations';
-
-/** The URL keeps the text for a reload or Back. Safari throws when it is replaced too often. */
-const URL_UPDATE_DELAY_MS = 400;
 
 function selectKind(kind?: ResultKind): void {
   router.setParams({ kind });
@@ -19,16 +16,13 @@ export function SearchScreen(): ReactNode {
   const t = useTranslate();
   const parameters = useLocalSearchParams();
   const selectedKind = RESULT_KINDS.find((kind) => kind === parameters.kind);
-  const navigation = useNavigation<{ setParams: (parameters: { q?: string }) => void }>();
-  const urlText = typeof parameters.q === 'string' ? parameters.q : '';
-  const [searchText, setSearchText] = useState(urlText);
-  const settledText = useDebouncedValue(searchText, URL_UPDATE_DELAY_MS);
-  useEffect(() => navigation.setParams({ q: settledText || undefined }), [navigation, settledText]);
+  const [searchText, setSearchText] = useState(typeof parameters.q === 'string' ? parameters.q : '');
   const containerRef = useRef<View>(null);
   useResultKeyboardNavigation(containerRef);
 
   return (
     <Screen title={t('title')} isScrollable={false}>
+      <UrlParameter name="q" value={searchText} />
       <View ref={containerRef} style={styles.container}>
         <View style={styles.block}>
           <SearchField
