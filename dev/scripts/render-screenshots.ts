@@ -42,8 +42,6 @@ async function writeFramedImage(fileName: string, screenshots: Buffer[], cornerR
 
 try {
   const phonePage = await signInDemoUser(PHONE_VIEWPORT);
-  // The server seeds the demo user after it starts, and the group comes last.
-  await captureScreen(phonePage, '/groups', 'Viaje a Mendoza');
   const phoneScreenshots = [
     await captureScreen(phonePage, '/'),
     await captureScreen(phonePage, '/tasks?view=calendar'),

@@ -6,7 +6,7 @@ const AUTHORIZATION_RETURN_PATTERN = /\/auth\/app(?:[?#]|$)/;
 let pendingUrl: string | undefined;
 
 /** Returns the function that stops listening. */
-export function rememberIncomingLinks(): () => void {
+export function recordIncomingLinks(): () => void {
   const subscription = Linking.addEventListener('url', ({ url }) => {
     if (!AUTHORIZATION_RETURN_PATTERN.test(url)) pendingUrl = url;
   });

@@ -6,7 +6,7 @@ import { browserPage } from '../../platform/browser-page';
 import type { EndSession } from '../../state/open-account';
 import type { AppServices } from '../../state/services';
 import { createApiClient } from '../../sync/api-client';
-import { rememberIncomingLinks } from './incoming-links';
+import { recordIncomingLinks } from './incoming-links';
 
 interface SessionState {
   /** Undefined until the stored session has been read. */
@@ -29,7 +29,7 @@ export function useSession(services: AppServices): SessionState {
   useEffect(() => {
     if (session !== null) return;
     identityProvider.prepare?.();
-    return rememberIncomingLinks();
+    return recordIncomingLinks();
   }, [session, identityProvider]);
 
   const signIn = async (): Promise<void> => {

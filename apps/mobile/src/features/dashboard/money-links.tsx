@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Chip, getLinkProps, Row, useFontScale } from '../../ui';
+import { Chip, getLinkProps, Row, useScaledWidth } from '../../ui';
 import { useTranslate } from './translations';
 
 const LINKS = [
@@ -15,7 +15,7 @@ const ICONS_MIN_WINDOW_WIDTH = 390;
 /** On a phone, the links that a wide window has in its sidebar. */
 export function MoneyLinks(): ReactNode {
   const t = useTranslate();
-  const hasIcons = useWindowDimensions().width >= ICONS_MIN_WINDOW_WIDTH * useFontScale();
+  const hasIcons = useWindowDimensions().width >= useScaledWidth(ICONS_MIN_WINDOW_WIDTH);
   return (
     <Row isWrapping gap="sm">
       {LINKS.map(({ name, icon }) => (

@@ -1,4 +1,4 @@
-import { RECORD_COLORS, type Language } from '@libreta/domain';
+import { MOVEMENT_TYPE_LABELS, RECORD_COLORS, type Language } from '@libreta/domain';
 import type { IconName } from '../../ui';
 import { useSyncStatusLabel } from '../account';
 import { useBudgetsSummary } from '../budgets';
@@ -211,16 +211,16 @@ export const MORE_GROUPS: ListedScreen[][] = [
 /** The first row of the menu of "+". */
 export const MOVEMENT_ADD_ACTIONS: ColoredDestination[] = (
   [
-    ['expense', 'arrow-up', 'orange', { en: 'Expense', es: 'Gasto' }],
-    ['income', 'arrow-down', 'green', { en: 'Income', es: 'Ingreso' }],
-    ['saving', 'wallet', 'gray', { en: 'Saving', es: 'Ahorro' }],
-    ['debt', 'swap-vertical', 'violet', { en: 'Debt', es: 'Deuda' }],
+    ['expense', 'arrow-up', 'orange'],
+    ['income', 'arrow-down', 'green'],
+    ['saving', 'wallet', 'gray'],
+    ['debt', 'swap-vertical', 'violet'],
   ] as const
-).map(([type, icon, colorName, label]) => ({
+).map(([type, icon, colorName]) => ({
   path: `${NEW_MOVEMENT.path}?type=${type}`,
   icon,
   color: RECORD_COLORS[colorName].light,
-  label,
+  label: MOVEMENT_TYPE_LABELS[type],
 }));
 
 /** Every other kind of record in the menu of "+". */

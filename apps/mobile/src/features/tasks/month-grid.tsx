@@ -1,9 +1,9 @@
 import { addDaysToDate, getMonthKey, listMonthWeeks, type CalendarDate } from '@libreta/domain';
 import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type View } from 'react-native';
 import { capitalizeText, useDateFormatter } from '../../i18n';
 import { useToday } from '../../state';
-import { Column, defineStyles, Row, SPACING, Text, useFontScale } from '../../ui';
+import { Column, defineStyles, Row, SPACING, Text, useScaledWidth } from '../../ui';
 import { CalendarDay } from './calendar-day';
 import type { CalendarTask } from './read-tasks';
 
@@ -24,7 +24,7 @@ export function MonthGrid({ date, tasksByDate, onOpenDay }: MonthGridProps): Rea
   const styles = useStyles();
   const { formatDate } = useDateFormatter();
   const today = useToday();
-  const hasTitles = useWindowDimensions().width >= MIN_WIDTH_WITH_TITLES * useFontScale();
+  const hasTitles = useWindowDimensions().width >= useScaledWidth(MIN_WIDTH_WITH_TITLES);
   const cellsRef = useRef<Record<CalendarDate, View | null>>({});
   const [focusedDate, setFocusedDate] = useState(date);
   const isInMonth = (cellDate: CalendarDate): boolean => getMonthKey(cellDate) === getMonthKey(date);
@@ -48,7 +48,7 @@ export function MonthGrid({ date, tasksByDate, onOpenDay }: MonthGridProps): Rea
       hasTitles={hasTitles}
       tasks={tasksByDate?.[cellDate]}
       onPress={() => onOpenDay(cellDate)}
-      {...(process.env.EXPO_OS === 'web' && {
+      {...(Platform.OS === 'web' && {
         tabIndex: cellDate === tabStopDate ? 0 : -1,
         onKeyDown: (event: KeyboardEvent) => moveFocus(cellDate, event),
       })}

@@ -70,14 +70,14 @@ function GroupHeader({ group }: { group: GroupDetail }): ReactNode {
 
 function NoEntriesState({ group }: { group: GroupDetail }): ReactNode {
   const t = useTranslate();
-  const isAlone = group.members.length === 1;
+  const isOnlyMember = group.members.length === 1;
   return (
     <EmptyState
       icon="receipt-outline"
       title={t('noExpensesTitle')}
-      message={t(isAlone ? 'aloneMessage' : 'noExpensesMessage')}
+      message={t(isOnlyMember ? 'aloneMessage' : 'noExpensesMessage')}
     >
-      {isAlone && (
+      {isOnlyMember && (
         <>
           <Button label={t('invite')} variant="secondary" onPress={() => router.push(`/groups/${group.id}/invite`)} />
           <Button
