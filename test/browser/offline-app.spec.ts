@@ -1,4 +1,4 @@
-import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { REPOSITORY_DIRECTORY } from '../support/server-process';
 import { addExpense } from './support/actions';
@@ -41,10 +41,14 @@ test('an update waits for the user and leaves the draft of another tab alone', a
   await draftTab.goto('/movements/new');
   await draftTab.getByLabel('Amount', { exact: true }).fill('77');
 
-  const originalScript = readFileSync(SERVICE_WORKER_PATH);
-  appendFileSync(SERVICE_WORKER_PATH, '\n// A later release.\n');
+  // The later release lacks this release's SQLite worker, which `draftTab` loads when `page` stops hosting SQLite.
+  const originalScript = readFileSync(SERVICE_WORKER_PATH, 'utf8');
+  writeFileSync(SERVICE_WORKER_PATH, originalScript.replace(/\{url:"[^"]*\/worker-\w+\.js",revision:null\},?/, ''));
   try {
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await expect(page.getByRole('button', { name: 'Update' })).toBeVisible();
+    await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+    await context.setOffline(true);
     await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name: 'Update' }).click()]);
     await draftTab.getByRole('button', { name: /^Save expense/ }).click();
     await expect(page.getByTestId('balance')).toHaveText('−$ 77');
