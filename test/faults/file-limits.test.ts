@@ -20,9 +20,13 @@ afterAll(() => {
 });
 
 const workbookEntries = unzipSync(await writeWorkbook([['Fecha', 'Monto']]));
-const replaceEntry = (name, xml) => zipSync({ ...workbookEntries, [name]: Buffer.from(xml) }, { level: 1 });
-const buildWorkbook = (rowsXml) =>
-  replaceEntry('xl/worksheets/sheet1.xml', `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`);
+const replaceEntries = (names, xml) =>
+  zipSync({ ...workbookEntries, ...Object.fromEntries(names.map((name) => [name, Buffer.from(xml)])) }, { level: 1 });
+const buildWorkbook = (rowsXml, sheetCount = 1) =>
+  replaceEntries(
+    Array.from({ length: sheetCount }, (_, index) => `xl/worksheets/sheet${index + 1}.xml`),
+    `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`,
+  );
 const buildRow = (rowNumber, column = 'A') => `<row r="${rowNumber}"><c r="${column}${rowNumber}"><v>1</v></c></row>`;
 const buildRows = (rowCount) => Array.from({ length: rowCount }, (_, index) => buildRow(index + 1)).join('');
 
@@ -34,6 +38,7 @@ it.each([
     'formatted to its end.xlsx',
     () => buildWorkbook(buildRows(3) + '<row ht="12"><c s="1"/></row>'.repeat(1_000_000)),
   ],
+  ['read', 'a blank last row in each of 24 sheets.xlsx', () => buildWorkbook(`${buildRows(3)}<row r="1048576"/>`, 24)],
   ['read', '200,000 rows.csv', () => '15/1/27;1\n'.repeat(200_000)],
   ['file_too_large', 'more than 20 MB.csv', () => 20 * MEGABYTE + 1],
   ['too_many_rows', 'two million rows.csv', () => '15/1/27;1\n'.repeat(2_000_000)],
@@ -47,7 +52,7 @@ it.each([
   [
     'file_too_large',
     'millions of styles.xlsx',
-    () => replaceEntry('xl/styles.xml', `<styleSheet>${'<xf/>'.repeat(5_000_000)}`),
+    () => replaceEntries(['xl/styles.xml'], `<styleSheet>${'<xf/>'.repeat(5_000_000)}`),
   ],
   ['backup_too_large', 'more than 500 MB.json', () => 500 * MEGABYTE + 1],
   ['backup_invalid', 'ten million objects of another format.json', () => `[${'{},'.repeat(10_000_000)}{}]`],

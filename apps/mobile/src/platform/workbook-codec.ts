@@ -1,5 +1,5 @@
 import { CodedError } from '@libreta/domain';
-import { createWorkbookSizeCheck, MAX_WORKBOOK_XML_BYTES, type ExportCell } from '@libreta/domain/import';
+import { createWorkbookPartFilter, MAX_WORKBOOK_XML_BYTES, type ExportCell } from '@libreta/domain/import';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import writeXlsxFile, { type Cell } from 'write-excel-file/universal-single-thread';
@@ -8,8 +8,6 @@ import type { ReadWorkbook, WriteWorkbook } from './workbook.types';
 /** Any number of cells can refer to one long shared string. */
 const MAX_CELL_LENGTH = 1_000;
 const COLUMN_WIDTHS = { min: 14, max: 48 };
-/** A sheet that is formatted to its end has a million, and read-excel-file's time is quadratic in the row count. */
-const BLANK_ROW_ELEMENT = /<row\b[^<>]*?(?:\/>|>(?:\s*<c\b[^<>]*\/>)*\s*<\/row>)/g;
 
 /** read-excel-file inflates entries over 512 kB in a Worker, which Hermes lacks. Stored entries need no inflating. */
 function decompressArchive(bytes: Uint8Array): Uint8Array {
@@ -22,11 +20,10 @@ function decompressArchive(bytes: Uint8Array): Uint8Array {
       throw new CodedError('file_too_large', `The archive expands past ${MAX_WORKBOOK_XML_BYTES} bytes`);
     },
   });
-  const checkSize = createWorkbookSizeCheck();
+  const filterPart = createWorkbookPartFilter();
   for (const [name, entry] of Object.entries(entries)) {
     const xml = strFromU8(entry);
-    checkSize(xml);
-    const filledXml = xml.replace(BLANK_ROW_ELEMENT, '');
+    const filledXml = filterPart(xml);
     if (filledXml.length < xml.length) entries[name] = strToU8(filledXml);
   }
   return zipSync(entries, { level: 0 });

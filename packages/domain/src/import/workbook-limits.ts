@@ -12,6 +12,9 @@ const MAX_STYLES_LENGTH = MAX_IMPORT_BYTES;
 const ROW_OR_CELL_TAG = /<(?:\w{1,20}:)?(row|c)(?=[\s/>])([^<>]*)/g;
 const ADDRESS_ATTRIBUTE = /\sr\s*=\s*["']([A-Z]*)([^"']*)/;
 
+/** A sheet that is formatted to its end has a million, and read-excel-file's time is quadratic in the row count. */
+const BLANK_ROW_ELEMENT = /<row\b[^<>]*?(?:\/>|>(?:\s*<c\b[^<>]*\/>)*\s*<\/row>)/g;
+
 function parseColumnNumber(letters: string): number {
   return [...letters].reduce((number, letter) => 26 * number + parseInt(letter, 36) - 9, 0);
 }
@@ -33,16 +36,28 @@ function countAllocatedCells(sheetXml: string): number {
   return lastRowNumber > MAX_ROW_NUMBER ? Infinity : lastRowNumber + lastFilledRowNumber * columnCount;
 }
 
-/** Returns a function that takes each XML part of one XLSX file before it is parsed, and throws past a limit. */
-export function createWorkbookSizeCheck(): (xml: string) => void {
+function assertCellCount(cellCount: number): void {
+  if (cellCount <= MAX_CELL_COUNT) return;
+  throw new CodedError('file_too_large', `cellCount=${cellCount} exceeds ${MAX_CELL_COUNT}`);
+}
+
+/**
+ * Returns a function that takes each XML part of one XLSX file before it is parsed. It returns the part without its
+ * blank rows, and throws past a limit.
+ */
+export function createWorkbookPartFilter(): (xml: string) => string {
   let cellCount = 0;
   return (xml) => {
-    if (xml.includes('sheetData')) cellCount += countAllocatedCells(xml);
-    if (cellCount > MAX_CELL_COUNT) {
-      throw new CodedError('file_too_large', `cellCount=${cellCount} exceeds ${MAX_CELL_COUNT}`);
-    }
     if (xml.length > MAX_STYLES_LENGTH && /<(?:\w{1,20}:)?styleSheet/.test(xml)) {
       throw new CodedError('file_too_large', `The styles exceed ${MAX_STYLES_LENGTH} characters`);
     }
+    if (!xml.includes('sheetData')) return xml;
+    // The first count also bounds the number of rows, and so the memory that removing them takes.
+    const sheetCellCount = countAllocatedCells(xml);
+    assertCellCount(sheetCellCount);
+    const filledXml = xml.replace(BLANK_ROW_ELEMENT, '');
+    cellCount += filledXml.length < xml.length ? countAllocatedCells(filledXml) : sheetCellCount;
+    assertCellCount(cellCount);
+    return filledXml;
   };
 }
