@@ -58,7 +58,7 @@ export const { useTranslate } = defineTranslations('data', {
     saveBackup: 'Guardar una copia',
     saveBackupHint: 'Tu plata, tareas, notas, caminatas y comidas en un archivo sin cifrar',
     restoreBackup: 'Restaurar una copia',
-    restoreBackupHint: 'Recupera lo que falta y conserva lo más nuevo',
+    restoreBackupHint: 'Recuperá lo que falta sin perder lo más nuevo',
     restoreQuestion: '¿Restaurar la copia del {{date}}?',
     restoreMessage:
       'Vuelve lo que falta en tu cuenta, incluso lo que eliminaste después. Lo que agregaste o cambiaste después se conserva.',
