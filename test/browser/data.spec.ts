@@ -49,7 +49,13 @@ test('a statement is previewed, corrected, imported once and undone', async ({ p
   await pressButton(page, 'Import 3 movements');
   await expect.poll(() => listLiveNotes(user)).toEqual(['Acreditación de haberes', 'Café Martínez', 'Café Martínez']);
 
-  await chooseFile(page, 'Import another file', buildCsvFile('resumen.csv', STATEMENT_CSV));
+  await chooseFile(
+    page,
+    'Import another file',
+    buildCsvFile('resumen.csv', `${STATEMENT_CSV}14/12/2026;Pago Visa;9;;1`),
+  );
+  await expect(page.getByRole('button', { name: 'Answer above to import' })).toBeDisabled();
+  await activateWithKeyboard(page.getByRole('radio', { name: /^Yes: leave out/ }));
   await expect(page.getByTestId('import-summary')).toContainText('Nothing new to import3 are already in your account.');
   await page.reload();
   await pressButton(page, 'Undo: 3 movements');

@@ -1,5 +1,6 @@
 import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
 import { CURRENCIES, type Currency } from '../money/currency';
+import type { Movement, MovementType } from '../money/movement';
 import { computeMoneyTotals, MOVEMENT_EFFECTS } from '../money/movement-effects';
 import { normalizeSearchText } from '../text';
 import { visitIncrementally, type IncrementalTask } from './incremental-task';
@@ -14,6 +15,8 @@ export interface RowMatch {
   id: string;
 }
 
+export type StoredMovement = MovementContent & Pick<Movement, 'id' | 'importId'>;
+
 function computeFingerprint(content: MovementContent): string {
   const { date, type, currency, amountMinor, counterAmountMinor, installmentLabel, note } = content;
   const normalizedNote = normalizeSearchText(note).replace(/\s+/g, ' ').trim();
@@ -26,9 +29,25 @@ function computeRowFingerprint(row: StatementRow): string {
   return computeFingerprint({ ...row, type: row.type === 'balance_increase' ? 'income' : 'expense' });
 }
 
+/** A side is stored as an adjustment, and an exchange that was imported without its dollars as its pesos alone. */
+function listAlternativeFingerprints(row: StatementRow): string[] {
+  if (row.isTransferSide) return [computeFingerprint(row)];
+  if (row.counterAmountMinor === null || row.sourceId) return [];
+  const arsSide = { ...row, currency: 'ARS', amountMinor: row.counterAmountMinor, counterAmountMinor: null } as const;
+  const types: MovementType[] =
+    MOVEMENT_EFFECTS[row.type].counterBalance > 0 ? ['income', 'balance_increase'] : ['expense', 'balance_decrease'];
+  return types.map((type) => computeFingerprint({ ...arsSide, type }));
+}
+
 /** Identifies what `content` does to the balance in `currency`, which is all that one side of a transfer states. */
 function computeSideKey(content: MovementContent, currency: Currency): string {
   return `${content.date}|${currency}|${computeMoneyTotals([content])[currency].balanceMinor}`;
+}
+
+/** An imported adjustment is itself a side. Under another description it is another account's, and no duplicate. */
+function isWholeTransfer({ type, importId }: StoredMovement): boolean {
+  const isImportedSide = importId !== null && (type === 'balance_increase' || type === 'balance_decrease');
+  return MOVEMENT_EFFECTS[type].result === 0 && !isImportedSide;
 }
 
 function appendId(idsByKey: Map<string, string[]>, key: string, id: string): void {
@@ -42,17 +61,14 @@ function appendId(idsByKey: Map<string, string[]>, key: string, id: string): voi
  */
 export function* matchRows(
   rows: readonly StatementRow[],
-  storedMovements: readonly (MovementContent & { id: string })[],
+  storedMovements: readonly StoredMovement[],
 ): IncrementalTask<RowMatch[]> {
   const unpairedFingerprints = new Map<string, string>();
   const idsByFingerprint = new Map<string, string[]>();
-  const idsBySideKey = new Map<string, string[]>();
   yield* visitIncrementally(storedMovements, (movement) => {
     const fingerprint = computeFingerprint(movement);
     unpairedFingerprints.set(movement.id, fingerprint);
     appendId(idsByFingerprint, fingerprint, movement.id);
-    if (MOVEMENT_EFFECTS[movement.type].result !== 0) return;
-    for (const currency of CURRENCIES) appendId(idsBySideKey, computeSideKey(movement, currency), movement.id);
   });
 
   const matches: (RowMatch & { fingerprint: string })[] = [];
@@ -70,12 +86,19 @@ export function* matchRows(
     if (unpairedFingerprints.get(row.sourceId) === match.fingerprint) pairMovement(match, row.sourceId);
   });
   yield* visitIncrementally(matches, (match) => {
-    const candidateIds = idsByFingerprint.get(match.fingerprint) ?? [];
-    while (!match.id && candidateIds.length > 0) pairMovement(match, candidateIds.pop());
+    for (const fingerprint of [match.fingerprint, ...listAlternativeFingerprints(match.row)]) {
+      const candidateIds = idsByFingerprint.get(fingerprint) ?? [];
+      while (!match.id && candidateIds.length > 0) pairMovement(match, candidateIds.pop());
+    }
   });
   yield* visitIncrementally(matches, (match) => pairMovement(match, match.row.sourceId));
 
   // A stored exchange matches two rows: that of its pesos and that of its dollars.
+  const idsBySideKey = new Map<string, string[]>();
+  yield* visitIncrementally(storedMovements, (movement) => {
+    if (pairedIds.has(movement.id) || !isWholeTransfer(movement)) return;
+    for (const currency of CURRENCIES) appendId(idsBySideKey, computeSideKey(movement, currency), movement.id);
+  });
   yield* visitIncrementally(matches, (match) => {
     if (match.id || !match.row.isTransferSide) return;
     match.id = idsBySideKey.get(computeSideKey(match.row, match.row.currency))?.pop() ?? '';

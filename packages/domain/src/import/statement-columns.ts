@@ -3,6 +3,7 @@ import { classifyColumn, IGNORED_HEADER, isMajority, isTextCell, rankHeader, typ
 import { isDateCell } from './date-cell';
 import { AMOUNT_ROLES, listAmountColumns, selectExtraColumns, type AmountColumn } from './amount-columns';
 import { isBlankRow, listColumnValues, MAX_PREAMBLE_ROW_COUNT, normalizeLabel, type Table } from './table';
+import { findTransferKind } from './transfer-notes';
 import { parseTypeCell } from './type-cell';
 
 export type ColumnIndexes = Partial<Record<ColumnRole, number>>;
@@ -25,6 +26,13 @@ const MAX_HEADER_CANDIDATE_COUNT = 20;
 
 export function hasRequiredColumns(columnIndexes: ColumnIndexes): boolean {
   return columnIndexes.date !== undefined && AMOUNT_ROLES.some((role) => columnIndexes[role] !== undefined);
+}
+
+/** Whether `cells` states one amount in both currencies. The two sides of an exchange are two amounts. */
+function isConvertedRow(cells: string[], { amount, usdAmount }: ColumnIndexes): boolean {
+  const [arsMinor, usdMinor] = [amount, usdAmount].map((index) => parseAmountCell(cells[index ?? -1] ?? ''));
+  const isExchange = Number(arsMinor) * Number(usdMinor) < 0 && cells.map(findTransferKind).includes('exchange');
+  return arsMinor !== 0 && usdMinor !== 0 && !isExchange;
 }
 
 function mapColumnsByHeader(
@@ -56,9 +64,7 @@ function mapColumnsByHeader(
   const [note, detail] = [noteIndex, indexes.detail].filter((index) => index !== undefined);
   // An amount beside debits and credits repeats them, and dollars beside pesos in most rows are a conversion.
   if (indexes.debit !== undefined && indexes.credit !== undefined) delete columnIndexes.amount;
-  const convertedRows = sampleRows.filter((cells) =>
-    [indexes.amount, indexes.usdAmount].every((index) => parseAmountCell(cells[index ?? -1] ?? '') !== 0),
-  );
+  const convertedRows = sampleRows.filter((cells) => isConvertedRow(cells, indexes));
   if (2 * convertedRows.length > sampleRows.length) delete columnIndexes.usdAmount;
   const extraColumns = selectExtraColumns(amountColumns, listAmountColumns(columnIndexes), sampleRows);
   return { columnIndexes: { ...columnIndexes, note, detail }, extraColumns };

@@ -7,7 +7,7 @@ import type { ColumnRole } from './column-roles';
 import { findNamedCurrency, parseCurrencyCell } from './currency-labels';
 import type { StatementFormat } from './statement-format';
 import { isBlankRow, parseTextCell } from './table';
-import { isExchangeNote, isTransferNote } from './transfer-notes';
+import { findTransferKind } from './transfer-notes';
 import { isPurchaseLabel, isResultTypeLabel, parseTypeCell } from './type-cell';
 
 export type MovementContent = Pick<
@@ -22,6 +22,8 @@ export interface StatementRow extends MovementContent {
   sourceId: string;
   /** One account's side of an exchange or of a transfer between the user's accounts. Its type is an adjustment. */
   isTransferSide: boolean;
+  /** An expense that pays a credit card's statement, in a file that Libreta did not export. */
+  isCardPayment: boolean;
 }
 
 export type StatementRowError =
@@ -107,8 +109,10 @@ function readRowAmount(cells: string[], note: string, format: StatementFormat): 
   if (!amounts[0]) return 'amount_not_positive';
   const { role, index, signedMinor } = amounts[0];
   if (typeof signedMinor === 'string') return signedMinor;
-  if (amounts.length > 1)
-    return [note, typeCell].some(isExchangeNote) ? readExchangeAmounts(amounts, format) : 'amount_conflict';
+  if (amounts.length > 1) {
+    const isExchange = [note, typeCell].map(findTransferKind).includes('exchange');
+    return isExchange ? readExchangeAmounts(amounts, format) : 'amount_conflict';
+  }
 
   const currencyCell = getCell(cells, 'currency', format);
   const columnCurrency = role === 'usdAmount' ? 'USD' : columnIndexes.usdAmount === undefined ? format.currency : 'ARS';
@@ -156,7 +160,9 @@ export function parseStatementRow(
 
   const note = detail ? parseTextCell(`${description} · ${detail}`, MAX_NOTE_LENGTH) : description;
   const typeLabel = readText('type');
-  const isTransfer = !isResultTypeLabel(typeLabel) && isTransferNote(`${typeLabel} ${note}`);
+  const sourceId = getCell(cells, 'sourceId', format).toLowerCase();
+  const transferKind = findTransferKind(`${typeLabel} ${note}`);
+  const isTransfer = (transferKind === 'exchange' || transferKind === 'own_account') && !isResultTypeLabel(typeLabel);
   const transferSideType = isTransfer ? TRANSFER_SIDE_TYPES[amount.type] : undefined;
   return {
     rowNumber,
@@ -168,7 +174,8 @@ export function parseStatementRow(
     note,
     installmentLabel: parseInstallmentCell(getCell(cells, 'installment', format)),
     categoryName: readText('category', MAX_CATEGORY_NAME_LENGTH),
-    sourceId: getCell(cells, 'sourceId', format).toLowerCase(),
+    sourceId,
     isTransferSide: transferSideType !== undefined,
+    isCardPayment: transferKind === 'card_payment' && amount.type === 'expense' && !sourceId,
   };
 }

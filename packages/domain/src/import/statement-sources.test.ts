@@ -89,6 +89,8 @@ describe('bank statements', () => {
     'Compra en dólares Netflix',
     'COMPRA USD 20 AMAZON',
     'COMPRA DOLAR CITY',
+    'Monotributo trabajo por cuenta propia',
+    'Mantenimiento cuenta mismo titular',
   ])('keeps %s as an expense', (note) => {
     assertRows(`Fecha;Concepto;Importe\n15/01/2027;${note};-9 => expense ARS 9 ${note}`);
   });

@@ -13,25 +13,32 @@ const EXCHANGE_LABEL = new RegExp(
     String.raw`^dollars (?:bought|sold)\b|\bcurrency exchange\b`,
   ].join('|'),
 );
-const OWN_ACCOUNT_LABEL = /\b(?:(?:cuentas?|ctas?) propias?|entre (?:mis|tus|sus) cuentas|mismo titular)\b/;
+
+/** "Por cuenta propia" means self-employed. */
+const OWN_ACCOUNT_LABEL = /\b(?:(?<!\bpor )(?:cuentas?|ctas?) propias?|entre (?:mis|tus|sus) cuentas|mismo titular)\b/;
+
+const CARD = String.raw`(?:tarj(?:etas?)?|tc|visa|master(?:card)?|amex|american express|cabal|naranja)\b`;
+
+/** "Pago con tarjeta" is a purchase, and a debit or prepaid card has no statement to pay. */
+const CARD_PAYMENT_LABEL = new RegExp(
+  [
+    String.raw`\b(?:pago(?: minimo| total)?|(?:pago|db|deb|debito) aut[a-z]*|resumen) (?:(?:de|la|mi|tu) )*${CARD}(?! (?:(?:de|visa) )?(?:deb|electron|prepaga|sube))`,
+    String.raw`\bpago (?:del? )?resumen\b|\bcuenta ${CARD}|\b(?:db|deb) tarj(?:eta)? (?:de )?cred`,
+    String.raw`\bcredit card (?:bill|payment)\b`,
+  ].join('|'),
+);
 
 /** A tax or a fee names the operation that it is charged on, and is an expense. */
 const CHARGE_LABEL =
-  /\b(?:imp|impuestos?|perc[a-z]*|ret|retencion|rg|iva|iibb|com|comision|arancel|derechos|fee|tax)\b/;
+  /\b(?:imp|impuestos?|perc[a-z]*|ret|retencion|rg|iva|iibb|com|comis[a-z]*|mantenimiento|arancel|derechos|fee|tax)\b/;
 
-function matchesOperation(text: string, pattern: RegExp): boolean {
+/** An operation in which the money stays the user's, or pays for purchases that they made earlier. */
+type TransferKind = 'exchange' | 'own_account' | 'card_payment';
+
+export function findTransferKind(text: string): TransferKind | undefined {
   const label = normalizeLabel(text);
-  return pattern.test(label) && !CHARGE_LABEL.test(label);
-}
-
-/** Whether `text` describes buying or selling dollars. */
-export function isExchangeNote(text: string): boolean {
-  return matchesOperation(text, EXCHANGE_LABEL);
-}
-
-const TRANSFER_LABEL = new RegExp(`${EXCHANGE_LABEL.source}|${OWN_ACCOUNT_LABEL.source}`);
-
-/** Whether `text` describes money that stays the user's: an exchange, or a transfer between their own accounts. */
-export function isTransferNote(text: string): boolean {
-  return matchesOperation(text, TRANSFER_LABEL);
+  if (CHARGE_LABEL.test(label)) return undefined;
+  if (EXCHANGE_LABEL.test(label)) return 'exchange';
+  if (OWN_ACCOUNT_LABEL.test(label)) return 'own_account';
+  return CARD_PAYMENT_LABEL.test(label) ? 'card_payment' : undefined;
 }

@@ -14,8 +14,12 @@ export function isSignAmbiguous(plan: ImportPlan): boolean {
   return plan.isTypedBySign && plan.isMostlyPositive;
 }
 
-export function hasOpenQuestion(plan: ImportPlan, { dateOrder, positiveType }: ImportOptions): boolean {
-  return (plan.ambiguousDate !== null && !dateOrder) || (isSignAmbiguous(plan) && !positiveType);
+export function hasOpenQuestion(plan: ImportPlan, options: ImportOptions): boolean {
+  return (
+    (plan.ambiguousDate !== null && !options.dateOrder) ||
+    (isSignAmbiguous(plan) && !options.positiveType) ||
+    (plan.cardPaymentCount > 0 && options.omitsCardPayments === undefined)
+  );
 }
 
 /** Asks what the file itself leaves open. */
@@ -34,6 +38,17 @@ export function ImportQuestions({ plan, options, onChange }: ImportOptionsProps 
           options={POSITIVE_TYPES.map((value) => ({ value, label: t(value) }))}
           value={options.positiveType}
           onChange={(positiveType) => onChange({ positiveType })}
+        />
+      )}
+      {plan.cardPaymentCount > 0 && (
+        <Question
+          label={t('cardQuestion')}
+          options={[
+            { value: true, label: t('omitCardPayments') },
+            { value: false, label: t('importCardPayments') },
+          ]}
+          value={options.omitsCardPayments}
+          onChange={(omitsCardPayments) => onChange({ omitsCardPayments })}
         />
       )}
     </>

@@ -15,6 +15,7 @@ import { planImport } from './plan-import';
 const testServer = await createTestServer();
 const COFFEE = '15/01/2027;Café;-1500';
 const BREAD = '16/01/2027;Pan;-900';
+const EXCHANGE_CSV = 'Fecha;Concepto;Pesos;Dólares\n15/01/2027;Compra de dólares;-290.000;200';
 
 async function createDevice(user) {
   const device = await createTestDevice(testServer, user ?? (await testServer.signIn()));
@@ -84,6 +85,33 @@ describe('duplicates', () => {
     expect(await importFile(device, csv)).toBe(0);
   });
 
+  it('keeps the sides of two accounts that move one amount on one date, also in an exported copy', async () => {
+    const [device, otherDevice] = [await createDevice(), await createDevice()];
+    const statements = [
+      buildCsv('15/01/2027;Transferencia a cuenta propia;-290.000'),
+      buildCsv('15/01/2027;Transferencia de cuenta propia;290.000', '15/01/2027;Compra de dólares;-290.000'),
+    ];
+    expect([await importFile(device, statements[0]), await importFile(device, statements[1])]).toEqual([1, 2]);
+    await importFile(otherDevice, await exportFile(device, 'csv'));
+    for (const statement of statements) {
+      expect([await importFile(device, statement), await importFile(otherDevice, statement)]).toEqual([0, 0]);
+    }
+  });
+
+  it('does not match a side with an exchange that another row already equals', async () => {
+    const device = await createDevice();
+    await importFile(device, EXCHANGE_CSV);
+    expect(await device.listLiveRecords('movements')).toMatchObject([{ type: 'usd_purchase', amountMinor: 20_000 }]);
+    expect(await importFile(device, `${EXCHANGE_CSV}\n15/01/2027;Transferencia a cuenta propia;-290.000;`)).toBe(1);
+  });
+
+  it.each(['expense', 'balance_decrease'])('matches an exchange with its pesos, stored as %s', async (type) => {
+    const device = await createDevice();
+    const content = { type, amountMinor: 29_000_000, note: 'Compra de dólares', date: '2027-01-15' };
+    await device.saveRecord('movements', buildMovement(content));
+    expect(await importFile(device, EXCHANGE_CSV)).toBe(0);
+  });
+
   it('converges when two offline devices import the same file', async () => {
     const user = await testServer.signIn();
     const devices = [await createDevice(user), await createDevice(user)];
@@ -93,10 +121,31 @@ describe('duplicates', () => {
   });
 });
 
+describe('a card payment in a bank statement', () => {
+  const BANK_CSV = buildCsv('05/02/2027;PAGO TARJETA VISA;-1500', BREAD);
+
+  it('is left out when the purchases of the card are recorded, so that they count once', async () => {
+    const device = await createDevice();
+    await importFile(device, buildCsv('15/01/2027;Café;1500'), { positiveType: 'expense' });
+    const plan = await planFile(device, BANK_CSV, { omitsCardPayments: true });
+    expect(plan).toMatchObject({ cardPaymentCount: 1, errors: [{ rowNumber: 2, code: 'card_payment' }] });
+    await commitImport(device, plan);
+    expect(await sumMovements(device.database.reader, {})).toMatchObject([{ type: 'expense', amountMinor: 240_000 }]);
+  });
+
+  it('is otherwise an expense, and raises no question as a duplicate or in an export', async () => {
+    const device = await createDevice();
+    expect(await importFile(device, BANK_CSV, { omitsCardPayments: false })).toBe(2);
+    expect(await planFile(device, BANK_CSV)).toMatchObject({ cardPaymentCount: 0, duplicateCount: 2 });
+    const exportPlan = await planFile(await createDevice(), await exportFile(device, 'csv'));
+    expect(exportPlan).toMatchObject({ cardPaymentCount: 0, totals: [{ type: 'expense', amountMinor: 240_000 }] });
+  });
+});
+
 it('writes nothing when a movement after the first chunk fails', async () => {
   const device = await createDevice();
-  const plan = await planFile(device, buildCsv(...Array(600).fill(COFFEE)));
-  plan.newMovements[599].amountMinor = 0;
+  const plan = await planFile(device, buildCsv(...Array(1_100).fill(COFFEE)));
+  plan.newMovements.at(-1).amountMinor = 0;
   await expect(commitImport(device, plan)).rejects.toThrow();
   expect(await device.listRecords('movements')).toEqual([]);
 });

@@ -20,6 +20,8 @@ export interface ImportOptions extends StatementOptions {
   importId: string;
   /** Imports rows that equal a stored movement too, as when two accounts had the same charge on one day. */
   includesDuplicates?: boolean;
+  /** True when the user records a credit card's purchases, which its payment would count again. */
+  omitsCardPayments?: boolean;
 }
 
 export interface PlannedMovement extends StatementRow {
@@ -34,6 +36,8 @@ export interface ImportPlan extends Omit<Statement, 'rows'> {
   /** Sums of `newMovements` by type and currency. */
   totals: MovementAmount[];
   duplicateCount: number;
+  /** The card payments that are imported, or would be without `omitsCardPayments`. */
+  cardPaymentCount: number;
 }
 
 /** Computes what importing `table` would add. It writes nothing. */
@@ -43,8 +47,8 @@ export async function planImport(
   options: ImportOptions,
   { signal, onProgress }: { signal?: AbortSignal; onProgress?: ProgressListener } = {},
 ): Promise<ImportPlan> {
-  const { importId, includesDuplicates } = options;
-  const { rows, ...statement } = await runInTimeSlices(readStatement(table, options), signal);
+  const { importId, includesDuplicates, omitsCardPayments } = options;
+  const { rows, errors, ...statement } = await runInTimeSlices(readStatement(table, options), signal);
   onProgress?.(0.35);
   const comparableMovements = await readComparableMovements(reader, rows);
   onProgress?.(0.5);
@@ -65,10 +69,16 @@ export async function planImport(
   const newMovements: PlannedMovement[] = [];
   const totals = new Map<string, MovementAmount>();
   let duplicateCount = 0;
+  let cardPaymentCount = 0;
   const planningTask = visitIncrementally(matches, ({ row, id }) => {
     const isDuplicate = comparableMovements.has(id) || redatedIds.has(id);
     if (isDuplicate) duplicateCount++;
     if (isDuplicate && !includesDuplicates) return;
+    if (row.isCardPayment) cardPaymentCount++;
+    if (row.isCardPayment && omitsCardPayments) {
+      errors.push({ rowNumber: row.rowNumber, code: 'card_payment' });
+      return;
+    }
     newMovements.push({
       ...row,
       id: isDuplicate ? getRepeatedRowId(row, importId) : id,
@@ -81,10 +91,12 @@ export async function planImport(
   await runInTimeSlices(planningTask, signal);
   return {
     ...statement,
+    errors: errors.sort((first, second) => first.rowNumber - second.rowNumber),
     importId,
     newMovements,
     newCategories,
     totals: [...totals.values()],
     duplicateCount,
+    cardPaymentCount,
   };
 }

@@ -1,4 +1,4 @@
-import type { createCategorySuggester, MovementContent, StatementRow } from '@libreta/domain/import';
+import type { createCategorySuggester, StatementRow, StoredMovement } from '@libreta/domain/import';
 import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { categories, isAnyOf, isLive, movements, type Reader } from '../../../database';
 import { processInChunks, yieldToEventLoop } from '../event-loop';
@@ -15,9 +15,10 @@ const COMPARED_FIELDS = [
   'note',
   'counterAmountMinor',
   'installmentLabel',
+  'importId',
 ] as const;
 
-type ComparableMovement = MovementContent & { id: string; createdAt: string };
+type ComparableMovement = StoredMovement & { createdAt: string };
 
 export async function findLiveMovementIds(reader: Reader, candidates: readonly { id: string }[]): Promise<Set<string>> {
   const liveIds = new Set<string>();
