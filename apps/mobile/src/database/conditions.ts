@@ -1,5 +1,5 @@
-import { listSearchTerms } from '@libreta/domain';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { listMoneySearchTerms, listSearchTerms, parseAmountOrZero } from '@libreta/domain';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 export function isLive(table: { deleted: SQLiteColumn }): SQL {
@@ -15,4 +15,13 @@ export function isAnyOf(column: SQLiteColumn, values: readonly string[]): SQL {
 export function matchesSearch(table: { searchText: SQLiteColumn }, query: string): SQL | undefined {
   const terms = listSearchTerms(query);
   return and(...terms.map((term) => sql`instr(${table.searchText}, ${term}) > 0`));
+}
+
+/** Like `matchesSearch`, but a word of `query` can also be the row's `amountMinor`. */
+export function matchesMoneySearch(
+  table: { searchText: SQLiteColumn; amountMinor: SQLiteColumn },
+  query: string,
+): SQL | undefined {
+  const terms = listMoneySearchTerms(query);
+  return and(...terms.map((term) => or(matchesSearch(table, term), eq(table.amountMinor, parseAmountOrZero(term)))));
 }

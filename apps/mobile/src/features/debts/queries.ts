@@ -1,14 +1,6 @@
-import {
-  getDebtDate,
-  listMoneySearchTerms,
-  parseAmountOrZero,
-  type CalendarDate,
-  type Currency,
-  type DateRange,
-  type Debt,
-} from '@libreta/domain';
-import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
-import { debts, isLive, matchesSearch, selectRecords, type Reader } from '../../database';
+import { getDebtDate, type CalendarDate, type Currency, type DateRange, type Debt } from '@libreta/domain';
+import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { debts, isLive, matchesMoneySearch, selectRecords, type Reader } from '../../database';
 import { createPage, definePagedQuery, defineQuery, defineRecordQuery } from '../../state';
 
 const PAGE_SIZE = 100;
@@ -71,10 +63,8 @@ export const useOpenDebts = defineQuery(
   [debts],
   async ({ database }, filter: DebtFilter): Promise<DatedDebt[]> => {
     const { currency, startDate, endDate, searchText = '' } = filter;
-    const termConditions = listMoneySearchTerms(searchText).map((term) =>
-      or(matchesSearch(debts, term), eq(debts.amountMinor, parseAmountOrZero(term))),
-    );
-    return (await listOpenDebts(database.reader, and(currency && eq(debts.currency, currency), ...termConditions)))
+    const condition = and(currency && eq(debts.currency, currency), matchesMoneySearch(debts, searchText));
+    return (await listOpenDebts(database.reader, condition))
       .map((debt) => ({ ...debt, date: getDebtDate(debt) }))
       .filter(({ date }) => date >= (startDate ?? date) && date <= (endDate ?? date));
   },

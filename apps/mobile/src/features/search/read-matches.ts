@@ -1,18 +1,15 @@
-import { listMoneySearchTerms, parseAmountOrZero, type Debt, type Task } from '@libreta/domain';
-import { and, desc, eq, or, sql } from 'drizzle-orm';
-import { debts, isLive, matchesSearch, tasks, type Reader } from '../../database';
+import type { Debt, Task } from '@libreta/domain';
+import { and, desc, sql } from 'drizzle-orm';
+import { debts, isLive, matchesMoneySearch, matchesSearch, tasks, type Reader } from '../../database';
 
 export const PAGE_SIZE = 60;
 
 /** Returns a page of debts, open first and then newest first. Each word must be in the text, or be the amount. */
 export function listMatchingDebts(reader: Reader, searchText: string, offset: number): Promise<Debt[]> {
-  const termConditions = listMoneySearchTerms(searchText).map((term) =>
-    or(matchesSearch(debts, term), eq(debts.amountMinor, parseAmountOrZero(term))),
-  );
   return reader
     .select()
     .from(debts)
-    .where(and(isLive(debts), ...termConditions))
+    .where(and(isLive(debts), matchesMoneySearch(debts, searchText)))
     .orderBy(debts.status, desc(debts.date), debts.id)
     .limit(PAGE_SIZE)
     .offset(offset);
