@@ -57,6 +57,8 @@ export async function activateWithKeyboard(locator) {
 /** Focuses the field `locator` and replaces its text with `text`. */
 export async function fillWithKeyboard(locator, text) {
   await focusWithKeyboard(locator);
+  // react-native-web applies `selectTextOnFocus` in a timer, which must not fire between two typed keys.
+  await locator.page().evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await locator.page().keyboard.press('ControlOrMeta+a');
   await locator.page().keyboard.type(text);
 }
