@@ -3,17 +3,17 @@ import { createLogger } from '@libreta/server/logger';
 import { exitWithMessage, startServer, type StartOptions } from '@libreta/server/start-server';
 import { seedDatabase } from './demo/seed-database';
 import { FAKE_CALENDAR_PATH, registerFakeCalendarPage } from './fake-calendar-page';
-import { createStandIns } from './stand-ins';
+import { createFakeDependencies } from './fake-dependencies';
 
 /** Starts the real server with the stand-ins for Google. `createWebApp` runs once PostgreSQL has answered. */
 export async function startDevelopmentServer(createWebApp?: () => Promise<StartOptions['webApp']>): Promise<void> {
   try {
     const databaseUrl = getDatabaseUrl();
     await createDatabaseIfMissing(databaseUrl);
-    const standIns = createStandIns();
+    const fakeDependencies = createFakeDependencies();
     const [webApp] = createWebApp ? await Promise.all([createWebApp(), seedDatabase(databaseUrl)]) : [];
     const { url } = await startServer({
-      ...standIns,
+      ...fakeDependencies,
       databaseUrl,
       host: process.env.HOST || '127.0.0.1',
       port: Number(process.env.PORT || 3000),
@@ -21,7 +21,7 @@ export async function startDevelopmentServer(createWebApp?: () => Promise<StartO
       webApp:
         webApp &&
         (async (server) => {
-          registerFakeCalendarPage(server, standIns.calendarClient);
+          registerFakeCalendarPage(server, fakeDependencies.calendarClient);
           await server.register(webApp);
         }),
     });

@@ -34,9 +34,9 @@ function listUrlMutations(request, part) {
 }
 
 function listBodyMutations(body) {
-  const damagedTexts = fc.sample(createTextMutation(JSON.stringify(body)), getFuzzParameters(5));
+  const mutatedTexts = fc.sample(createTextMutation(JSON.stringify(body)), getFuzzParameters(5));
   return (
-    [...listJsonMutations(body), ...damagedTexts.map((text) => ({ label: text, text }))]
+    [...listJsonMutations(body), ...mutatedTexts.map((text) => ({ label: text, text }))]
       // The fields of pushed records have their own test.
       .filter(({ label }) => !/^\$\.changes\.\w+\.0\./.test(label))
       .map(({ label, text }) => ({ label, payload: text }))

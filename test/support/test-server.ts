@@ -5,7 +5,7 @@ import { createRunnerOptions } from '@libreta/server/jobs/job-runner';
 import { createLogger } from '@libreta/server/logger';
 import { runOnce } from 'graphile-worker';
 import { afterAll } from 'vitest';
-import { createStandIns } from '../../dev/server/stand-ins';
+import { createFakeDependencies } from '../../dev/server/fake-dependencies';
 import { signInApiUser } from './api-user';
 import { createThrowawayDatabase } from './throwaway-database';
 
@@ -20,7 +20,7 @@ export async function createTestServer(overrides = {}) {
   const clock = { nowMs: TEST_START_MS };
   const logger = createLogger('error');
   const database = openDatabase(databaseUrl, logger);
-  const dependencies = { ...createStandIns(), database, logger, getNowMs: () => clock.nowMs, ...overrides };
+  const dependencies = { ...createFakeDependencies(), database, logger, getNowMs: () => clock.nowMs, ...overrides };
   await migrateDatabase(dependencies);
   const server = await createServer(dependencies);
   afterAll(async () => {

@@ -32,7 +32,7 @@ export async function createSimulation(testServer, clockErrorsHours) {
     });
   }
 
-  async function sendUnreliably(deviceIndex, url, init) {
+  async function sendWithFaults(deviceIndex, url, init) {
     const { fault = 'none', edit } = faultQueues[deviceIndex].shift() ?? {};
     if (fault === 'requestLost') throw new Error('Simulated loss of the request');
     if (fault === 'repeated') await testServer.fetch(url, init);
@@ -48,7 +48,7 @@ export async function createSimulation(testServer, clockErrorsHours) {
   async function startDevice(deviceIndex) {
     devices[deviceIndex] = await createTestDevice(testServer, user, {
       storage: devices[deviceIndex]?.storage,
-      fetch: (url, init) => sendUnreliably(deviceIndex, url, init),
+      fetch: (url, init) => sendWithFaults(deviceIndex, url, init),
       getDeviceNowMs: () => testServer.clock.nowMs + clockErrorsHours[deviceIndex] * HOUR_MS,
     });
     await postDueOccurrences(devices[deviceIndex]);

@@ -27,11 +27,11 @@ function writeRecords(job: ExportJob, userId: string, work: (writer: RecordWrite
 
 /** Changes nothing, and resolves to false, when the user has disconnected or linked again since `link` was read. */
 async function updateLink(queryRunner: QueryRunner, link: ActiveLink, fields: Partial<ActiveLink>): Promise<boolean> {
-  const holdsSameGrant = eq(calendarLinks.encryptedRefreshToken, link.encryptedRefreshToken);
+  const hasSameGrant = eq(calendarLinks.encryptedRefreshToken, link.encryptedRefreshToken);
   const { rowCount } = await queryRunner
     .update(calendarLinks)
     .set(fields)
-    .where(and(eq(calendarLinks.userId, link.userId), holdsSameGrant));
+    .where(and(eq(calendarLinks.userId, link.userId), hasSameGrant));
   return rowCount === 1;
 }
 

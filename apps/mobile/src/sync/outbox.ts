@@ -42,7 +42,7 @@ export async function findOutboxEntries(
 }
 
 /** Matches the entries that still hold `versions`, and so were not queued again since those were read. */
-export function holdsVersions(versions: OutboxVersion[]): SQL {
+export function matchesVersions(versions: OutboxVersion[]): SQL {
   const rows = versions.map(({ entity, recordId, updatedAt }) => [entity, recordId, updatedAt]);
   return sql`(${outbox.entity}, ${outbox.recordId}, ${outbox.updatedAt})
     in (select value ->> 0, value ->> 1, value ->> 2 from json_each(${JSON.stringify(rows)}))`;

@@ -1,7 +1,7 @@
 import { getErrorCode, groupByKey, MAX_SYNC_RECORD_COUNT, type PushResponse } from '@libreta/domain';
 import { and, isNull } from 'drizzle-orm';
 import { outbox, type Transaction } from '../database';
-import { holdsVersions, type OutboxVersion } from './outbox';
+import { matchesVersions, type OutboxVersion } from './outbox';
 import { fetchPullPage, pullChanges, SYNC_TIMEOUT_MS, type PullPage } from './pull-changes';
 import { readPushBatch } from './push-batch';
 import { applyServerRecords, postDueOccurrences } from './server-records';
@@ -20,9 +20,9 @@ async function applyPushOutcome(
   for (const [code, rejectedRecords] of groupByKey(outcome.rejectedRecords, (record) => record.code)) {
     const rejectedKeys = new Set(rejectedRecords.map(({ entity, id }) => `${entity} ${id}`));
     const rejectedVersions = sentVersions.filter(({ entity, recordId }) => rejectedKeys.has(`${entity} ${recordId}`));
-    await transaction.update(outbox).set({ rejectionCode: code }).where(holdsVersions(rejectedVersions));
+    await transaction.update(outbox).set({ rejectionCode: code }).where(matchesVersions(rejectedVersions));
   }
-  await transaction.delete(outbox).where(and(holdsVersions(sentVersions), isNull(outbox.rejectionCode)));
+  await transaction.delete(outbox).where(and(matchesVersions(sentVersions), isNull(outbox.rejectionCode)));
   await applyServerRecords(transaction, outcome.supersededRecords);
 }
 

@@ -55,8 +55,8 @@ export function classifyColumn(header: string, values: string[]): ColumnRole | '
   if (!role)
     return isMajority(values, isTextCell) && !/\b(id|cuenta|account)\b/.test(label) ? 'fallbackNote' : undefined;
   const isAmountRole = AMOUNT_ROLES.some((amountRole) => amountRole === role);
-  const holdsWords = !values.some(isAmountCell) && values.some((value) => /^[a-z]{4}/.test(normalizeLabel(value)));
-  if (role === 'type' || (isAmountRole && (holdsWords || isMajority(values, parseTypeCell)))) {
+  const containsWords = !values.some(isAmountCell) && values.some((value) => /^[a-z]{4}/.test(normalizeLabel(value)));
+  if (role === 'type' || (isAmountRole && (containsWords || isMajority(values, parseTypeCell)))) {
     const isPaymentMethod =
       /\b(pago|payment|tarjeta|card|cuenta|account)\b/.test(label) ||
       values.some((value) => PAYMENT_METHOD.test(value));

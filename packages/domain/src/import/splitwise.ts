@@ -55,8 +55,8 @@ function findMemberColumns(headers: string[], sampleRows: Table): number[] {
   const fixedIndexes = findFixedColumns(headers);
   return [...headers.keys()].filter((index) => {
     const values = listColumnValues(sampleRows, index);
-    const holdsOnlyText = values.length > 0 && !values.some(isAmountCell);
-    return headers[index]?.trim() && !fixedIndexes.includes(index) && !holdsOnlyText;
+    const containsOnlyText = values.length > 0 && !values.some(isAmountCell);
+    return headers[index]?.trim() && !fixedIndexes.includes(index) && !containsOnlyText;
   });
 }
 

@@ -7,7 +7,7 @@ type Fields = Record<string, unknown>;
 const MIN_BATCH_SIZE = 20;
 
 /** Whether `field` of `record` is valid without any of its tests reading another field. */
-function isValidAlone(schema: AnyObjectSchema, record: Fields, field: string): boolean {
+function isValidInIsolation(schema: AnyObjectSchema, record: Fields, field: string): boolean {
   let readsOtherField = false;
   const observedRecord = new Proxy(record, {
     get(target, key: string) {
@@ -37,7 +37,7 @@ export function createBatchValidator(
   const constantFields = Object.keys(schema.fields).filter(
     (field) =>
       records.every((record) => (record as Fields)[field] === firstRecord[field]) &&
-      isValidAlone(schema, firstRecord, field),
+      isValidInIsolation(schema, firstRecord, field),
   );
   const reducedSchema = schema.omit(constantFields);
   return (record) =>

@@ -7,13 +7,13 @@ import { readWorkbook, writeWorkbook } from '../../platform/workbook-codec';
 
 jest.mock('../../platform/files', () => ({ pickFile: jest.fn(), shareFile: jest.fn(), deleteCachedFiles: jest.fn() }));
 
-function offerFile(name, text) {
+function mockPickedFile(name, text) {
   const bytes = new TextEncoder().encode(text);
   pickFile.mockResolvedValue({ name, byteCount: bytes.length, readBytes: async () => bytes });
 }
 
 it('imports a statement after asking for the date order', async () => {
-  offerFile('resumen.csv', STATEMENT_CSV);
+  mockPickedFile('resumen.csv', STATEMENT_CSV);
   renderApp(await createApiUser(), '/data/import');
   fireEvent.press(await screen.findByText('Choose a file'));
   fireEvent.press(await screen.findByText('Jan 12, 2026'));
@@ -32,14 +32,14 @@ it('shares an export and a backup, and restores that backup', async () => {
 
   fireEvent.press(screen.getByText('Save a backup'));
   await waitFor(() => expect(shareFile.mock.lastCall[0].mimeType).toBe('application/json'));
-  offerFile('backup.json', shareFile.mock.lastCall[0].content);
+  mockPickedFile('backup.json', shareFile.mock.lastCall[0].content);
   fireEvent.press(screen.getByText('Restore a backup'));
   await pressAlertButton('Restore');
   expect(await screen.findByText('Your account already has everything in this backup.')).toBeOnTheScreen();
 });
 
 it('previews the balances of a Splitwise export', async () => {
-  offerFile('bariloche_2027-01-05_export.csv', SPLITWISE_CSV);
+  mockPickedFile('bariloche_2027-01-05_export.csv', SPLITWISE_CSV);
   renderApp(await createApiUser(), '/data/splitwise');
   fireEvent.press(await screen.findByText('Choose a file'));
   expect(await screen.findByDisplayValue('Bariloche')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import type { IdentityVerifier } from '@libreta/server/auth/google-verifier';
 import type { ServerDependencies } from '@libreta/server/create-server';
 import { FakeCalendarClient } from '../../test/support/fake-calendar-client';
 
-interface StandIns extends Pick<ServerDependencies, 'verifyIdentity' | 'tokenEncryptionKey'> {
+interface FakeDependencies extends Pick<ServerDependencies, 'verifyIdentity' | 'tokenEncryptionKey'> {
   calendarClient: FakeCalendarClient;
 }
 
@@ -13,7 +13,7 @@ const verifyFakeIdentity: IdentityVerifier = ({ idToken }) => {
 };
 
 /** The stand-ins for Google that the dev servers and the tests hand to `createServer`. */
-export function createStandIns(): StandIns {
+export function createFakeDependencies(): FakeDependencies {
   return {
     verifyIdentity: verifyFakeIdentity,
     calendarClient: new FakeCalendarClient(),
