@@ -14,6 +14,6 @@ export * from './splitwise';
 export * from './statement';
 export * from './statement-columns';
 export { listTitleRows } from './statement-format';
-export type { MovementContent, StatementRow, StatementRowError } from './statement-row';
+export type { StatementRow, StatementRowError } from './statement-row';
 export * from './table';
 export * from './workbook-limits';
