@@ -64,10 +64,14 @@ test('signing out warns about unsent changes and then removes the local data', a
   await page.route('**/sync/push', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
   await addExpense(page, '700');
   await expect(page.getByTestId('sync-status')).toContainText('Needs attention');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/search?q=private');
+  await expect(otherTab.getByRole('searchbox')).toHaveValue('private');
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('1 change has not been sent yet.')).toBeVisible();
   await pressDialogButton(page, 'Sign out?', 'Sign out');
+  await expect(otherTab).toHaveURL('/');
 
   await submitSignIn(page, user);
   await expect(page.getByText('No movements yet')).toBeVisible();

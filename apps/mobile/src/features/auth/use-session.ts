@@ -24,7 +24,11 @@ export function useSession(services: AppServices): SessionState {
 
   useEffect(() => {
     sessionStorage.readSession().then(setSession, () => setSession(null));
-    return sessionStorage.subscribe?.(setSession);
+    return sessionStorage.subscribe?.((newSession) => {
+      // The address can hold the user's search text.
+      if (!newSession) browserPage?.resetUrl();
+      setSession(newSession);
+    });
   }, [sessionStorage]);
   useEffect(() => {
     if (session !== null) return;
