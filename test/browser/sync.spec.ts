@@ -61,7 +61,7 @@ test('a 401 keeps unsent changes for the same user and hides them from another',
 
 test('signing out warns about unsent changes and then removes the local data', async ({ page, user }) => {
   await signIn(page, user);
-  await page.route('**/sync/push', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
+  await page.context().route('**/sync/push', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
   await addExpense(page, '700');
   await expect(page.getByTestId('sync-status')).toContainText('Needs attention');
   const otherTab = await page.context().newPage();
