@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { translateCommon } from '../../i18n';
 import { browserPage } from '../../platform/browser-page';
 import { confirmDestructiveAction } from '../overlays/confirm';
+import { goBack } from '../screens/go-back';
 import type { FormStatus } from './use-form';
 
 export function confirmDiscard(): Promise<boolean> {
@@ -22,6 +23,11 @@ export function useDiscardConfirmation({
 }: Pick<FormStatus, 'isDirty' | 'isCompleteRef'>): void {
   const navigation = useNavigation();
   useEffect(() => (isDirty ? browserPage?.guardUnload() : undefined), [isDirty]);
+  // On the browser's Back the router resets its root state, which skips `usePreventRemove` in nested navigators.
+  useEffect(
+    () => (isDirty ? browserPage?.guardHistory(() => navigation.isFocused(), goBack) : undefined),
+    [isDirty, navigation],
+  );
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isCompleteRef.current) return navigation.dispatch(data.action);
