@@ -20,8 +20,15 @@ function recoverFocus(): void {
 /** Waits for the paint: by then the previous screen is hidden, and a closed one has returned the focus. */
 function scheduleTitleFocus(): () => void {
   let timer: number | undefined;
-  const frame = requestAnimationFrame(() => (timer = window.setTimeout(recoverFocus)));
+  // A form that deleted its record returns the focus to a row that is about to go. Removal resizes it to zero.
+  const removalObserver = new ResizeObserver(([entry]) => !entry?.target.isConnected && recoverFocus());
+  const checkFocus = (): void => {
+    recoverFocus();
+    if (document.activeElement) removalObserver.observe(document.activeElement);
+  };
+  const frame = requestAnimationFrame(() => (timer = window.setTimeout(checkFocus)));
   return () => {
+    removalObserver.disconnect();
     cancelAnimationFrame(frame);
     clearTimeout(timer);
   };
