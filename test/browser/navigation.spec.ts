@@ -1,5 +1,6 @@
 import { createApiGroup } from '../support/groups';
-import { pressDialogButton } from './support/actions';
+import { buildMovement } from '../support/records';
+import { getMovementRows, pressDialogButton } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, signIn, test } from './support/fixtures';
 import { listAxeViolations, navigateInPage } from './support/page-audit';
 
@@ -71,6 +72,52 @@ test('Back in a changed form asks first, and an unknown link has a screen', asyn
 
   await page.goto('/no/such/page');
   await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+});
+
+test('Back asks in a changed form at any depth of the history, each time', async ({ page, user }) => {
+  await signIn(page, user);
+  await page.getByRole('navigation').getByRole('link', { name: 'Movements' }).click();
+  await page.getByTestId('add-button').click();
+  await page.getByLabel('Amount', { exact: true }).fill('12');
+  for (const [answer, expectedPath] of [
+    ['Keep editing', '/movements/new'],
+    ['Discard', '/movements'],
+  ]) {
+    await page.goBack();
+    await pressDialogButton(page, 'Discard your changes?', answer);
+    await expect(page).toHaveURL(expectedPath);
+  }
+  await page.goBack();
+  await expect(page).toHaveTitle('Home · Libreta');
+});
+
+test('leaving a deep link leads through its parents, and later screens return to their opener', async ({
+  page,
+  user,
+}) => {
+  const group = await createApiGroup(user, ['Bruno']);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await signIn(page, user, `/groups/${group.id}/rename`);
+  await page.getByLabel('Name', { exact: true }).fill('Salta');
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveTitle('Salta · Libreta');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL('/groups');
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByTestId('add-button').click();
+  await page.getByRole('dialog').getByText('Task', { exact: true }).click();
+  await pressDialogButton(page, 'New task', 'Close');
+  await expect(page).toHaveURL('/more');
+});
+
+test("deleting a record from its form moves the focus to the list's title", async ({ page, user }) => {
+  await user.seedRecords({ movements: [buildMovement()] });
+  await signIn(page, user, '/movements');
+  await getMovementRows(page).press('Enter');
+  await pressDialogButton(page, 'Edit movement', 'Delete');
+  await pressDialogButton(page, /^Delete/, 'Delete');
+  await expect(page.getByRole('heading', { name: 'Movements', exact: true })).toBeFocused();
 });
 
 test('Back closes a sheet or a confirmation with its screen, and a toast shows above a form', async ({

@@ -1,9 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useNavigationState } from 'expo-router/react-navigation';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, defineStyles, Icon, SPACING, Text, useIsWideLayout } from '../../ui';
+import { Column, defineStyles, goBack, Icon, SPACING, Text, useIsWideLayout } from '../../ui';
 import { NoteEditor } from './editor/note-editor';
 import { NoteList } from './list/note-list';
 import { useEditorModule } from './rich-text/use-editor-module';
@@ -62,9 +61,7 @@ function useRouteNote(): { noteId: string; isNew: boolean } {
 export function NoteScreen(): ReactNode {
   const isWide = useIsWideLayout();
   const { noteId, isNew } = useRouteNote();
-  // Under a note that was opened by its address lies only the tabs' anchor, which would show Home.
-  const hasPreviousScreen = useNavigationState(({ routes }) => routes.length > 2 || Boolean(routes[0]?.state?.index));
-  const closeNote = (): void => (hasPreviousScreen && !isWide ? router.back() : router.dismissTo('/notes'));
+  const closeNote = (): void => (isWide ? router.dismissTo('/notes') : goBack());
   const list = isWide && (
     <NoteList selectedNoteId={noteId} onOpenNote={replaceNote} onCreateNote={() => replaceNote(NEW_NOTE_SEGMENT)} />
   );

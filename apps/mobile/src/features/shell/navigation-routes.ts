@@ -3,6 +3,20 @@ interface RouteState {
   routes: readonly { name: string; params?: object; state?: RouteState }[];
 }
 
+const PARENT_SECTIONS = [
+  'budgets',
+  'categories',
+  'data',
+  'debts',
+  'groups',
+  'meals',
+  'notes',
+  'recurring',
+  'settings',
+  'tasks',
+  'walks',
+];
+
 export function isFormRoute({ name }: { name: string }): boolean {
   return name.startsWith('(forms)/');
 }
@@ -14,4 +28,14 @@ export function getSectionPath({ routes, index = routes.length - 1 }: RouteState
   // A navigator has no state until it first navigates; `params.screen` names the screen that it started on.
   const name = route?.name === '(tabs)' ? (route.params as { screen?: string } | undefined)?.screen : route?.name;
   return !name || name === 'index' ? '/' : `/${name.split('/')[0]}`;
+}
+
+/** Returns the path of the screen that lists or contains the one at `pathname`, or null when that is Home. */
+export function getParentPath(pathname: string): string | null {
+  const [section = '', id, subpage] = pathname.split('/').slice(1);
+  if (section === 'join') return '/groups';
+  if (!id) return null;
+  if (section === 'groups' && subpage) return `/groups/${id}`;
+  if (section === 'movements' || section === 'transfers') return id === 'new' ? null : '/movements';
+  return PARENT_SECTIONS.includes(section) ? `/${section}` : null;
 }

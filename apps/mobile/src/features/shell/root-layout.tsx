@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 import { COLORS, ColorSchemeContext, defineStyles, GestureRoot, useIsWideLayout } from '../../ui';
 import { useReminderNavigation } from '../reminders';
 import { useSearchShortcut } from '../search';
+import { BackPathTracker } from './back-path-tracker';
 import { ScreenErrorBoundary } from './failure-screens';
 import { isFormRoute } from './navigation-routes';
 import { Sidebar } from './sidebar';
@@ -28,6 +29,7 @@ export function RootLayout(): ReactNode {
 
   return (
     <ThemeProvider value={navigationTheme}>
+      <BackPathTracker />
       <GestureRoot style={styles.layout}>
         {useIsWideLayout() && <Sidebar />}
         <View role="main" style={styles.main}>
