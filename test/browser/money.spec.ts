@@ -2,6 +2,7 @@ import { MAX_AMOUNT_MINOR } from '@libreta/domain';
 import { buildMovement } from '../support/records';
 import { addExpense, chooseOption, getMovementRows } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, getToday, signIn, test } from './support/fixtures';
+import { setFontScale } from './support/page-audit';
 
 async function expectTexts(page, textsByTestId) {
   for (const [testId, text] of Object.entries(textsByTestId)) await expect(page.getByTestId(testId)).toHaveText(text);
@@ -59,6 +60,8 @@ test('charts of billions and negatives respond to hover and touch', async ({ ope
   await expect(donutChart).toHaveText('Expenses75%$ 3B');
   await lineChart.tap({ position: { x: (await lineChart.boundingBox()).width - 5, y: 60 } });
   await expect(page.getByTestId('selected-month-result')).toHaveText('December 2020: +\u2060$ 999,999,999.99');
+  await setFontScale(page, 2);
+  await expect(lineChart.getByText('Jan')).toHaveCSS('font-size', '18px');
 
   await page.getByRole('button', { name: 'Show as a list' }).press('Enter');
   await expect(page.getByTestId('month-result-row')).toHaveCount(12);

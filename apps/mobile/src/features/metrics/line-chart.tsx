@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Circle, G, Line, Polyline, Svg, Text as SvgText } from 'react-native-svg';
-import { FONT_FAMILIES, SPACING, TEXT_VARIANTS, useColors } from '../../ui';
+import { FONT_FAMILIES, SPACING, TEXT_VARIANTS, useColors, useFontScale } from '../../ui';
 import { ChartFrame } from './chart-frame';
 import { computeValueAxis, type Point } from './chart-geometry';
 
+/** Larger labels would leave the line no room on a phone. The lengths below grow by the same factor. */
+const MAX_LABEL_SCALE = 1.5;
 const HEIGHT = 156;
 const PLOT_TOP = 10;
 const PLOT_BOTTOM = HEIGHT - 28;
@@ -22,32 +24,34 @@ interface LineChartProps {
 
 export function LineChart({ series, description, formatTick, selectedIndex, onSelect }: LineChartProps): ReactNode {
   const colors = useColors();
+  const scale = Math.min(useFontScale(), MAX_LABEL_SCALE);
+  const height = HEIGHT * scale;
   const [width, setWidth] = useState(0);
   const values = series.flatMap(({ value }) => value ?? []);
   const { ticks, normalizeValue } = computeValueAxis(values);
-  const plotLeft = Math.max(...ticks.map((tick) => formatTick(tick).length)) * CHARACTER_WIDTH + SPACING.xs;
+  const plotLeft = Math.max(...ticks.map((tick) => formatTick(tick).length)) * CHARACTER_WIDTH * scale + SPACING.xs;
   const columnWidth = (width - plotLeft) / series.length;
-  const labelInterval = Math.ceil(MIN_LABEL_WIDTH / columnWidth);
+  const labelInterval = Math.ceil((MIN_LABEL_WIDTH * scale) / columnWidth);
   const getX = (index: number): number => plotLeft + (index + 0.5) * columnWidth;
-  const getY = (value: number): number => PLOT_BOTTOM - normalizeValue(value) * (PLOT_BOTTOM - PLOT_TOP);
+  const getY = (value: number): number => (PLOT_BOTTOM - normalizeValue(value) * (PLOT_BOTTOM - PLOT_TOP)) * scale;
   const selectPoint = (position: Point | null): void =>
     onSelect(position && Math.max(0, Math.min(values.length - 1, Math.floor((position.x - plotLeft) / columnWidth))));
   const labelProps = {
     fill: colors.textSecondary,
     fontFamily: FONT_FAMILIES.regular,
-    fontSize: TEXT_VARIANTS.caption.fontSize,
+    fontSize: TEXT_VARIANTS.caption.fontSize * scale,
   };
 
   return (
     <ChartFrame
       testID="line-chart"
       description={description}
-      style={{ height: HEIGHT }}
+      style={{ height }}
       onWidthChange={setWidth}
       onPointerChange={selectPoint}
     >
       {columnWidth > 0 && (
-        <Svg width={width + SPACING.sm} height={HEIGHT}>
+        <Svg width={width + SPACING.sm} height={height}>
           {ticks.map((tick) => (
             <G key={tick}>
               <Line
@@ -58,7 +62,7 @@ export function LineChart({ series, description, formatTick, selectedIndex, onSe
                 stroke={tick === 0 ? colors.textTertiary : colors.border}
                 strokeOpacity={tick === 0 ? 0.5 : 1}
               />
-              <SvgText {...labelProps} x={0} y={getY(tick) + 4}>
+              <SvgText {...labelProps} x={0} y={getY(tick) + 4 * scale}>
                 {formatTick(tick)}
               </SvgText>
             </G>
@@ -66,7 +70,7 @@ export function LineChart({ series, description, formatTick, selectedIndex, onSe
           {series.map(
             ({ label }, index) =>
               index % labelInterval === 0 && (
-                <SvgText key={index} {...labelProps} x={getX(index)} y={HEIGHT - 4} textAnchor="middle">
+                <SvgText key={index} {...labelProps} x={getX(index)} y={height - 4 * scale} textAnchor="middle">
                   {label}
                 </SvgText>
               ),
