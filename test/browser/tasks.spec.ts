@@ -76,7 +76,12 @@ test('adding, swiping, undoing and postponing work offline and sync later', asyn
   await expect(quickAddInput).toHaveValue('x'.repeat(121));
   await quickAddInput.clear();
   await page.keyboard.type('Buy yerba\nBuy bread\n');
-  await expect(getTaskRows(page)).toHaveText([/Call AnaOverdue: Yesterday/, /Pay rent/, /^Buy yerba/, /^Buy bread/]);
+  await expect(getTaskRows(page)).toHaveText([
+    /Call AnaOverdue since yesterday/,
+    /Pay rent/,
+    /^Buy yerba/,
+    /^Buy bread/,
+  ]);
 
   await swipeLeft(page, 'Pay rent', 230);
   await expect(getTaskRows(page)).toHaveText([/Call Ana/, /Buy yerba/, /Buy bread/]);

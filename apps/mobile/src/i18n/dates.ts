@@ -29,24 +29,41 @@ export interface DateFormatter {
   formatDate: (date: CalendarDate, pattern: keyof typeof DATE_PATTERNS) => string;
   /** "Today", "Yesterday" or "Tomorrow", or else the date, with its year when that is not the year of `today`. */
   formatDay: (date: CalendarDate, today: CalendarDate, length?: 'short' | 'long') => string;
+  /** Like `formatDay`, within a sentence: "ayer" or "el 10 ene". */
+  formatInlineDay: (date: CalendarDate, today: CalendarDate) => string;
+  /** The title of a single day's view: "Today · Thursday 7", or else the long date. */
+  formatDayTitle: (date: CalendarDate, today: CalendarDate) => string;
 }
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+function isRelativeDay(date: CalendarDate, today: CalendarDate): boolean {
+  return countDaysBetween(today, date) in RELATIVE_DAY_KEYS;
+}
+
 function createDateFormatter(language: Language): DateFormatter {
   const locale = language === 'es' ? es : enUS;
   const formatDate: DateFormatter['formatDate'] = (date, pattern) =>
     format(toLocalDate(date), DATE_PATTERNS[pattern][language], { locale });
+  const formatDay: DateFormatter['formatDay'] = (date, today, length = 'short') => {
+    const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
+    if (relativeDayKey) return translateCommon(relativeDayKey);
+    const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+    if (length === 'long') return capitalizeText(formatDate(date, isSameYear ? 'weekdayDayMonth' : 'full'));
+    return formatDate(date, isSameYear ? 'dayMonth' : 'dayMonthYear');
+  };
   return {
     formatDate,
-    formatDay(date, today, length = 'short') {
-      const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
-      if (relativeDayKey) return translateCommon(relativeDayKey);
-      const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-      if (length === 'long') return capitalizeText(formatDate(date, isSameYear ? 'weekdayDayMonth' : 'full'));
-      return formatDate(date, isSameYear ? 'dayMonth' : 'dayMonthYear');
+    formatDay,
+    formatInlineDay(date, today) {
+      const day = formatDay(date, today);
+      return isRelativeDay(date, today) ? day.toLowerCase() : translateCommon('inlineDate', { date: day });
+    },
+    formatDayTitle(date, today) {
+      const day = formatDay(date, today, 'long');
+      return isRelativeDay(date, today) ? `${day} · ${formatDate(date, 'weekdayDay')}` : day;
     },
   };
 }

@@ -25,7 +25,7 @@ export function MealsScreen(): ReactNode {
       actions={selectedDate !== today && <TextButton label={tCommon('today')} onPress={() => selectDate(today)} />}
     >
       <PeriodStepper
-        title={useDateFormatter().formatDay(selectedDate, today, 'long')}
+        title={useDateFormatter().formatDayTitle(selectedDate, today)}
         previousLabel={t('previousDay')}
         nextLabel={t('nextDay')}
         onStep={(offset) => selectDate(addDaysToDate(selectedDate, offset))}

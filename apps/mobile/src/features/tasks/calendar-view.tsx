@@ -32,7 +32,7 @@ interface CalendarViewProps {
 
 export function CalendarView({ date, onChangeDate, onOpenDay }: CalendarViewProps): ReactNode {
   const t = useTranslate();
-  const { formatDate } = useDateFormatter();
+  const { formatDate, formatDayTitle } = useDateFormatter();
   const today = useToday();
   const query = useTasksByDate({ ...getPeriodRange('month', date), today });
   const stepMonth = (offset: number): void => {
@@ -56,7 +56,7 @@ export function CalendarView({ date, onChangeDate, onOpenDay }: CalendarViewProp
         </Column>
       </Card>
       <DueTasksSection
-        title={t('todayTitle', { day: formatDate(today, 'weekdayDay') })}
+        title={formatDayTitle(today, today)}
         action={{ label: t('seeDay'), onPress: () => onOpenDay(today) }}
       />
     </ScrollView>

@@ -27,7 +27,7 @@ interface DayViewProps {
 
 export function DayView({ date, quickAddField, onChangeDate }: DayViewProps): ReactNode {
   const t = useTranslate();
-  const { formatDate, formatDay } = useDateFormatter();
+  const { formatDayTitle } = useDateFormatter();
   const account = useAccount();
   const today = useToday();
   const isToday = date === today;
@@ -38,7 +38,7 @@ export function DayView({ date, quickAddField, onChangeDate }: DayViewProps): Re
   const header = (
     <>
       <PeriodStepper
-        title={isToday ? t('todayTitle', { day: formatDate(date, 'weekdayDay') }) : formatDay(date, today, 'long')}
+        title={formatDayTitle(date, today)}
         previousLabel={t('previousDay')}
         nextLabel={t('nextDay')}
         onStep={(offset) => onChangeDate(addDaysToDate(date, offset))}

@@ -15,14 +15,14 @@ import type { ListedTask } from './read-tasks';
 import { translate } from './translations';
 
 export async function toggleTaskStatus(replica: Replica, task: ListedTask, today: CalendarDate): Promise<void> {
-  const { formatDay } = getDateFormatter();
+  const { formatInlineDay } = getDateFormatter();
   if (task.status === 'done') {
     await writeRecords(replica, (writer) => reopenTask(writer, task.id));
-    return showToast(translate('reopened', { day: formatDay(task.date, today) }));
+    return showToast(translate('reopened', { day: formatInlineDay(task.date, today) }));
   }
   const nextDate = await writeRecords(replica, (writer) => completeTask(writer, task.id));
   const message = nextDate
-    ? translate('completedWithNext', { day: formatDay(nextDate, today) })
+    ? translate('completedWithNext', { day: formatInlineDay(nextDate, today) })
     : translate('completed');
   showUndoToast(message, () => writeRecords(replica, (writer) => reopenTask(writer, task.id)));
 }
@@ -51,7 +51,7 @@ async function askDeletionScope({ title, repeat, status, isProjected }: ListedTa
     // A projected occurrence has the id of the open task, so skipping it would delete that task instead.
     choices: isProjected
       ? [seriesChoice]
-      : [{ value: 'occurrence', label: translate('deleteOccurrence') }, seriesChoice],
+      : [{ value: 'occurrence', label: translate('deleteOccurrence'), isDestructive: true }, seriesChoice],
   });
 }
 

@@ -55,7 +55,7 @@ interface TaskRowProps {
 export function TaskRow({ task, hasActions, hasDate }: TaskRowProps): ReactNode {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
-  const { formatDay } = useDateFormatter();
+  const { formatDay, formatInlineDay } = useDateFormatter();
   const account = useAccount();
   const today = useToday();
   const isOpen = task.status === 'open';
@@ -75,7 +75,7 @@ export function TaskRow({ task, hasActions, hasDate }: TaskRowProps): ReactNode 
       <>
         {isOverdue && (
           <Text variant="footnote" color="danger">
-            {`${t('overdueSince', { day: formatDay(task.date, today) })} · `}
+            {`${t('overdueSince', { day: formatInlineDay(task.date, today) })} · `}
           </Text>
         )}
         {details.filter(Boolean).join(' · ')}
