@@ -8,7 +8,7 @@ import {
 } from '@libreta/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { formatLabelWithAmount, useCommonTranslate } from '../../i18n';
+import { formatLabelWithAmount } from '../../i18n';
 import { useAccount, useToday } from '../../state';
 import { writeRecords } from '../../sync';
 import {
@@ -33,7 +33,6 @@ type EditedDebtValues = DebtValues & { paidDate: CalendarDate | null };
 
 function DebtForm({ debt }: { debt: Debt }): ReactNode {
   const t = useTranslate();
-  const tCommon = useCommonTranslate();
   const account = useAccount();
   const today = useToday();
   const [payment] = produceDebtMovements(debt);
@@ -54,7 +53,7 @@ function DebtForm({ debt }: { debt: Debt }): ReactNode {
   });
   const fields = getFormFields(form);
   const { amount, currency } = form.values;
-  const submitLabel = formatLabelWithAmount(tCommon('save'), parseAmountOrZero(amount), currency);
+  const submitLabel = formatLabelWithAmount(t('saveDebt'), parseAmountOrZero(amount), currency);
 
   const saveAndToggleStatus = (): void => {
     // Submitting invalid values shows their errors and saves nothing.

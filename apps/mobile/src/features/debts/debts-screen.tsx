@@ -9,6 +9,7 @@ import {
   IconButton,
   PagedList,
   Screen,
+  SPACING,
   TextButton,
   useIsWideLayout,
 } from '../../ui';
@@ -32,7 +33,7 @@ function OpenDebtRow({ debt, onMarkPaid }: { debt: Debt; onMarkPaid: (debt: Debt
     onPress: () => onMarkPaid(debt),
   };
   return useIsWideLayout() ? (
-    <DebtRow debt={debt} trailingControl={<TextButton {...buttonProps} />} />
+    <DebtRow debt={debt} trailingControl={<TextButton {...buttonProps} containerStyle={styles.textButton} />} />
   ) : (
     <DebtRow
       debt={debt}
@@ -72,5 +73,8 @@ export function DebtsScreen(): ReactNode {
   );
 }
 
-// Aligns the title with those of the rows that have a tile.
-const styles = StyleSheet.create({ tileButton: { marginHorizontal: 6 } });
+const styles = StyleSheet.create({
+  textButton: { marginLeft: SPACING.md },
+  // Aligns the title with those of the rows that have a tile.
+  tileButton: { marginHorizontal: 6 },
+});

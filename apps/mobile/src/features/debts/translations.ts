@@ -4,6 +4,7 @@ export const { useTranslate, translate } = defineTranslations('debts', {
   en: {
     title: 'Debts',
     newDebt: 'New debt',
+    saveDebt: 'Save debt',
     editDebt: 'Edit debt',
     emptyTitle: 'No debts yet',
     emptyMessage: 'Note what you owe and what you are owed. A debt changes your balance when you mark it paid.',
@@ -45,6 +46,7 @@ export const { useTranslate, translate } = defineTranslations('debts', {
   es: {
     title: 'Deudas',
     newDebt: 'Nueva deuda',
+    saveDebt: 'Guardar deuda',
     editDebt: 'Editar deuda',
     emptyTitle: 'Todavía no hay deudas',
     emptyMessage: 'Anotá lo que debés y lo que te deben. Una deuda cambia tu saldo cuando la marcás como pagada.',

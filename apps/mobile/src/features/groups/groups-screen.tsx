@@ -62,7 +62,7 @@ function GroupListPane({ query, selectedId }: { query: ServerQuery<GroupSummary[
         renderRow={(group) => <GroupRow group={group} isSelected={group.id === selectedId} />}
         emptyState={
           <EmptyState icon="people-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
-            <Button label={t('createGroup')} onPress={openNewGroup} />
+            <Button label={t('createGroup')} icon="add" onPress={openNewGroup} />
             <Button label={t('joinWithCode')} variant="secondary" onPress={openJoin} />
             <TextButton label={t('importFromSplitwise')} {...getLinkProps('/data/splitwise')} />
           </EmptyState>

@@ -37,7 +37,12 @@ export const Report = memo(function Report({ report, hasHeading }: ReportProps):
             title={t(view.usdArs ? 'emptyTitle' : `emptyTitle${view.currency}`)}
             message={t('emptyMessage')}
           >
-            <Button label={t('addMovement')} variant="secondary" onPress={() => router.push('/movements/new')} />
+            <Button
+              label={t('addMovement')}
+              icon="add"
+              variant="secondary"
+              onPress={() => router.push('/movements/new')}
+            />
           </EmptyState>
         )}
         {monthResults.some(({ resultMinor }) => resultMinor) && <MonthResultsCard report={report} />}

@@ -1,8 +1,9 @@
 import type { CurrencyAmount } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Card } from '../lists/list-group';
 import { AmountText } from './amounts';
-import { Column, Row } from './stack';
+import { Column } from './stack';
 import { Text } from './text';
 
 /** Labelled totals above a list, with one line per currency. A total without `amounts` is not drawn. */
@@ -10,7 +11,7 @@ export function CurrencyTotals({ totals }: { totals: { label: string; amounts: C
   const visibleTotals = totals.filter(({ amounts }) => amounts.length > 0);
   if (visibleTotals.length === 0) return null;
   return (
-    <Row isWrapping gap="md" testID="currency-totals" style={styles.totals}>
+    <Card testID="currency-totals" style={styles.totals}>
       {visibleTotals.map(({ label, amounts }) => (
         <Column key={label} accessible style={styles.total}>
           <Text variant="footnote" color="textSecondary">
@@ -21,8 +22,11 @@ export function CurrencyTotals({ totals }: { totals: { label: string; amounts: C
           ))}
         </Column>
       ))}
-    </Row>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ totals: { alignItems: 'flex-start' }, total: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', flexWrap: 'wrap' },
+  total: { flexGrow: 1, minWidth: '45%' },
+});

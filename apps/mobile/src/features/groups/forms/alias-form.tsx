@@ -1,7 +1,7 @@
 import { membershipSchema, type GroupDetail } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../../state';
-import { FormScreen, Notice, TextField, useForm } from '../../../ui';
+import { FormScreen, Text, TextField, useForm } from '../../../ui';
 import { GroupFormLoader } from '../load-states';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
@@ -24,7 +24,9 @@ function PaymentAliasForm({ group }: { group: GroupDetail }): ReactNode {
         {...form.getFieldProps('paymentAlias')}
         onChange={(text) => form.setValues({ paymentAlias: text.replace(/\s/g, '') })}
       />
-      <Notice message={t('aliasHint')} />
+      <Text variant="footnote" color="textSecondary">
+        {t('aliasHint')}
+      </Text>
     </FormScreen>
   );
 }

@@ -15,7 +15,7 @@ export function ChooseGroupScreen(): ReactNode {
           if (!groups[0]) {
             return (
               <EmptyState icon="people-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
-                <Button label={t('createGroup')} onPress={() => router.replace('/groups/new')} />
+                <Button label={t('createGroup')} icon="add" onPress={() => router.replace('/groups/new')} />
               </EmptyState>
             );
           }

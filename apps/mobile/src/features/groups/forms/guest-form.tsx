@@ -2,7 +2,7 @@ import type { GroupDetail } from '@libreta/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import { useCommonTranslate } from '../../../i18n';
 import { useAccount, useRecordId } from '../../../state';
-import { Button, FormScreen, goBack, Notice, TextField, useForm } from '../../../ui';
+import { Button, FormScreen, goBack, Notice, Text, TextField, useForm } from '../../../ui';
 import { GroupFormLoader } from '../load-states';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
@@ -40,7 +40,13 @@ function GuestForm({ group, addedNames, onAddAnother }: GuestFormProps): ReactNo
       submitLabel={isFinished ? tCommon('done') : undefined}
     >
       <TextField autoFocus autoCapitalize="words" label={tCommon('name')} {...form.getFieldProps('guestName')} />
-      <Notice message={hasAddedGuests ? t('guestsAdded', { names: addedNames.join(', ') }) : t('guestHint')} />
+      {hasAddedGuests ? (
+        <Notice message={t('guestsAdded', { names: addedNames.join(', ') })} />
+      ) : (
+        <Text variant="footnote" color="textSecondary">
+          {t('guestHint')}
+        </Text>
+      )}
       <Button label={t('saveAndAddAnother')} variant="secondary" onPress={() => submitForm(true)} />
     </FormScreen>
   );

@@ -12,7 +12,7 @@ import {
   ListGroup,
   ListRow,
   ModalScreen,
-  Notice,
+  Text,
   TextField,
   useForm,
 } from '../../../ui';
@@ -70,7 +70,9 @@ function MemberForm({ group, member }: { group: GroupDetail; member: GroupMember
             onPress={() => confirmAndDelete('removeMember', memberPath)}
           />
         ) : (
-          <Notice message={translateError({ code: 'member_has_balance' })} />
+          <Text variant="footnote" color="textSecondary">
+            {translateError({ code: 'member_has_balance' })}
+          </Text>
         ))}
     </>
   );

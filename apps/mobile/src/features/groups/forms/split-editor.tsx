@@ -18,6 +18,7 @@ import {
   MIN_TARGET_SIZE,
   Row,
   SegmentedControl,
+  SPACING,
   Text,
   TextButton,
   type FieldProps,
@@ -130,4 +131,6 @@ export function SplitEditor({ group, members, split, value: draft, onChange }: S
   );
 }
 
-const styles = StyleSheet.create({ status: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' } });
+const styles = StyleSheet.create({
+  status: { minHeight: MIN_TARGET_SIZE, alignContent: 'center', marginRight: -SPACING.sm },
+});

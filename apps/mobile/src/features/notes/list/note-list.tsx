@@ -51,7 +51,7 @@ export function NoteList({ selectedNoteId, onOpenNote, onCreateNote }: NoteListP
       title={t(filter.folderId ? 'emptyFolderTitle' : 'emptyTitle')}
       message={t('emptyMessage')}
     >
-      <Button label={t('writeNote')} onPress={onCreateNote} />
+      <Button label={t('writeNote')} icon="add" onPress={onCreateNote} />
     </EmptyState>
   );
 
