@@ -45,7 +45,7 @@ const useStyles = defineStyles((colors) => ({
     flexShrink: 1,
     borderRadius: RADII.sheet,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.surfaceSelected,
     backgroundColor: colors.background,
     overflow: 'hidden',
   },

@@ -96,7 +96,7 @@ const useStyles = defineStyles((colors) => ({
     width: '100%',
     borderRadius: RADII.sheet,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.surfaceSelected,
     backgroundColor: colors.background,
     overflow: 'hidden',
   },
