@@ -1,6 +1,6 @@
 import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
 import { getChromiumOptions } from '../../test/support/chromium';
-import { startThrowawayServer } from '../../test/support/server-process';
+import { startTemporaryServer } from '../../test/support/server-process';
 
 // Renders the README's pictures of the demo user from `dev/dist`. Run it from the repository root.
 const OUTPUT_DIRECTORY = 'docs/images';
@@ -8,7 +8,7 @@ const PHONE_VIEWPORT = { width: 390, height: 844 };
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 const ANIMATION_TIMEOUT_MS = 1_500;
 
-const server = await startThrowawayServer('dev/server/start-preview.ts');
+const server = await startTemporaryServer('dev/server/start-preview.ts');
 const browser = await chromium.launch(getChromiumOptions());
 
 async function signInDemoUser(viewport: BrowserContextOptions['viewport']): Promise<Page> {

@@ -3,13 +3,13 @@ import { addDaysToDate, DEFAULT_TIME_ZONE, getDateInTimeZone, splitIntoChunks } 
 import { afterAll, expect, it } from 'vitest';
 import { signInApiUser } from '../support/api-user';
 import { buildMovement, buildNote, buildRule, buildWalk } from '../support/records';
-import { startThrowawayServer } from '../support/server-process';
+import { startTemporaryServer } from '../support/server-process';
 import { buildGroupImport } from './support/valid-requests';
 
 const MEGABYTE = 1024 * 1024;
 
 // A request that exhausts the heap ends the process, which fails its test.
-const server = await startThrowawayServer('dev/server/start-api.ts', { NODE_OPTIONS: '--max-old-space-size=256' });
+const server = await startTemporaryServer('dev/server/start-api.ts', { NODE_OPTIONS: '--max-old-space-size=256' });
 afterAll(server.stopServer);
 
 const signIn = () => signInApiUser((path, init) => fetch(server.url + path, init));

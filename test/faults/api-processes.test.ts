@@ -7,12 +7,12 @@ import { createApiGroup } from '../support/groups';
 import { buildCategory, buildMovement, buildTask } from '../support/records';
 import { startServerProcess } from '../support/server-process';
 import { createTestDevice } from '../support/test-device';
-import { createThrowawayDatabase } from '../support/throwaway-database';
+import { createTemporaryDatabase } from '../support/temporary-database';
 
 const LINK_REQUEST = { code: 'c', codeVerifier: 'v', redirectUri: 'r' };
 const OTHER_CONNECTIONS = 'pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()';
 
-const { databaseUrl, dropDatabase } = await createThrowawayDatabase();
+const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
 const startApi = () =>
   startServerProcess('dev/server/start-api.ts', { DATABASE_URL: databaseUrl, LOG_LEVEL: 'silent' });
 // The last two tests each end one of the processes.

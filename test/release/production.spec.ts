@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { startLoopbackGoogle } from '../support/loopback-google';
-import { REPOSITORY_DIRECTORY, startThrowawayServer } from '../support/server-process';
+import { REPOSITORY_DIRECTORY, startTemporaryServer } from '../support/server-process';
 import { addExpense, pressDialogButton } from '../browser/support/actions';
 import { expect, test } from '../browser/support/fixtures';
 
@@ -34,7 +34,7 @@ test("the production build signs in and links the calendar through Google's popu
   page,
 }) => {
   const google = await startLoopbackGoogle();
-  const server = await startThrowawayServer(SERVER_ENTRY, google.environment);
+  const server = await startTemporaryServer(SERVER_ENTRY, google.environment);
   try {
     const testLoginResponse = await page.request.post(`${server.url}/auth/google`, { data: { idToken: 'dev:Ana' } });
     expect(testLoginResponse.status()).toBe(401);

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
-import { createThrowawayDatabase } from './throwaway-database';
+import { createTemporaryDatabase } from './temporary-database';
 
 export const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../..');
 
@@ -30,8 +30,8 @@ export async function startServerProcess(entryPath: string, environment: Record<
 }
 
 /** Like `startServerProcess`, on a new database that `stopServer` drops. */
-export async function startThrowawayServer(entryPath: string, environment: Record<string, string> = {}) {
-  const { databaseUrl, dropDatabase } = await createThrowawayDatabase();
+export async function startTemporaryServer(entryPath: string, environment: Record<string, string> = {}) {
+  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
   const server = await startServerProcess(entryPath, { ...environment, DATABASE_URL: databaseUrl }).catch(
     async (error) => {
       await dropDatabase();

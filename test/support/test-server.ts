@@ -7,7 +7,7 @@ import { runOnce } from 'graphile-worker';
 import { afterAll } from 'vitest';
 import { createFakeDependencies } from '../../dev/server/fake-dependencies';
 import { signInApiUser } from './api-user';
-import { createThrowawayDatabase } from './throwaway-database';
+import { createTemporaryDatabase } from './temporary-database';
 
 export const TEST_START_MS = Date.parse('2027-03-15T15:00:00.000Z');
 
@@ -16,7 +16,7 @@ export const TEST_START_MS = Date.parse('2027-03-15T15:00:00.000Z');
  * Call it at the top level of the file. Tests move time through `clock.nowMs`.
  */
 export async function createTestServer(overrides = {}) {
-  const { databaseUrl, dropDatabase } = await createThrowawayDatabase();
+  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
   const clock = { nowMs: TEST_START_MS };
   const logger = createLogger('error');
   const database = openDatabase(databaseUrl, logger);

@@ -9,7 +9,7 @@ import { SERVER_DIRECTORY } from '@libreta/server/server-directory';
 import { selectRecords } from '@libreta/server/sync/entity-tables';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { expect, it, onTestFinished } from 'vitest';
-import { createThrowawayDatabase } from '../support/throwaway-database';
+import { createTemporaryDatabase } from '../support/temporary-database';
 
 async function applyFirstMigration(database) {
   const migrationsFolder = mkdtempSync(path.join(tmpdir(), 'libreta-migrations-'));
@@ -22,7 +22,7 @@ async function applyFirstMigration(database) {
 }
 
 it('keeps the records of the first schema when two processes migrate it at once', async () => {
-  const { databaseUrl, dropDatabase } = await createThrowawayDatabase();
+  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
   const logger = createLogger('error');
   const database = openDatabase(databaseUrl, logger);
   onTestFinished(() => database.$client.end().then(dropDatabase));
