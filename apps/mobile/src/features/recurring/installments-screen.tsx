@@ -102,6 +102,7 @@ export function InstallmentsScreen(): ReactNode {
         renderRow={(plan) => <PlanRow plan={plan} />}
         getSectionKey={getRuleStatus}
         formatSectionTitle={(status) => t(status === 'active' ? 'activePlans' : 'endedPlans')}
+        sectionTitleSize="large"
         header={months.length > 0 && <RemainingInstallments months={months} />}
         emptyState={
           <EmptyState icon="card-outline" title={t('noPlansTitle')} message={t('noPlansMessage')}>

@@ -47,6 +47,7 @@ export function RecurringScreen(): ReactNode {
         renderRow={(rule) => <ListedRuleRow rule={rule} />}
         getSectionKey={getRuleStatus}
         formatSectionTitle={(status) => t(status === 'active' ? 'activeRules' : 'endedRules')}
+        sectionTitleSize="large"
         header={upcomingPostings.length > 0 && <UpcomingTotals postings={upcomingPostings} />}
         emptyState={
           <EmptyState icon="repeat-outline" title={t('emptyTitle')} message={t('emptyMessage')}>

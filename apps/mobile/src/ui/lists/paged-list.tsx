@@ -13,6 +13,11 @@ import { Separator } from './list-group';
 /** FlashList's default draws the first screen two rows at a time, with a layout pass after each pair. */
 const INITIAL_DRAW_OPTIONS = { initialDrawBatchSize: 16 };
 
+const SECTION_TITLE_PROPS = {
+  small: { variant: 'secondary', weight: 'semibold', color: 'textSecondary' },
+  large: { variant: 'heading' },
+} as const;
+
 interface ListEntry<Item> {
   item: Item;
   isHeader: boolean;
@@ -26,6 +31,8 @@ interface PagedListProps<Item> {
   /** Consecutive items with the same key form one group. It must be a stable function. */
   getSectionKey?: (item: Item) => string;
   formatSectionTitle?: (sectionKey: string) => string;
+  /** `large` matches a `Section` in `header`. */
+  sectionTitleSize?: keyof typeof SECTION_TITLE_PROPS;
   /** Scrolls with the rows. */
   header?: ReactNode;
   emptyState: ReactElement;
@@ -48,6 +55,7 @@ export function PagedList<Item extends { id: string }>({
   renderRow,
   getSectionKey,
   formatSectionTitle = String,
+  sectionTitleSize = 'small',
   header,
   emptyState,
   scrollOffsetRef,
@@ -63,13 +71,7 @@ export function PagedList<Item extends { id: string }>({
       getItemType={({ isHeader }) => (isHeader ? 'header' : 'row')}
       renderItem={({ item: { item, isHeader, isFirst, isLast } }) =>
         isHeader ? (
-          <Text
-            variant="secondary"
-            weight="semibold"
-            color="textSecondary"
-            headingLevel={2}
-            style={styles.sectionTitle}
-          >
+          <Text {...SECTION_TITLE_PROPS[sectionTitleSize]} headingLevel={2} style={styles.sectionTitle}>
             {formatSectionTitle(getSectionKey?.(item) ?? '')}
           </Text>
         ) : (
