@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { defineStyles, Icon, MIN_TARGET_SIZE, RADII, SPACING, Text, Touchable } from '../../ui';
+import { CHIP_STYLE, defineStyles, Icon, Text, Touchable } from '../../ui';
 import { useTranslate } from './translations';
 
 /** Opens the choice of transfers from the Dashboard's lime header. */
@@ -17,13 +17,5 @@ export function TransferMenuButton(): ReactNode {
 }
 
 const useStyles = defineStyles((colors) => ({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.headerControl,
-  },
+  button: { ...CHIP_STYLE, backgroundColor: colors.headerControl },
 }));

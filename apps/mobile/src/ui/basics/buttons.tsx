@@ -110,6 +110,15 @@ export function Chip({ label, icon, trailingIcon, isActive, ...props }: ChipProp
 
 const centeredRow = { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' } as const;
 
+export const CHIP_STYLE = {
+  ...centeredRow,
+  gap: 6,
+  minWidth: MIN_TARGET_SIZE,
+  minHeight: MIN_TARGET_SIZE,
+  paddingHorizontal: SPACING.lg,
+  borderRadius: RADII.pill,
+} as const;
+
 const styles = StyleSheet.create({
   button: {
     ...centeredRow,
@@ -126,14 +135,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.tile,
   },
-  chip: {
-    ...centeredRow,
-    gap: 6,
-    minWidth: MIN_TARGET_SIZE,
-    minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.pill,
-  },
+  chip: { ...CHIP_STYLE, paddingHorizontal: SPACING.md },
   bounded: { maxWidth: '100%' },
   label: { flexShrink: 1, textAlign: 'center' },
 });

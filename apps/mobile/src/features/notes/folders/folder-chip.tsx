@@ -1,16 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { formatNumber } from '../../../i18n';
-import {
-  ColorSchemeContext,
-  defineStyles,
-  Icon,
-  MIN_TARGET_SIZE,
-  RADII,
-  resolveRecordColor,
-  SPACING,
-  Text,
-  Touchable,
-} from '../../../ui';
+import { ColorSchemeContext, CHIP_STYLE, defineStyles, Icon, resolveRecordColor, Text, Touchable } from '../../../ui';
 import { useTranslate } from '../translations';
 
 interface FolderChipProps {
@@ -64,15 +54,7 @@ export function FolderChip({ name, color, noteCount, isSelected, onPress }: Fold
 
 const useStyles = defineStyles((colors) => ({
   container: { maxWidth: '100%' },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
-  },
+  chip: { ...CHIP_STYLE, backgroundColor: colors.surface },
   selectedChip: { backgroundColor: colors.textPrimary },
   name: { flexShrink: 1 },
 }));
