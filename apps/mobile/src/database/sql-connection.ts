@@ -22,9 +22,6 @@ export interface SqliteDriver {
   deleteDatabase(databaseName: string): Promise<void>;
 }
 
-/** Opening this database starts the engine without creating a file. */
-export const IN_MEMORY_DATABASE_NAME = ':memory:';
-
 export function getDatabaseName(userId: string): string {
   return `libreta-${userId}.db`;
 }

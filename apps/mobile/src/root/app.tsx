@@ -1,12 +1,11 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { IN_MEMORY_DATABASE_NAME } from '../database/sql-connection';
 import { SignInScreen, useSession } from '../features/auth';
 import type { AppServices } from '../state/services';
 import { ErrorNotice } from '../ui/feedback/notice';
 import { useAreFontsReady } from '../ui/theme/fonts';
 import { AppearanceProvider } from './appearance-provider';
-import type { SignedInApp } from './signed-in-app';
+import type * as SignedInBundle from './signed-in-app';
 import { StartupScreen } from './startup-screen';
 
 void SplashScreen.preventAutoHideAsync();
@@ -15,7 +14,7 @@ void SplashScreen.preventAutoHideAsync();
 const PRELOAD_DELAY_MS = 200;
 
 interface LoadState {
-  Component?: typeof SignedInApp;
+  bundle?: typeof SignedInBundle;
   error?: unknown;
 }
 
@@ -33,7 +32,7 @@ function useSignedInApp(hasSession: boolean): LoadState & { retryLoad: () => voi
   useEffect(() => {
     const loadBundle = (): void =>
       void import('./signed-in-app').then(
-        (bundle) => setState({ Component: bundle.SignedInApp }),
+        (bundle) => setState({ bundle }),
         (error: Error) => setState({ error: hasSession && classifyLoadError(error) }),
       );
     const timer = setTimeout(loadBundle, hasSession ? 0 : PRELOAD_DELAY_MS);
@@ -50,25 +49,24 @@ interface AppProps {
 
 function SessionGate({ services, signInFooter }: AppProps): ReactNode {
   const { session, hasExpired, signIn, endSession } = useSession(services);
-  const { Component, error, retryLoad } = useSignedInApp(Boolean(session));
+  const { bundle, error, retryLoad } = useSignedInApp(Boolean(session));
   const areFontsReady = useAreFontsReady();
-  const isAwaitingSignIn = session === null && Boolean(Component);
   const [hasShownSignIn, setHasShownSignIn] = useState(false);
   if (session === null && !hasShownSignIn) setHasShownSignIn(true);
 
   useEffect(() => {
     // SQLite starts while the user signs in. The signed-in app reports any failure to open it.
-    if (isAwaitingSignIn) services.sqliteStorage.openConnection(IN_MEMORY_DATABASE_NAME).catch(() => undefined);
-  }, [services, isAwaitingSignIn]);
+    if (session === null) bundle?.warmUpDatabase(services.sqliteStorage).catch(() => undefined);
+  }, [services, session, bundle]);
   useEffect(() => {
     if (areFontsReady && session !== undefined) SplashScreen.hide();
   }, [areFontsReady, session]);
 
   if (!areFontsReady || session === undefined) return null;
   if (!session) return <SignInScreen hasExpired={hasExpired} onSignIn={signIn} footer={signInFooter} />;
-  if (Component)
+  if (bundle)
     return (
-      <Component
+      <bundle.SignedInApp
         key={session.token}
         services={services}
         session={session}

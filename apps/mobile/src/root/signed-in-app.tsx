@@ -8,6 +8,8 @@ import type { AccountOptions } from '../state/open-account';
 import { preloadIconFont } from '../ui/basics/icon';
 import { AccountProvider } from './account-provider';
 
+export { warmUpDatabase } from './warm-up-database';
+
 preloadIconFont();
 
 const routeModules = require.context('../../app', true, /\.tsx?$/);
