@@ -30,13 +30,20 @@ export async function searchGroupCache(replica: Replica, searchText: string): Pr
   const terms = listMoneySearchTerms(searchText);
   const groups = (await readCachedResponse<{ groups: GroupSummary[] }>(replica, '/groups'))?.groups ?? [];
   const matches: CachedMatches = { groups, matchingGroups: [], matchingExpenses: [], isPartial: false };
-  for (const group of groups) {
-    const detail = await readCachedResponse<GroupDetail>(replica, `/groups/${group.id}`);
+  const cachedGroups = await Promise.all(
+    groups.map((group) =>
+      Promise.all([
+        group,
+        readCachedResponse<GroupDetail>(replica, `/groups/${group.id}`),
+        readCachedResponse<GroupPage<'entries', GroupEntry>>(replica, `/groups/${group.id}/entries`),
+      ]),
+    ),
+  );
+  for (const [group, detail, page] of cachedGroups) {
     const otherMembers = detail?.members.filter(({ id }) => id !== detail.membership.memberId) ?? [];
     const names = [group, ...otherMembers].map(({ name }) => name);
     if (matchesTerms(terms, names.join(' '))) matches.matchingGroups.push(group);
 
-    const page = await readCachedResponse<GroupPage<'entries', GroupEntry>>(replica, `/groups/${group.id}/entries`);
     matches.isPartial ||= page?.nextCursor !== null;
     for (const { id, kind, description, amountMinor, date } of page?.entries ?? []) {
       if (kind !== 'expense' || !matchesTerms(terms, description, amountMinor)) continue;
