@@ -51,3 +51,4 @@ export * from './theme/record-color';
 export * from './theme/theme';
 export * from './theme/tokens';
 export * from './use-debounced-value';
+export * from './use-first-result';

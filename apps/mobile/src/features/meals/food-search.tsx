@@ -1,5 +1,5 @@
-import { MAX_FOOD_QUERY_LENGTH, type Meal, type MealEntry } from '@libreta/domain';
-import { useState, type ReactNode } from 'react';
+import { MAX_FOOD_QUERY_LENGTH, type Meal } from '@libreta/domain';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTranslate, useLanguage } from '../../i18n';
 import {
@@ -14,6 +14,7 @@ import {
   SearchField,
   Text,
   useDebouncedValue,
+  useFirstResult,
   useHasCenteredDialogs,
   type FieldProps,
 } from '../../ui';
@@ -57,13 +58,10 @@ function SearchResults({ searchText, ...actions }: FoodListProps): ReactNode {
 
 function RecentFoods({ searchText, ...actions }: FoodListProps): ReactNode {
   const t = useTranslate();
-  const { data, error, isFetching, refetch } = useRecentFoods();
+  const query = useRecentFoods();
   // Read once, because logging a food would move its row to the top, away from the finger.
-  const [recentEntries, setRecentEntries] = useState<MealEntry[]>();
-  if (!recentEntries) {
-    if (data && !isFetching) setRecentEntries(data);
-    return <ErrorNotice error={error} onRetry={refetch} />;
-  }
+  const recentEntries = useFirstResult(query);
+  if (!recentEntries) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   const maxCount = searchText ? MAX_MATCHING_RECENT_COUNT : MAX_RECENT_COUNT;
   return (
     <ServingList

@@ -5,6 +5,7 @@ import {
   listSampleIndexes,
   MAX_PREVIEW_POINT_COUNT,
   sampleRoute,
+  splitIntoChunks,
   type ActiveWalk,
   type LocationFix,
   type WalkPoint,
@@ -65,8 +66,8 @@ export async function applyFixes(transaction: Transaction, fixes: readonly Locat
     }
     walk = step.walk;
   }
-  for (let index = 0; index < rows.length; index += MAX_INSERT_ROW_COUNT) {
-    await transaction.insert(activeWalkPoints).values(rows.slice(index, index + MAX_INSERT_ROW_COUNT));
+  for (const chunk of splitIntoChunks(rows, MAX_INSERT_ROW_COUNT)) {
+    await transaction.insert(activeWalkPoints).values(chunk);
   }
   await transaction.update(activeWalk).set(walk);
   return walk.interval !== null;

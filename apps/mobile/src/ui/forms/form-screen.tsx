@@ -1,10 +1,11 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
 import { Button } from '../basics/buttons';
 import { MissingState } from '../feedback/empty-state';
 import { ErrorNotice } from '../feedback/notice';
 import { QueryView, useIsLoadingSlow, type LoadState } from '../feedback/query-view';
 import { useFontScale } from '../theme/font-scale';
+import { useFirstResult } from '../use-first-result';
 import { ModalScreen } from './modal-screen';
 import { useDiscardConfirmation } from './use-discard-confirmation';
 import { InvalidInputContext, SubmitContext, type FormStatus } from './use-form';
@@ -51,10 +52,9 @@ interface FormLoaderProps<Data> {
 
 /** Loads what a form edits, once: a later change or deletion by another device never takes the draft away. */
 export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
-  const [loadedData, setLoadedData] = useState<Data | null>(null);
+  const loadedData = useFirstResult(query);
   const isLoadingSlow = useIsLoadingSlow(!loadedData);
   if (loadedData) return children(loadedData);
-  if (query.data && !query.isFetching) setLoadedData(query.data);
   // An empty dialog would flash before the form.
   if (!isLoadingSlow) return null;
   return (
