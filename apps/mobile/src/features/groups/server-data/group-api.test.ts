@@ -1,7 +1,10 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { createNodeSqliteStorage } from '../../../../../../test/support/node-sqlite-storage';
+import { openLocalDatabase } from '../../../database';
 import { createAccountStore } from '../../../state/store';
 import { createApiClient } from '../../../sync';
 import { groupPagesEndpoint, refreshGroups } from './group-api';
+import { readCachedResponse } from './response-cache';
 
 it('repeats a stalled request once a refresh has outdated it, and not before', async () => {
   vi.useFakeTimers();
@@ -17,4 +20,25 @@ it('repeats a stalled request once a refresh has outdated it, and not before', a
   refreshGroups();
   await vi.advanceTimersByTimeAsync(1_000);
   expect((await resultPromise).data.pages).toEqual([{ spentMinor: 100 }]);
+});
+
+it('evicts a group that a current list lacks, but not one that was joined while the list was pending', async () => {
+  let resolveList;
+  const request = vi
+    .fn(async (_method, path) => (path === '/groups' ? { groups: [] } : { id: 'joined' }))
+    .mockImplementationOnce(() => new Promise((resolve) => (resolveList = resolve)));
+  const database = await openLocalDatabase(await createNodeSqliteStorage().openConnection('test.db'), 'test.db');
+  const store = createAccountStore({ api: { request }, database }, {});
+  const fetchPath = (path) =>
+    store.dispatch(groupPagesEndpoint.initiate({ path, isCached: true }, { forceRefetch: true }));
+
+  const listPromise = fetchPath('/groups');
+  await fetchPath('/groups/joined');
+  refreshGroups();
+  resolveList({ groups: [] });
+  await listPromise;
+  expect(await readCachedResponse({ database }, '/groups/joined')).toEqual({ id: 'joined' });
+
+  await fetchPath('/groups');
+  expect(await readCachedResponse({ database }, '/groups/joined')).toBeNull();
 });

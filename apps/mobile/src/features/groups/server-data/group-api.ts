@@ -1,8 +1,8 @@
-import type { CodedError } from '@libreta/domain';
+import type { CodedError, GroupSummary } from '@libreta/domain';
 import { createLocalChannel } from '../../../platform/local-channel';
 import type { Account } from '../../../state';
 import { serverQueryApi } from '../../../state/queries';
-import { fetchAndCache } from './response-cache';
+import { evictOtherGroups, fetchAndCache } from './response-cache';
 
 /** How long a request that a refresh has outdated may still take. */
 const OUTDATED_REQUEST_TIMEOUT_MS = 1_000;
@@ -16,6 +16,7 @@ interface PagesRequest {
 
 interface PageBody {
   nextCursor?: string | null;
+  groups?: GroupSummary[];
 }
 
 export const groupRefreshChannel = createLocalChannel<null>();
@@ -35,8 +36,14 @@ async function fetchPage(account: Account, request: PagesRequest, cursor?: strin
     timer ??= setTimeout(() => controller.abort(), OUTDATED_REQUEST_TIMEOUT_MS);
   });
   try {
-    if (isCached && !cursor) return await fetchAndCache<PageBody>(account, path, signal);
-    return await account.api.request<PageBody>('GET', path, { query: { ...query, cursor }, signal });
+    if (!isCached || cursor) {
+      return await account.api.request<PageBody>('GET', path, { query: { ...query, cursor }, signal });
+    }
+    const body = await fetchAndCache<PageBody>(account, path, signal);
+    const isOutdated = timer !== undefined;
+    // After a failure the next list evicts them.
+    if (body.groups && !isOutdated) await evictOtherGroups(account, body.groups).catch(() => undefined);
+    return body;
   } catch (error) {
     if (!signal.aborted) throw error;
     return fetchPage(account, request, cursor);

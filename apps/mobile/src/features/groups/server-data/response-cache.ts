@@ -20,26 +20,25 @@ export async function fetchAndCache<Body>(client: SyncClient, path: string, sign
   return body;
 }
 
-async function evictOtherGroups({ database }: SyncClient, groups: readonly GroupSummary[]): Promise<void> {
+/** `groups` must be current: a list that predates a join would evict the group that was just joined. */
+export function evictOtherGroups({ database }: Replica, groups: readonly GroupSummary[]): Promise<void> {
   const groupIds = new Set<unknown>(groups.map(({ id }) => id));
-  const rows = await database.reader
-    .select({ key: localValues.key })
-    .from(localValues)
-    .where(like(localValues.key, '/groups/%'));
-  const staleKeys = rows.map(({ key }) => key).filter((key) => !groupIds.has(key.split('/')[2]));
-  if (staleKeys.length === 0) return;
-  await database.runTransaction(async (transaction) => {
-    await transaction.delete(localValues).where(inArray(localValues.key, staleKeys));
+  return database.runTransaction(async (transaction) => {
+    const rows = await transaction
+      .select({ key: localValues.key })
+      .from(localValues)
+      .where(like(localValues.key, '/groups/%'));
+    const staleKeys = rows.map(({ key }) => key).filter((key) => !groupIds.has(key.split('/')[2]));
+    if (staleKeys.length > 0) await transaction.delete(localValues).where(inArray(localValues.key, staleKeys));
   });
 }
 
-/** Makes the cache hold exactly `groups`, so that one that was never opened on this device is readable offline too. */
+/** Caches each of `groups`, so that one that was never opened on this device is readable offline too. */
 export async function refreshGroupCache(
   client: SyncClient,
   groups: readonly GroupSummary[],
   signal: AbortSignal,
 ): Promise<void> {
-  await evictOtherGroups(client, groups);
   for (const { id, revision } of groups) {
     const revisionKey = `/groups/${id}/revision`;
     if ((await readCachedResponse(client, revisionKey)) === revision) continue;
