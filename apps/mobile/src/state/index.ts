@@ -11,3 +11,4 @@ export {
 } from './queries';
 export * from './record-query';
 export { useConnectionState, useHasCompletedPull, usePreferences, useToday } from './store';
+export { defineUnsharedQuery } from './unshared-query';

@@ -3,13 +3,14 @@ import type { SkipToken } from '@reduxjs/toolkit/query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ENTITY_TABLES, findLiveRecord } from '../database';
-import { defineQuery, type QueryResult } from './queries';
+import type { QueryResult } from './queries';
+import { defineUnsharedQuery } from './unshared-query';
 
 /** Returns the hook that reads one record of `entity` by id; its data is null for an absent or deleted record. */
 export function defineRecordQuery<Name extends EntityName>(
   entity: Name,
 ): (id: string | SkipToken) => QueryResult<EntityRecord<Name> | null> {
-  return defineQuery(`${entity}.record`, [ENTITY_TABLES[entity]], ({ database }, id: string) =>
+  return defineUnsharedQuery(`${entity}.record`, [ENTITY_TABLES[entity]], ({ database }, id: string) =>
     findLiveRecord(database.reader, entity, id),
   );
 }

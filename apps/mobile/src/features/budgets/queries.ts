@@ -1,6 +1,6 @@
 import { getPeriodRange, sumBudgetExpenses, type BudgetScope, type CalendarDate, type Currency } from '@libreta/domain';
 import { budgets, categories, listMonthlySums, movements } from '../../database';
-import { defineQuery, defineRecordQuery } from '../../state';
+import { defineQuery, defineRecordQuery, defineUnsharedQuery } from '../../state';
 import { listBudgets, suggestBudgetScope } from './read-budgets';
 
 export const useStoredBudget = defineRecordQuery('budgets');
@@ -9,7 +9,7 @@ export const useBudgets = defineQuery('budgets', [budgets, movements, categories
   listBudgets(database.reader, date),
 );
 
-export const useSuggestedScope = defineQuery(
+export const useSuggestedScope = defineUnsharedQuery(
   'suggestedBudgetScope',
   [budgets, categories],
   ({ database }, currency: Currency) => suggestBudgetScope(database.reader, currency),

@@ -1,6 +1,6 @@
 import { addDaysToDate, type CalendarDate, type DateRange, type FoodsResponse, type Language } from '@libreta/domain';
 import { mealEntries } from '../../database';
-import { defineQuery, defineRecordQuery, defineServerQuery } from '../../state';
+import { defineQuery, defineRecordQuery, defineServerQuery, defineUnsharedQuery } from '../../state';
 import { getStoredPortions, listDayEntries, listRecentFoods, sumKcalByDate } from './read-meals';
 
 const SEARCH_TIMEOUT_MS = 3_000;
@@ -17,7 +17,7 @@ export const useKcalByDate = defineQuery('kcalByDate', [mealEntries], ({ databas
   sumKcalByDate(database.reader, range),
 );
 
-export const useRecentFoods = defineQuery('recentFoods', [mealEntries], ({ database }) =>
+export const useRecentFoods = defineUnsharedQuery('recentFoods', [mealEntries], ({ database }) =>
   listRecentFoods(database.reader),
 );
 

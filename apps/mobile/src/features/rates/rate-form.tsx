@@ -5,7 +5,7 @@ import { useDateFormatter } from '../../i18n';
 import { useAccount, useToday } from '../../state';
 import { AmountInput, Button, FormLoader, FormScreen, ListGroup, ListRow, Text, useForm } from '../../ui';
 import { formatRate } from './format-rate';
-import { useRates } from './queries';
+import { useEditedRates } from './queries';
 import { saveOwnRate, type Rates } from './stored-rates';
 import { useTranslate } from './translations';
 
@@ -59,7 +59,7 @@ function RateForm({ rates }: { rates: Rates }): ReactNode {
 
 export function RateScreen(): ReactNode {
   return (
-    <FormLoader title={useTranslate()('title')} query={useRates()}>
+    <FormLoader title={useTranslate()('title')} query={useEditedRates()}>
       {(rates) => <RateForm rates={rates} />}
     </FormLoader>
   );
