@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
+import { json } from 'node:stream/consumers';
 import { addDaysToDate, DEFAULT_TIME_ZONE, getDateInTimeZone, splitIntoChunks } from '@libreta/domain';
 import { afterAll, expect, it } from 'vitest';
 import { signInApiUser } from '../support/api-user';
@@ -56,10 +59,26 @@ it('accepts weekly rules that start twenty years back, and serves another user m
 it.each([
   ['too_many_records', () => repeatItem(buildMovement(), 5_001)],
   ['too_many_records', () => repeatItem({}, 2_700_000)],
-  ['body_too_large', () => ['a'.repeat(8 * MEGABYTE)]],
 ])('refuses a whole push with %s', async (code, buildMovements) => {
   const body = { deviceId: 'phone', changes: { movements: buildMovements() } };
   expect(await (await signIn()).sendRequest('POST', '/sync/push', body)).toMatchObject({ status: 413, body: { code } });
+});
+
+// The server closes the connection with its answer, so a client that is still writing may get EPIPE instead.
+it('refuses a push of over 8 MB before its body arrives', async () => {
+  const headers = {
+    ...(await signIn()).headers,
+    'content-type': 'application/json',
+    'content-length': 8 * MEGABYTE + 1,
+  };
+  const request = http.request(`${server.url}/sync/push`, { method: 'POST', headers });
+  request.flushHeaders();
+  const [response] = await once(request, 'response');
+  expect({ status: response.statusCode, body: await json(response) }).toMatchObject({
+    status: 413,
+    body: { code: 'body_too_large' },
+  });
+  request.destroy();
 });
 
 it('refuses a small push that would load or return many large stored records', async () => {
