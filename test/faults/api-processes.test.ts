@@ -91,6 +91,19 @@ describe('two API processes', () => {
     expect(await pollPromise).toEqual({ hasRecordChanges: false, groupsVersion: groupsVersion + 1 });
   });
 
+  it('keeps a client waiting after a late notification of a write that its cursor covers', async () => {
+    const [user, otherUser] = [await signIn(firstApi), await signIn(firstApi)];
+    const [pollPromise] = await startLongPolls(secondApi, user);
+    const [otherPollPromise] = await startLongPolls(secondApi, otherUser);
+    await connection.query("select pg_notify('user_changes', $1)", [user.id]);
+    // Notifications arrive in commit order, so the answer to `otherUser` follows the delivery of the one above.
+    await otherUser.seedRecords({ movements: [buildMovement()] });
+    await otherPollPromise;
+
+    await user.seedRecords({ movements: [buildMovement()] });
+    expect(await pollPromise).toEqual({ hasRecordChanges: true, groupsVersion: 0 });
+  });
+
   it('serves other users while more writes of one user wait than there are connections', async () => {
     const user = await signIn(firstApi);
     const sessions = [user, await signIn(secondApi, user.name)];
@@ -150,14 +163,12 @@ describe('faults during a push', () => {
     await waitUntil(async () => (await fetch(`${secondApi.url}/health`)).status === 503);
 
     await runStatement(`alter database ${connection.database} allow_connections true`);
-    expect(await pollPromise).toMatchObject({ hasRecordChanges: false });
     const listenerCountQuery = `select count(*) from ${OTHER_CONNECTIONS} and query = 'listen user_changes'`;
     await waitUntil(async () => (await queryNumber(listenerCountQuery)) === 2);
     expect(await countPushedRecords(user)).toEqual([0, 0]);
 
-    const [nextPollPromise] = await startLongPolls(secondApi, user);
     await device.runSync();
-    expect(await nextPollPromise).toMatchObject({ hasRecordChanges: true });
+    expect(await pollPromise).toMatchObject({ hasRecordChanges: true });
     expect(await countPushedRecords(user)).toEqual([1, 1]);
 
     await user.seedRecords({ tasks: [buildTask({ syncCalendar: true })] });

@@ -20,23 +20,29 @@ export async function registerEventsRoute(server: FastifyInstance, context: Serv
 
   server.get<EventsRoute>('/sync/events', async ({ userId, query }, reply): Promise<SyncEventsResponse> => {
     const since = parseCursor(query.since);
-    const readEvents = async (): Promise<SyncEventsResponse> => {
-      const { lastSyncedAt, groupsVersion } = await readChangeState(context.database, userId);
-      return { hasRecordChanges: lastSyncedAt > since, groupsVersion };
-    };
-
-    // The subscription precedes the first read, so that no change falls between them.
+    let isExpired = false;
     let endWait = (): void => undefined;
-    const waitPromise = new Promise<void>((resolve) => (endWait = resolve));
-    const unsubscribe = listener.subscribe(userId, endWait);
-    const timer = setTimeout(endWait, listener.isStopped ? 0 : LONG_POLL_TIMEOUT_MS);
-    reply.raw.once('close', endWait);
+    const expirePoll = (): void => {
+      isExpired = true;
+      endWait();
+    };
+    const unsubscribe = listener.subscribe(userId, () => endWait());
+    const timer = setTimeout(expirePoll, LONG_POLL_TIMEOUT_MS);
+    reply.raw.once('close', expirePoll);
     try {
-      const events = await readEvents();
-      const hasGroupChanges = Number(query.groupsVersion ?? events.groupsVersion) !== events.groupsVersion;
-      if (events.hasRecordChanges || hasGroupChanges) return events;
-      await waitPromise;
-      return reply.raw.destroyed ? events : await readEvents();
+      let knownGroupsVersion: number | undefined;
+      // A notification can belong to a write that `since` covers, so each one is checked against the stored state.
+      for (;;) {
+        // The promise precedes the read, so that no notification falls between them.
+        const waitPromise = new Promise<void>((resolve) => (endWait = resolve));
+        const { lastSyncedAt, groupsVersion } = await readChangeState(context.database, userId);
+        const events = { hasRecordChanges: lastSyncedAt > since, groupsVersion };
+        knownGroupsVersion ??= Number(query.groupsVersion ?? groupsVersion);
+        const hasChanges = events.hasRecordChanges || groupsVersion !== knownGroupsVersion;
+        if (hasChanges || isExpired || listener.isStopped) return events;
+        await waitPromise;
+        if (reply.raw.destroyed) return events;
+      }
     } finally {
       unsubscribe();
       clearTimeout(timer);
