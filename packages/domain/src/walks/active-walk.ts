@@ -1,5 +1,5 @@
 import { MAX_WALK_POINT_COUNT } from '../limits';
-import { filterFix, type LocationFix, type TrackState } from './track-filter';
+import { filterFix, MAX_POINT_COUNT_PER_FIX, type LocationFix, type TrackState } from './track-filter';
 import type { WalkPoint } from './walk';
 
 /** A longer time without any fix, as when the app stays closed, counts as a pause. */
@@ -8,8 +8,6 @@ const SIGNAL_TIMEOUT_MS = 30_000;
 /** A position this coarse comes from an approximate-location grant or from the network alone. */
 const APPROXIMATE_ACCURACY_M = 500;
 const MIN_PACE_DISTANCE_M = 50;
-/** A fix that starts a segment adds its anchor too. */
-const MAX_POINT_COUNT_PER_FIX = 2;
 
 /** The time from a start or resume to the next pause. */
 interface RecordingInterval {

@@ -107,6 +107,24 @@ it('loses no distance to a wait at each corner', () => {
   expect(Math.abs(computeTrackDistance(fixes) - 310.5)).toBeLessThan(8);
 });
 
+it('keeps the corners of a walk so slow that the receiver seems stationary', () => {
+  const fixes = buildFixes(1_000, { stepMs: 2_000 }).map((fix, index) => {
+    const stairIndex = Math.floor(index / 80);
+    const northStepCount = 40 * stairIndex + Math.min(index % 80, 40);
+    return { ...fix, ...offsetCoordinates(0.7 * northStepCount, 0.7 * (index - northStepCount)) };
+  });
+  expect(Math.abs(computeTrackDistance(fixes) - 700)).toBeLessThan(70);
+});
+
+it('adds none of the drift of a long rest when the walk goes on', () => {
+  const rest = buildFixes(1_200, { stepMs: 1_000 }).map((fix, index) => ({
+    ...fix,
+    ...offsetCoordinates(0, 20 * Math.sin((Math.PI * index) / 200)),
+  }));
+  const walk = buildFixes(100, { startMs: 1_201_000, stepM: 1.5, stepMs: 1_000 });
+  expect(Math.abs(computeTrackDistance([...rest, ...walk]) - 150)).toBeLessThan(8);
+});
+
 it('counts laps of a small yard after a rest when the receiver reports a walking speed', () => {
   const laps = buildFixes(120, { startMs: 61_000, stepMs: 1_000 }).map((fix, index) => ({
     ...fix,

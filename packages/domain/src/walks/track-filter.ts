@@ -26,6 +26,9 @@ const MIN_STATIONARY_FIX_COUNT = 5;
 const MIN_STATIONARY_DISPLACEMENT_M = 30;
 /** The reported speed comes from the Doppler shift, which does not drift with the position. */
 const MIN_MOVING_SPEED_M_PER_S = 0.8;
+const MAX_PENDING_FIX_COUNT = 6;
+/** A fix adds the pending fixes too, and the anchor when it starts a segment. */
+export const MAX_POINT_COUNT_PER_FIX = MAX_PENDING_FIX_COUNT + 2;
 
 /** A run of consecutive fixes above walking speed. */
 interface Jump {
@@ -46,6 +49,8 @@ export interface TrackState {
   isAfterRide: boolean;
   /** The fixes since the track last gained distance. Absent while there are none. */
   idleRun?: { startedAtMs: number; fixCount: number };
+  /** The steps away from `anchorFix` that count only if the track goes on to the minimum displacement. */
+  pendingFixes?: LocationFix[];
   jump: Jump | null;
 }
 
@@ -83,28 +88,49 @@ function isStationary({ idleRun, previousFix }: TrackState, { speedMPerS = 0 }: 
   );
 }
 
+function getMinStepM(from: LocationFix, to: LocationFix): number {
+  return Math.max(MIN_DISPLACEMENT_M, from.accuracyM, to.accuracyM);
+}
+
 function getMinDisplacementM(state: TrackState, fix: LocationFix): number {
   if (state.isAfterRide) return MIN_DISPLACEMENT_AFTER_RIDE_M;
   if (isStationary(state, fix)) return MIN_STATIONARY_DISPLACEMENT_M;
-  return Math.max(MIN_DISPLACEMENT_M, state.anchorFix.accuracyM, fix.accuracyM);
+  return getMinStepM(state.anchorFix, fix);
+}
+
+/** Drift comes back toward the anchor, which discards the steps that led farther than `displacementM` from it. */
+function listPendingFixes({ anchorFix, pendingFixes = [] }: TrackState, displacementM: number): LocationFix[] {
+  return pendingFixes.filter((fix) => computeDistanceM(anchorFix, fix) < displacementM);
+}
+
+function extendIdleRun(state: TrackState, pendingFixes: LocationFix[], fix: LocationFix): TrackState {
+  const { anchorFix, idleRun = { startedAtMs: anchorFix.t, fixCount: 0 } } = state;
+  const lastFix = pendingFixes.at(-1) ?? anchorFix;
+  const isStep = computeDistanceM(lastFix, fix) >= getMinStepM(lastFix, fix);
+  return {
+    ...state,
+    previousFix: fix,
+    idleRun: { ...idleRun, fixCount: idleRun.fixCount + 1 },
+    pendingFixes: isStep && pendingFixes.length < MAX_PENDING_FIX_COUNT ? [...pendingFixes, fix] : pendingFixes,
+    jump: null,
+  };
 }
 
 function extendSegment(state: TrackState, fix: LocationFix): TrackStep {
-  const { anchorFix, isAnchorRecorded, idleRun = { startedAtMs: anchorFix.t, fixCount: 0 } } = state;
+  const { anchorFix, isAnchorRecorded } = state;
   const displacementM = computeDistanceM(anchorFix, fix);
-  if (displacementM < getMinDisplacementM(state, fix)) {
-    return createEmptyStep({
-      ...state,
-      previousFix: fix,
-      idleRun: { ...idleRun, fixCount: idleRun.fixCount + 1 },
-      jump: null,
-    });
-  }
+  const pendingFixes = listPendingFixes(state, displacementM);
+  if (displacementM < getMinDisplacementM(state, fix)) return createEmptyStep(extendIdleRun(state, pendingFixes, fix));
+
   const startPoints = isAnchorRecorded ? [] : [{ ...toWalkPoint(anchorFix), isSegmentStart: true }];
+  const addedFixes = [...pendingFixes, fix];
   return {
     state: { ...startSegment(fix), isAnchorRecorded: true },
-    addedDistanceM: displacementM,
-    addedPoints: [...startPoints, toWalkPoint(fix)],
+    addedDistanceM: addedFixes.reduce(
+      (totalM, addedFix, index) => totalM + computeDistanceM(addedFixes[index - 1] ?? anchorFix, addedFix),
+      0,
+    ),
+    addedPoints: [...startPoints, ...addedFixes.map(toWalkPoint)],
   };
 }
 
