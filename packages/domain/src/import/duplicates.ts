@@ -1,6 +1,6 @@
 import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
 import { CURRENCIES, type Currency } from '../money/currency';
-import type { Movement, MovementType } from '../money/movement';
+import { MOVEMENT_TYPES, type Movement } from '../money/movement';
 import { computeMoneyTotals, MOVEMENT_EFFECTS } from '../money/movement-effects';
 import { normalizeSearchText } from '../text';
 import { visitIncrementally, type IncrementalTask } from './incremental-task';
@@ -13,6 +13,8 @@ export interface RowMatch {
   row: StatementRow;
   /** The id of the stored movement that equals the row, or else the id under which the row is imported. */
   id: string;
+  /** The ids that the row has if it was imported under another reading, as an exchange without its dollars. */
+  alternativeIds: string[];
 }
 
 export type StoredMovement = MovementContent & Pick<Movement, 'id' | 'importId'>;
@@ -29,14 +31,18 @@ function computeRowFingerprint(row: StatementRow): string {
   return computeFingerprint({ ...row, type: row.type === 'balance_increase' ? 'income' : 'expense' });
 }
 
-/** A side is stored as an adjustment, and an exchange that was imported without its dollars as its pesos alone. */
+/**
+ * A side is stored as an adjustment. An exchange that was imported without its dollars is stored as its pesos alone,
+ * with the type and the currency that the file gave to a single amount.
+ */
 function listAlternativeFingerprints(row: StatementRow): string[] {
   if (row.isTransferSide) return [computeFingerprint(row)];
   if (row.counterAmountMinor === null || row.sourceId) return [];
-  const arsSide = { ...row, currency: 'ARS', amountMinor: row.counterAmountMinor, counterAmountMinor: null } as const;
-  const types: MovementType[] =
-    MOVEMENT_EFFECTS[row.type].counterBalance > 0 ? ['income', 'balance_increase'] : ['expense', 'balance_decrease'];
-  return types.map((type) => computeFingerprint({ ...arsSide, type }));
+  const counterSide = { ...row, amountMinor: row.counterAmountMinor, counterAmountMinor: null };
+  return MOVEMENT_TYPES.filter((type) => {
+    const { balance, counterBalance } = MOVEMENT_EFFECTS[type];
+    return balance === MOVEMENT_EFFECTS[row.type].counterBalance && counterBalance === 0;
+  }).flatMap((type) => CURRENCIES.map((currency) => computeFingerprint({ ...counterSide, type, currency })));
 }
 
 /** Identifies what `content` does to the balance in `currency`, which is all that one side of a transfer states. */
@@ -57,7 +63,7 @@ function appendId(idsByKey: Map<string, string[]>, key: string, id: string): voi
 /**
  * Pairs each stored movement with at most one row of equal content, so that two identical rows stay two. Any other
  * row gets an id derived from its content and its occurrence index. That id is the same on every device and survives
- * edits, so a row is a duplicate exactly when a live movement has its id.
+ * edits, so a row is a duplicate exactly when a live movement has its id or one of its alternative ids.
  */
 export function* matchRows(
   rows: readonly StatementRow[],
@@ -81,7 +87,7 @@ export function* matchRows(
 
   // In order of certainty: equal id and content, equal content, equal id.
   yield* visitIncrementally(rows, (row) => {
-    const match = { row, id: '', fingerprint: computeRowFingerprint(row) };
+    const match = { row, id: '', alternativeIds: [], fingerprint: computeRowFingerprint(row) };
     matches.push(match);
     if (unpairedFingerprints.get(row.sourceId) === match.fingerprint) pairMovement(match, row.sourceId);
   });
@@ -106,13 +112,20 @@ export function* matchRows(
   });
 
   const occurrenceCounts = new Map<string, number>();
-  yield* visitIncrementally(matches, (match) => {
-    while (!match.id) {
-      const occurrenceIndex = occurrenceCounts.get(match.fingerprint) ?? 0;
-      occurrenceCounts.set(match.fingerprint, occurrenceIndex + 1);
-      const id = createUuidV5(`${occurrenceIndex}|${match.fingerprint}`, IMPORT_NAMESPACE);
-      if (!pairedIds.has(id)) match.id = id;
+  const deriveNextId = (fingerprint: string): string => {
+    for (;;) {
+      const occurrenceIndex = occurrenceCounts.get(fingerprint) ?? 0;
+      occurrenceCounts.set(fingerprint, occurrenceIndex + 1);
+      const id = createUuidV5(`${occurrenceIndex}|${fingerprint}`, IMPORT_NAMESPACE);
+      if (!pairedIds.has(id)) return id;
     }
+  };
+  const unpairedMatches = matches.filter(({ id }) => !id);
+  yield* visitIncrementally(unpairedMatches, (match) => {
+    match.id = deriveNextId(match.fingerprint);
+  });
+  yield* visitIncrementally(unpairedMatches, (match) => {
+    match.alternativeIds = listAlternativeFingerprints(match.row).map(deriveNextId);
   });
   return matches;
 }

@@ -112,6 +112,26 @@ describe('duplicates', () => {
     expect(await importFile(device, EXCHANGE_CSV)).toBe(0);
   });
 
+  it.each([{ note: 'Dólares' }, { amountMinor: 1 }, { date: '2020-01-01' }, { type: 'saving' }])(
+    'recognizes trades and transfers that were imported as one amount, after the edit %j',
+    async (changedFields) => {
+      const device = await createDevice();
+      // The ids that an earlier release derived; it read the last row's pesos as a saving in dollars.
+      const linesById = {
+        '9476815b-ae16-51c0-84f2-be61e41bc528': '15/01/2027;Compra de dólares;-290.000;200',
+        '160921e3-acc4-5a31-a6ad-8eadf2e1b556': '15/01/2027;Compra de dólares;-290.000;200',
+        '7506089d-8a8b-5ebb-82dd-2104048da5ad': '16/01/2027;Venta de dólares;145.000;-100',
+        'd18c4301-66e5-55e9-8721-27b5d7e8664f': '17/01/2027;Transferencia a cuenta propia;-5.000;',
+        '80ebc3e9-3c56-5a0e-a663-12387b222e72': '18/01/2027;Compra de dólares;-290.000;200',
+      };
+      for (const id of Object.keys(linesById)) {
+        await device.saveRecord('movements', buildMovement({ id, date: '2027-01-15', ...changedFields }));
+      }
+      const csv = [EXCHANGE_CSV, ...Object.values(linesById)].join('\n');
+      expect([await importFile(device, csv), await importFile(device, csv)]).toEqual([1, 0]);
+    },
+  );
+
   it('converges when two offline devices import the same file', async () => {
     const user = await testServer.signIn();
     const devices = [await createDevice(user), await createDevice(user)];

@@ -18,7 +18,10 @@ export function commitImport(replica: Replica, plan: ImportPlan, onProgress?: Pr
   return writeRecords(replica, async (writer) => {
     const nowMs = Date.parse(writer.now);
     // Another tab or device may have imported the same rows since the plan was made.
-    const liveIds = await findLiveMovementIds(writer.transaction, newMovements);
+    const liveIds = await findLiveMovementIds(
+      writer.transaction,
+      newMovements.map(({ id }) => id),
+    );
     const addedMovements = newMovements.filter(({ id }) => !liveIds.has(id));
     const saveChunk = (chunk: PlannedMovement[]): Promise<unknown> => {
       const inputs = chunk.map((movement) => {

@@ -56,8 +56,9 @@ export async function planImport(
   onProgress?.(0.8);
   const redatedIds = await findLiveMovementIds(
     reader,
-    matches.filter(({ id }) => !comparableMovements.has(id)),
+    matches.flatMap(({ id, alternativeIds }) => [id, ...alternativeIds]).filter((id) => !comparableMovements.has(id)),
   );
+  const isStored = (id: string): boolean => comparableMovements.has(id) || redatedIds.has(id);
   onProgress?.(0.9);
 
   const suggestCategory = await runInTimeSlices(
@@ -70,8 +71,8 @@ export async function planImport(
   const totals = new Map<string, MovementAmount>();
   let duplicateCount = 0;
   let cardPaymentCount = 0;
-  const planningTask = visitIncrementally(matches, ({ row, id }) => {
-    const isDuplicate = comparableMovements.has(id) || redatedIds.has(id);
+  const planningTask = visitIncrementally(matches, ({ row, id, alternativeIds }) => {
+    const isDuplicate = isStored(id) || alternativeIds.some(isStored);
     if (isDuplicate) duplicateCount++;
     if (isDuplicate && !includesDuplicates) return;
     if (row.isCardPayment) cardPaymentCount++;

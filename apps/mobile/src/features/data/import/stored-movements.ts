@@ -20,14 +20,13 @@ const COMPARED_FIELDS = [
 
 type ComparableMovement = StoredMovement & { createdAt: string };
 
-export async function findLiveMovementIds(reader: Reader, candidates: readonly { id: string }[]): Promise<Set<string>> {
+export async function findLiveMovementIds(reader: Reader, candidateIds: readonly string[]): Promise<Set<string>> {
   const liveIds = new Set<string>();
   const addLiveIds = async (ids: string[]): Promise<void> => {
     const isLiveCandidate = and(isAnyOf(movements.id, ids), isLive(movements));
     for (const { id } of await reader.select({ id: movements.id }).from(movements).where(isLiveCandidate))
       liveIds.add(id);
   };
-  const candidateIds = candidates.map(({ id }) => id);
   await processInChunks(candidateIds, addLiveIds, { chunkSize: PAGE_SIZE });
   return liveIds;
 }
