@@ -1,14 +1,10 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { REPOSITORY_DIRECTORY } from '../support/server-process';
 import { addExpense } from './support/actions';
-import { expect, signIn, test } from './support/fixtures';
+import { expect, signIn } from './support/fixtures';
+import { test } from './support/release-proxy';
 
-const SERVICE_WORKER_PATH = path.join(REPOSITORY_DIRECTORY, 'dev/dist/service-worker.js');
+const SERVICE_WORKER_PATH = '/service-worker.js';
 
 test.use({ serviceWorkers: 'allow' });
-// One test rewrites the service worker that the other installs.
-test.describe.configure({ mode: 'default' });
 
 test.beforeEach(async ({ page, user }) => {
   await page.addInitScript(`{
@@ -36,23 +32,28 @@ test('the app asks for persistent storage, reloads offline and keeps what was sa
   await expect(page.getByRole('textbox', { name: 'Note text' })).toHaveText('yerba');
 });
 
-test('an update waits for the user and leaves the draft of another tab alone', async ({ page, context }) => {
+test('an update waits for the user and leaves the draft of another tab alone', async ({
+  page,
+  context,
+  scriptOverrides,
+}) => {
   const draftTab = await context.newPage();
   await draftTab.goto('/movements/new');
   await draftTab.getByLabel('Amount', { exact: true }).fill('77');
 
   // The later release lacks this release's SQLite worker, which `draftTab` loads when `page` stops hosting SQLite.
-  const originalScript = readFileSync(SERVICE_WORKER_PATH, 'utf8');
-  writeFileSync(SERVICE_WORKER_PATH, originalScript.replace(/\{url:"[^"]*\/worker-\w+\.js",revision:null\},?/, ''));
-  try {
-    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await expect(page.getByRole('button', { name: 'Update' })).toBeVisible();
-    await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
-    await context.setOffline(true);
-    await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name: 'Update' }).click()]);
-    await draftTab.getByRole('button', { name: /^Save expense/ }).click();
-    await expect(page.getByTestId('balance')).toHaveText('−$ 77');
-  } finally {
-    writeFileSync(SERVICE_WORKER_PATH, originalScript);
-  }
+  const originalScript = await (await page.request.get(SERVICE_WORKER_PATH)).text();
+  scriptOverrides.set(
+    SERVICE_WORKER_PATH,
+    originalScript.replace(/\{url:"[^"]*\/worker-\w+\.js",revision:null\},?/, ''),
+  );
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await expect(page.getByRole('button', { name: 'Update' })).toBeVisible();
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await context.setOffline(true);
+  // An API request at the moment of the switch must not postpone it.
+  await draftTab.evaluate(() => void setInterval(() => fetch('/sync/pull').catch(() => undefined), 25));
+  await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name: 'Update' }).click()]);
+  await draftTab.getByRole('button', { name: /^Save expense/ }).click();
+  await expect(page.getByTestId('balance')).toHaveText('−$ 77');
 });

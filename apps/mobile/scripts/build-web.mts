@@ -9,7 +9,7 @@ import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expo-command.mjs';
 
 // Builds the Expo project in the working directory, `apps/mobile` or `dev`, into its `dist` directory.
 const OUTPUT_DIRECTORY = 'dist';
-const RETAINED_FILES_SCRIPT_NAME = 'retained-files-worker.js';
+const LISTENERS_SCRIPT_NAME = 'service-worker-listeners.js';
 
 /** Metro moves what two on-demand bundles share into a common one, which the sign-in screen has to download. */
 const MAX_COMMON_BUNDLE_BYTES = 50_000;
@@ -50,8 +50,8 @@ await Promise.all(
 );
 
 await build({
-  entryPoints: [path.join(import.meta.dirname, '../src/platform/retained-files-worker.ts')],
-  outfile: path.join(OUTPUT_DIRECTORY, RETAINED_FILES_SCRIPT_NAME),
+  entryPoints: [path.join(import.meta.dirname, '../src/platform/service-worker/main.ts')],
+  outfile: path.join(OUTPUT_DIRECTORY, LISTENERS_SCRIPT_NAME),
   bundle: true,
   minify: true,
 });
@@ -60,8 +60,8 @@ const { warnings } = await generateSW({
   globDirectory: OUTPUT_DIRECTORY,
   globPatterns: ['**/*.{html,js,css,wasm,ttf,png,ico,webmanifest}'],
   // Replaces the default, which would skip the fonts and SQLite under `assets/…node_modules`.
-  globIgnores: ['auth/**', RETAINED_FILES_SCRIPT_NAME],
-  importScripts: [RETAINED_FILES_SCRIPT_NAME],
+  globIgnores: ['auth/**', LISTENERS_SCRIPT_NAME],
+  importScripts: [LISTENERS_SCRIPT_NAME],
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   navigateFallback: '/index.html',

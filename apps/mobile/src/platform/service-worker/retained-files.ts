@@ -1,18 +1,6 @@
-// Part of the service worker. When one tab updates, Workbox deletes the previous release's files, and the server no
-// longer has them. The other tabs still load some on demand: without SQLite's worker, none of the tabs can save.
-
-interface ServiceWorkerEvent {
-  request: Request;
-  waitUntil(promise: Promise<unknown>): void;
-  respondWith(response: Promise<Response>): void;
-}
-
-/** TypeScript's `WebWorker` library, which declares this scope, conflicts with the app's `DOM` library. */
-const workerScope = self as unknown as {
-  registration: ServiceWorkerRegistration;
-  clients: { matchAll(options: { includeUncontrolled: boolean }): Promise<{ id: string }[]> };
-  addEventListener(type: 'install' | 'activate' | 'fetch', listener: (event: ServiceWorkerEvent) => void): void;
-};
+// When one tab updates, Workbox deletes the previous release's files, and the server no longer has them. The other
+// tabs still load some on demand: without SQLite's worker, none of the tabs can save.
+import { workerScope } from './worker-scope';
 
 const CACHE_NAME = 'libreta.retained-files';
 /** The cache key of the ids of the tabs that were open at the last activation. */

@@ -1,0 +1,3 @@
+// The script that Workbox's generated service worker imports.
+import './api-bypass';
+import './retained-files';
