@@ -63,6 +63,25 @@ test('a statement is previewed, corrected, imported once and undone', async ({ p
   await expect.poll(() => listLiveNotes(user)).toEqual([]);
 });
 
+test('a card statement replaces the payment that the user confirms, until it is undone', async ({ page, user }) => {
+  const paymentNotes = ['Pago Amex', 'Pago Visa'];
+  await user.seedRecords({ movements: paymentNotes.map((note) => buildMovement({ note, date: '2026-12-05' })) });
+  await signIn(page, user, '/data/import');
+  await chooseFile(page, 'Choose a file', buildCsvFile('visa.csv', 'Fecha;Descripción;Importe\n25/11/2026;Coto;1400'));
+  await activateWithKeyboard(page.getByRole('radio', { name: 'Expenses' }));
+  await expect(page.getByRole('switch', { name: 'Pago Visa' })).not.toBeChecked();
+  await expect(page.getByRole('button', { name: 'Answer above to import' })).toBeDisabled();
+  await activateWithKeyboard(page.getByRole('switch', { name: 'Pago Visa' }));
+  await expect(page.getByTestId('import-summary')).toContainText('1 card payment is deleted from your account');
+  await pressButton(page, 'Import 1 movement');
+  await expect.poll(() => listLiveNotes(user)).toEqual(['Coto', 'Pago Amex']);
+
+  await pressButton(page, 'Undo: 1 movement');
+  await expect(page.getByRole('dialog')).toContainText('The card payment that it replaced counts as an expense again.');
+  await pressDialogButton(page, 'Undo this import?', 'Undo');
+  await expect.poll(() => listLiveNotes(user)).toEqual(paymentNotes);
+});
+
 test('a filtered XLSX export and a backup open in another account', async ({ page, user, openDevice }) => {
   await user.seedRecords({
     movements: [buildMovement({ note: '=1+1' }), buildMovement({ type: 'income', note: 'Salary' })],

@@ -1,5 +1,6 @@
 export * from './adjacent-tables';
 export { AMOUNT_ROLES } from './amount-columns';
+export * from './card-payments';
 export * from './category-assignment';
 export * from './category-suggestions';
 export type { ColumnRole } from './column-roles';

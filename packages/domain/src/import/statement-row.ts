@@ -7,7 +7,7 @@ import type { ColumnRole } from './column-roles';
 import { findNamedCurrency, parseCurrencyCell } from './currency-labels';
 import type { StatementFormat } from './statement-format';
 import { isBlankRow, parseTextCell } from './table';
-import { findTransferKind } from './transfer-notes';
+import { findTransferKind, isCardCredit } from './transfer-notes';
 import { isPurchaseLabel, isResultTypeLabel, parseTypeCell } from './type-cell';
 
 export type MovementContent = Pick<
@@ -45,7 +45,6 @@ const MAX_CATEGORY_NAME_LENGTH = 30;
 const FAILED_STATUS = /rechaz|anulad|cancel|fallid|expir|rejected|declined|failed|void/i;
 const BALANCE_NOTE =
   /^(?:saldo (?:anterior|inicial|final|actual|al \d.*)|(?:sub ?)?total(?:es)?(?: (?:del? |a pagar|general|consumos|gastos|ingresos).*)?|initial_available_balance):?$/i;
-const CARD_PAYMENT_NOTE = /^su pago\b/i;
 const REVERSED_TYPES: Partial<Record<MovementType, MovementType>> = { expense: 'income', saving: 'withdrawal' };
 const TRANSFER_SIDE_TYPES: Partial<Record<MovementType, MovementType>> = {
   expense: 'balance_decrease',
@@ -136,7 +135,8 @@ function readRowAmount(cells: string[], note: string, format: StatementFormat): 
 
   const type = statedType ?? inferType(role, signedMinor, format);
   if (!statedType && (note ? [note] : cells).some((cell) => BALANCE_NOTE.test(cell))) return 'balance_row';
-  if (signedMinor < 0 && type === 'income' && CARD_PAYMENT_NOTE.test(note)) return 'card_payment';
+  const isCredit = type === 'income' && (signedMinor < 0 || !isResultTypeLabel(typeCell));
+  if (isCredit && isCardCredit(note, signedMinor)) return 'card_payment';
   if (signedMinor < 0 && statedType && parseTypeCell(typeCell) === 'income') return 'sign_conflict';
   return type ? { type, amountMinor, currency, counterAmountMinor: null } : 'type_unknown';
 }

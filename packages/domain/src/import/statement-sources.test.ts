@@ -67,9 +67,18 @@ describe('bank statements', () => {
   it('does not count paying the card as an income', () => {
     const text = `Fecha;Descripción;Importe $;Importe U$S
       13/01/2027;SU PAGO EN PESOS;-5.000,00; => card_payment
+      13/01/2027;Pago recibido;-5.000,00; => card_payment
+      13/01/2027;Pago de tarjeta;;-3,00 => card_payment
       14/01/2027;DEVOLUCION COTO;-10,00; => income ARS 10 DEVOLUCION COTO
       15/01/2027;SPOTIFY;;3,00 => expense USD 3 SPOTIFY`;
     assertRows(text, { positiveType: 'expense', currency: 'USD' });
+  });
+
+  it('tells the payment in a card’s column of credits from an income', () => {
+    assertRows(`Fecha;Descripción;Débitos;Créditos
+      13/01/2027;SU PAGO EN PESOS;;5000 => card_payment
+      14/01/2027;Su pago factura 12;;20 => income ARS 20 Su pago factura 12
+      15/01/2027;Pago recibido;;30 => income ARS 30 Pago recibido`);
   });
 
   it('counts neither side of an exchange or of a transfer between own accounts in the result', () => {

@@ -42,3 +42,15 @@ export function findTransferKind(text: string): TransferKind | undefined {
   if (OWN_ACCOUNT_LABEL.test(label)) return 'own_account';
   return CARD_PAYMENT_LABEL.test(label) ? 'card_payment' : undefined;
 }
+
+/**
+ * Whether a credit is the payment that a card's own statement lists. A negative credit stands among positive purchases;
+ * a positive one may be a bank account's income, so it needs the card issuers' exact words.
+ */
+export function isCardCredit(note: string, signedMinor: number): boolean {
+  if (signedMinor > 0) return /^su pago(?: en (?:pesos|d[oó]lares|usd|u\$s)\b|$)/i.test(note);
+  return (
+    /^(?:(?:gracias por )?su pago|pago (?:recibido|en (?:pesos|d[oó]lares|usd|u\$s)))\b/i.test(note) ||
+    findTransferKind(note) === 'card_payment'
+  );
+}

@@ -10,6 +10,7 @@ import { OperationStatus } from '../operation-status';
 import { ExpandableSection } from '../expandable-section';
 import { useOperation } from '../use-operation';
 import { undoImport } from './mutations';
+import { listReplacedPayments } from './replaced-payments';
 import { useTranslate } from './translations';
 
 const useImports = defineQuery('imports', [movements], async ({ database }) => {
@@ -40,8 +41,15 @@ export function ImportHistory({ onUndo }: { onUndo: () => void }): ReactNode {
 
   const confirmAndUndo = (importId: string, movementCount: number): void =>
     operation.startOperation('undo', async (onProgress) => {
-      const question = { title: t('undoTitle'), message: t('undoMessage', { count: movementCount }) };
-      if (!(await confirmDestructiveAction({ ...question, confirmLabel: undoLabel }))) return;
+      const payments = await listReplacedPayments(account.database.reader);
+      const paymentCount = payments.filter(({ statementImportId }) => statementImportId === importId).length;
+      const message = [
+        t('undoMessage', { count: movementCount }),
+        paymentCount > 0 && t('restoredPayments', { count: paymentCount }),
+      ]
+        .filter(Boolean)
+        .join(' ');
+      if (!(await confirmDestructiveAction({ title: t('undoTitle'), message, confirmLabel: undoLabel }))) return;
       await undoImport(account, importId, onProgress);
       playHaptic('success');
       onUndo();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { DateOrderQuestion, Question } from '../questions';
+import { CardPaymentQuestions } from './card-payment-questions';
 import type { ImportOptions, ImportPlan } from './plan-import';
 import { useTranslate } from './translations';
 
@@ -18,7 +19,7 @@ export function hasOpenQuestion(plan: ImportPlan, options: ImportOptions): boole
   return (
     (plan.ambiguousDate !== null && !options.dateOrder) ||
     (isSignAmbiguous(plan) && !options.positiveType) ||
-    (plan.cardPaymentCount > 0 && options.omitsCardPayments === undefined)
+    plan.cardPayments.payments.some(({ isOmitted }) => isOmitted === undefined)
   );
 }
 
@@ -40,17 +41,11 @@ export function ImportQuestions({ plan, options, onChange }: ImportOptionsProps 
           onChange={(positiveType) => onChange({ positiveType })}
         />
       )}
-      {plan.cardPaymentCount > 0 && (
-        <Question
-          label={t('cardQuestion')}
-          options={[
-            { value: true, label: t('omitCardPayments') },
-            { value: false, label: t('importCardPayments') },
-          ]}
-          value={options.omitsCardPayments}
-          onChange={(omitsCardPayments) => onChange({ omitsCardPayments })}
-        />
-      )}
+      <CardPaymentQuestions
+        {...plan.cardPayments}
+        isOmittedByPaymentId={options.isOmittedByPaymentId}
+        onChange={(isOmittedByPaymentId) => onChange({ isOmittedByPaymentId })}
+      />
     </>
   );
 }

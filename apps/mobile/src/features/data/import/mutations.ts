@@ -1,13 +1,38 @@
 import { RECORD_COLORS } from '@libreta/domain';
 import { getImportedCategoryId } from '@libreta/domain/import';
 import { and, eq, gt } from 'drizzle-orm';
-import { budgets, categories, isLive, movements, movementTotals, selectRecords, type Reader } from '../../../database';
-import { writeRecords, type Replica } from '../../../sync';
+import {
+  budgets,
+  categories,
+  findLiveRecord,
+  isLive,
+  movements,
+  movementTotals,
+  selectRecords,
+  type Reader,
+} from '../../../database';
+import { writeRecords, type RecordWriter, type Replica } from '../../../sync';
 import { processInChunks, type ProgressListener } from '../event-loop';
 import type { ImportPlan, PlannedMovement } from './plan-import';
+import { replacePayment, undoReplacements } from './replaced-payments';
 import { findLiveMovementIds } from './stored-movements';
 
 const CATEGORY_COLORS = Object.values(RECORD_COLORS);
+const PAYMENT_FIELDS = ['date', 'type', 'currency', 'amountMinor', 'note'] as const;
+
+/** A payment that another tab or device has added, changed or deleted since the plan was made stays as it is. */
+async function replaceCardPayments(writer: RecordWriter, { importId, cardPayments }: ImportPlan): Promise<void> {
+  for (const { statement, isOmitted, ...payment } of cardPayments.payments) {
+    if (!statement || !isOmitted) continue;
+    const storedPayment = await findLiveRecord(writer.transaction, 'movements', payment.id);
+    if (cardPayments.origin === 'file') {
+      if (!storedPayment)
+        await replacePayment(writer, { ...payment, importId, createdAt: writer.now }, statement.importId);
+    } else if (storedPayment && PAYMENT_FIELDS.every((field) => storedPayment[field] === payment[field])) {
+      await replacePayment(writer, storedPayment, statement.importId);
+    }
+  }
+}
 
 /** Writes `plan` in one transaction and returns the number of movements added. */
 export function commitImport(replica: Replica, plan: ImportPlan, onProgress?: ProgressListener): Promise<number> {
@@ -23,6 +48,7 @@ export function commitImport(replica: Replica, plan: ImportPlan, onProgress?: Pr
       newMovements.map(({ id }) => id),
     );
     const addedMovements = newMovements.filter(({ id }) => !liveIds.has(id));
+    if (addedMovements.length === 0) return 0;
     const saveChunk = (chunk: PlannedMovement[]): Promise<unknown> => {
       const inputs = chunk.map((movement) => {
         // A millisecond per row keeps the file's order within a day.
@@ -37,7 +63,8 @@ export function commitImport(replica: Replica, plan: ImportPlan, onProgress?: Pr
       ...category,
       color: (CATEGORY_COLORS[index % CATEGORY_COLORS.length] ?? RECORD_COLORS.gray).light,
     }));
-    if (addedMovements.length > 0) await writer.saveRecords('categories', categoryInputs);
+    await writer.saveRecords('categories', categoryInputs);
+    await replaceCardPayments(writer, plan);
     return addedMovements.length;
   });
 }
@@ -53,7 +80,10 @@ async function listUsedCategoryIds(reader: Reader): Promise<Set<string | null>> 
   return new Set(references.map((reference) => reference.categoryId));
 }
 
-/** Deletes the movements of the import `importId`, and the categories that it created and nothing else uses. */
+/**
+ * Deletes the movements of the import `importId`, and the categories that it created and nothing else uses. The card
+ * payments that it replaced come back.
+ */
 export function undoImport(replica: Replica, importId: string, onProgress?: ProgressListener): Promise<void> {
   return writeRecords(replica, async (writer) => {
     const { transaction } = writer;
@@ -64,6 +94,7 @@ export function undoImport(replica: Replica, importId: string, onProgress?: Prog
         .where(and(eq(movements.importId, importId), isLive(movements))),
     );
     await processInChunks(idRows, (chunk) => writer.deleteRecords('movements', chunk.flat()), { onProgress });
+    await undoReplacements(writer, importId);
 
     const usedIds = await listUsedCategoryIds(transaction);
     const unusedIds = (await selectRecords(transaction, 'categories', isLive(categories)))

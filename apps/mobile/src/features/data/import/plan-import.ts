@@ -14,14 +14,12 @@ import {
 } from '@libreta/domain/import';
 import { categories, isLive, selectRecords, type Reader } from '../../../database';
 import { runInTimeSlices, type ProgressListener } from '../event-loop';
+import { planCardPayments, type CardPaymentOptions, type CardPaymentPlan } from './plan-card-payments';
 import { findLiveMovementIds, listCategorizedMovements, readComparableMovements } from './stored-movements';
 
-export interface ImportOptions extends StatementOptions {
-  importId: string;
+export interface ImportOptions extends StatementOptions, CardPaymentOptions {
   /** Imports rows that equal a stored movement too, as when two accounts had the same charge on one day. */
   includesDuplicates?: boolean;
-  /** True when the user records a credit card's purchases, which its payment would count again. */
-  omitsCardPayments?: boolean;
 }
 
 export interface PlannedMovement extends StatementRow {
@@ -36,8 +34,7 @@ export interface ImportPlan extends Omit<Statement, 'rows'> {
   /** Sums of `newMovements` by type and currency. */
   totals: MovementAmount[];
   duplicateCount: number;
-  /** The card payments that are imported, or would be without `omitsCardPayments`. */
-  cardPaymentCount: number;
+  cardPayments: CardPaymentPlan;
 }
 
 /** Computes what importing `table` would add. It writes nothing. */
@@ -47,18 +44,29 @@ export async function planImport(
   options: ImportOptions,
   { signal, onProgress }: { signal?: AbortSignal; onProgress?: ProgressListener } = {},
 ): Promise<ImportPlan> {
-  const { importId, includesDuplicates, omitsCardPayments } = options;
+  const { importId, includesDuplicates } = options;
   const { rows, errors, ...statement } = await runInTimeSlices(readStatement(table, options), signal);
   onProgress?.(0.35);
   const comparableMovements = await readComparableMovements(reader, rows);
+  const storedMovements = [...comparableMovements.values()];
   onProgress?.(0.5);
-  const matches = await runInTimeSlices(matchRows(rows, [...comparableMovements.values()]), signal);
+  const matches = await runInTimeSlices(matchRows(rows, storedMovements), signal);
   onProgress?.(0.8);
   const redatedIds = await findLiveMovementIds(
     reader,
     matches.flatMap(({ id, alternativeIds }) => [id, ...alternativeIds]).filter((id) => !comparableMovements.has(id)),
   );
   const isStored = (id: string): boolean => comparableMovements.has(id) || redatedIds.has(id);
+  const newRows: PlannedMovement[] = [];
+  let duplicateCount = 0;
+  const selectionTask = visitIncrementally(matches, ({ row, id, alternativeIds }) => {
+    const isDuplicate = isStored(id) || alternativeIds.some(isStored);
+    if (isDuplicate) duplicateCount++;
+    if (isDuplicate && !includesDuplicates) return;
+    newRows.push({ ...row, id: isDuplicate ? getRepeatedRowId(row, importId) : id, categoryId: null });
+  });
+  await runInTimeSlices(selectionTask, signal);
+  const cardPayments = await planCardPayments(reader, { rows, newRows, storedMovements }, options, signal);
   onProgress?.(0.9);
 
   const suggestCategory = await runInTimeSlices(
@@ -69,22 +77,13 @@ export async function planImport(
   const { assignCategory, newCategories } = createCategoryAssigner(liveCategories, suggestCategory, importId);
   const newMovements: PlannedMovement[] = [];
   const totals = new Map<string, MovementAmount>();
-  let duplicateCount = 0;
-  let cardPaymentCount = 0;
-  const planningTask = visitIncrementally(matches, ({ row, id, alternativeIds }) => {
-    const isDuplicate = isStored(id) || alternativeIds.some(isStored);
-    if (isDuplicate) duplicateCount++;
-    if (isDuplicate && !includesDuplicates) return;
-    if (row.isCardPayment) cardPaymentCount++;
-    if (row.isCardPayment && omitsCardPayments) {
+  const planningTask = visitIncrementally(newRows, (row) => {
+    if (cardPayments.omittedRowIds.has(row.id)) {
       errors.push({ rowNumber: row.rowNumber, code: 'card_payment' });
       return;
     }
-    newMovements.push({
-      ...row,
-      id: isDuplicate ? getRepeatedRowId(row, importId) : id,
-      categoryId: assignCategory(row),
-    });
+    row.categoryId = assignCategory(row);
+    newMovements.push(row);
     const { type, currency } = row;
     const amountMinor = (totals.get(type + currency)?.amountMinor ?? 0) + row.amountMinor;
     totals.set(type + currency, { type, currency, amountMinor });
@@ -98,6 +97,6 @@ export async function planImport(
     newCategories,
     totals: [...totals.values()],
     duplicateCount,
-    cardPaymentCount,
+    cardPayments,
   };
 }

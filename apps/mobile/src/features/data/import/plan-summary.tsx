@@ -30,10 +30,13 @@ export function PlanSummary({ plan, includesDuplicates, children }: PlanSummaryP
   const t = useTranslate();
   const tData = useDataTranslate();
   const language = useLanguage();
-  const { newMovements, newCategories, duplicateCount, errors, totals } = plan;
+  const { newMovements, newCategories, duplicateCount, errors, totals, cardPayments } = plan;
   const categoryNames = [...new Set(newCategories.map(({ name }) => name))];
   const transferCount = newMovements.filter(({ isTransferSide }) => isTransferSide).length;
+  const replacedPayments =
+    cardPayments.origin === 'account' ? cardPayments.payments.filter(({ isOmitted }) => isOmitted) : [];
   const remarks = [
+    replacedPayments.length > 0 && t('replacedPayments', { count: replacedPayments.length }),
     transferCount > 0 && t('transfers', { count: transferCount }),
     duplicateCount > 0 && !includesDuplicates && t('duplicates', { count: duplicateCount }),
     errors.length > 0 && `${tData('skippedRows', { count: errors.length })}.`,

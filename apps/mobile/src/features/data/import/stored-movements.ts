@@ -1,5 +1,12 @@
-import type { createCategorySuggester, StatementRow, StoredMovement } from '@libreta/domain/import';
-import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { addDaysToDate, groupByKey } from '@libreta/domain';
+import {
+  MAX_PAYMENT_DELAY_DAY_COUNT,
+  type createCategorySuggester,
+  type StatementCandidate,
+  type StatementRow,
+  type StoredMovement,
+} from '@libreta/domain/import';
+import { and, between, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { categories, isAnyOf, isLive, movements, type Reader } from '../../../database';
 import { processInChunks, yieldToEventLoop } from '../event-loop';
 
@@ -16,6 +23,7 @@ const COMPARED_FIELDS = [
   'counterAmountMinor',
   'installmentLabel',
   'importId',
+  'groupId',
 ] as const;
 
 type ComparableMovement = StoredMovement & { createdAt: string };
@@ -43,12 +51,15 @@ function readComparablePage(reader: Reader, condition: SQL | undefined): Promise
     .then((rows) => rows.map(({ json }) => JSON.parse(json) as ComparableMovement));
 }
 
-/** Returns, by id, the live movements within the dates of `rows` and those that `rows` were exported from. */
+/** Returns, by id, the live movements within a card payment's delay of `rows`, and those that `rows` were exported from. */
 export async function readComparableMovements(
   reader: Reader,
   rows: StatementRow[],
 ): Promise<Map<string, ComparableMovement>> {
   const dates = [...new Set(rows.map(({ date }) => date))].sort();
+  if (!dates[0]) return new Map();
+  const startDate = addDaysToDate(dates[0], -MAX_PAYMENT_DELAY_DAY_COUNT);
+  const endDate = addDaysToDate(dates.at(-1) ?? dates[0], MAX_PAYMENT_DELAY_DAY_COUNT);
   const { id, date, createdAt } = movements;
   const movementsById = new Map<string, ComparableMovement>();
   const addPage = async (condition: SQL | undefined): Promise<ComparableMovement[]> => {
@@ -57,10 +68,10 @@ export async function readComparableMovements(
     return page;
   };
 
-  let cursor: Record<'date' | 'createdAt' | 'id', string> | undefined = { date: dates[0] ?? '', createdAt: '', id: '' };
+  let cursor: Record<'date' | 'createdAt' | 'id', string> | undefined = { date: startDate, createdAt: '', id: '' };
   while (cursor) {
     const isAfterCursor: SQL = sql`(${date}, ${createdAt}, ${id}) > (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`;
-    cursor = (await addPage(and(between(date, cursor.date, dates.at(-1) ?? ''), isAfterCursor)))[PAGE_SIZE - 1];
+    cursor = (await addPage(and(between(date, cursor.date, endDate), isAfterCursor)))[PAGE_SIZE - 1];
     await yieldToEventLoop();
   }
   const redatedIds = rows
@@ -68,6 +79,22 @@ export async function readComparableMovements(
     .filter((sourceId) => sourceId && !movementsById.has(sourceId));
   await processInChunks(redatedIds, (ids) => addPage(isAnyOf(id, ids)), { chunkSize: PAGE_SIZE });
   return movementsById;
+}
+
+export async function listImportAmounts(reader: Reader): Promise<StatementCandidate[]> {
+  const { date, type, currency } = movements;
+  const sums = await reader
+    .select({
+      importId: sql<string>`${movements.importId}`,
+      date,
+      type,
+      currency,
+      amountMinor: sql<number>`sum(${movements.amountMinor})`,
+    })
+    .from(movements)
+    .where(and(isNotNull(movements.importId), isLive(movements)))
+    .groupBy(movements.importId, date, type, currency);
+  return [...groupByKey(sums, ({ importId }) => importId)].map(([importId, amounts]) => ({ importId, amounts }));
 }
 
 export function listCategorizedMovements(reader: Reader): Promise<Parameters<typeof createCategorySuggester>[0]> {
