@@ -10,7 +10,7 @@ import { findTransferKind } from './transfer-notes';
 /** A statement is due within this many days of its last row, and the next statement is due later. */
 const DUE_DAY_COUNT = 35;
 
-/** A payment of exactly a statement's total can be this many days after its last row. */
+/** A payment of a statement's total may still be its own this many days after the last row, as on a rarely used card. */
 export const MAX_PAYMENT_DELAY_DAY_COUNT = 62;
 
 export type DatedAmount = Pick<Movement, 'date' | 'type' | 'currency' | 'amountMinor'>;
@@ -24,7 +24,7 @@ export interface StatementCandidate {
 
 export interface StatementMatch {
   importId: string;
-  /** Whether the payment equals the statement's total. Any other match needs the user's confirmation. */
+  /** Whether the payment is due and equals the statement's total. Any other match needs the user's confirmation. */
   isExact: boolean;
 }
 
@@ -58,7 +58,7 @@ function findLastDate(amounts: readonly DatedAmount[]): CalendarDate {
   return amounts.reduce((lastDate, { date }) => getLaterDate(lastDate, date), '');
 }
 
-function createExactPaymentTest(amounts: readonly DatedAmount[]): (payment: DatedAmount) => boolean {
+function createTotalTest(amounts: readonly DatedAmount[]): (payment: DatedAmount) => boolean {
   const totals = computeMoneyTotals(amounts);
   const lastDate = findLastDate(amounts);
   const endDate = addDaysToDate(lastDate, MAX_PAYMENT_DELAY_DAY_COUNT);
@@ -71,7 +71,7 @@ export function listExpensesOfTotal(
   movements: readonly StoredMovement[],
   amounts: readonly DatedAmount[],
 ): StoredMovement[] {
-  return movements.filter(createExactPaymentTest(amounts)).filter(isOwnExpense);
+  return movements.filter(createTotalTest(amounts)).filter(isOwnExpense);
 }
 
 /** A card's statement has at most some refunds, whereas about as much enters an account as leaves it. */
@@ -98,20 +98,19 @@ export function* matchCardPayments<Payment extends DatedAmount>(
   for (const { importId, amounts } of candidates) {
     const totals = computeMoneyTotals(amounts);
     const lastDate = findLastDate(amounts);
+    const equalsTotal = createTotalTest(amounts);
+    const isDue = (payment: Payment): boolean => isDuePayment(payment, amounts, lastDate);
     const exactPayments: Partial<Record<Currency, Payment>> = {};
-    for (const payment of sortedPayments.filter(createExactPaymentTest(amounts))) {
+    for (const payment of sortedPayments.filter(equalsTotal).filter(isDue)) {
       if (!matches.get(payment)?.isExact) exactPayments[payment.currency] ??= payment;
     }
     yield* visitIncrementally(sortedPayments, (payment) => {
       const exactPayment = exactPayments[payment.currency];
-      const isExact = exactPayment === payment;
       const differenceMinor = Math.abs(payment.amountMinor + totals[payment.currency].balanceMinor);
-      const isCloser = !exactPayment && differenceMinor < (matches.get(payment)?.differenceMinor ?? Infinity);
-      if (
-        isExact ||
-        (isCloser && isDuePayment(payment, amounts, lastDate) && isMostlyPurchases(amounts, payment.currency))
-      ) {
-        matches.set(payment, { importId, isExact, differenceMinor });
+      if (exactPayment === payment) matches.set(payment, { importId, isExact: true, differenceMinor });
+      if (exactPayment || differenceMinor >= (matches.get(payment)?.differenceMinor ?? Infinity)) return;
+      if (equalsTotal(payment) || (isDue(payment) && isMostlyPurchases(amounts, payment.currency))) {
+        matches.set(payment, { importId, isExact: false, differenceMinor });
       }
     });
   }

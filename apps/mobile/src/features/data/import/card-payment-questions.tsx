@@ -30,22 +30,24 @@ export function CardPaymentQuestions({
     });
   const inexactPayments = payments.filter(({ statement }) => !statement?.isExact);
   const [answer, ...otherAnswers] = new Set(inexactPayments.map(getChoice));
+  const hasExactPayment = inexactPayments.length < payments.length;
+  const question = inexactPayments.length > 0 && (
+    <Question
+      label={t(hasExactPayment ? 'otherPaymentQuestion' : `${origin}PaymentQuestion`, {
+        count: inexactPayments.length,
+      })}
+      options={[
+        { value: true, label: t(`${origin}PaymentOmit`) },
+        { value: false, label: t(`${origin}PaymentKeep`) },
+      ]}
+      value={otherAnswers.length > 0 ? undefined : answer}
+      onChange={(isOmitted) => setChoice(inexactPayments, isOmitted === true)}
+    />
+  );
 
   return (
     <>
-      {inexactPayments.length > 0 && (
-        <Question
-          label={t(inexactPayments.length < payments.length ? 'otherPaymentQuestion' : `${origin}PaymentQuestion`, {
-            count: inexactPayments.length,
-          })}
-          options={[
-            { value: true, label: t(`${origin}PaymentOmit`) },
-            { value: false, label: t(`${origin}PaymentKeep`) },
-          ]}
-          value={otherAnswers.length > 0 ? undefined : answer}
-          onChange={(isOmitted) => setChoice(inexactPayments, isOmitted === true)}
-        />
-      )}
+      {!hasExactPayment && question}
       <ExpandableSection
         title={t(`${origin}Payments`)}
         items={payments}
@@ -62,6 +64,7 @@ export function CardPaymentQuestions({
           );
         }}
       />
+      {hasExactPayment && question}
     </>
   );
 }

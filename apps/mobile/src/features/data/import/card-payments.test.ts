@@ -97,6 +97,7 @@ it.each([
     ['02/01/2027;Pago Visa;-1500', '05/03/2027;Pago Visa;-1400', '05/05/2027;Pago Visa;-1500'],
     [],
   ],
+  ['a late one of its total as a question', ['20/03/2027;Pago Visa;-1500'], [['Pago Visa', undefined]]],
   [
     'any other expense of its total as a question',
     ['05/02/2027;Tarjeta;-1500', '06/02/2027;Luz;-1400'],
