@@ -2,7 +2,7 @@ import { SPLITWISE_CSV, STATEMENT_CSV } from '../support/import-files';
 import { buildMovement } from '../support/records';
 import { createApiUser, expect, signIn, test } from './support/fixtures';
 import { buildCsvFile } from './support/files';
-import { activateWithKeyboard } from './support/keyboard';
+import { activateWithKeyboard, fillWithKeyboard } from './support/keyboard';
 
 // Every flow in this file runs by keyboard alone.
 
@@ -110,8 +110,12 @@ test('a Splitwise export becomes a group in one currency', async ({ page, user }
   await expect(page.getByText('This file is in EUR, CLP.')).toBeVisible();
   await chooseFile(page, 'Change file', buildCsvFile('bariloche_2027-01-05_export.csv', SPLITWISE_CSV));
   await expect(page.getByText('1 row in CLP is left out')).toBeVisible();
+  const nameField = page.getByRole('textbox', { name: 'Group name' });
+  await fillWithKeyboard(nameField, ' ');
   await pressButton(page, 'Create group');
-  await chooseOption(page, 'Choose who you are in this group.', 'Ana');
+  await expect(nameField).toBeFocused();
+  await fillWithKeyboard(nameField, 'Bariloche');
+  await chooseOption(page, 'Create group', 'Ana');
   await pressButton(page, 'Back');
   await pressButton(page, 'Keep editing');
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -38,12 +38,14 @@ it('shares an export and a backup, and restores that backup', async () => {
   expect(await screen.findByText('Your account already has everything in this backup.')).toBeOnTheScreen();
 });
 
-it('previews the balances of a Splitwise export', async () => {
+it('previews the balances of a Splitwise export, and asks for the missing member', async () => {
   mockPickedFile('bariloche_2027-01-05_export.csv', SPLITWISE_CSV);
   renderApp(await createApiUser(), '/data/splitwise');
   fireEvent.press(await screen.findByText('Choose a file'));
   expect(await screen.findByDisplayValue('Bariloche')).toBeOnTheScreen();
   expect(screen.getByText('+$ 5.500')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Create group'));
+  expect(await screen.findByText('None of them')).toBeOnTheScreen();
 });
 
 it('reads a worksheet over 512 kB in a runtime without Worker', async () => {

@@ -17,6 +17,7 @@ import {
   AmountText,
   Button,
   ErrorNotice,
+  InvalidInputContext,
   ListGroup,
   ListRow,
   Notice,
@@ -29,6 +30,7 @@ import {
 } from '../../../ui';
 import { RowErrors } from '../row-errors';
 import { useTranslate as useDataTranslate } from '../translations';
+import { OwnMemberRow } from './own-member-row';
 import { useTranslate } from './translations';
 
 const IMPORT_TIMEOUT_MS = 90_000;
@@ -89,23 +91,20 @@ export function SplitwiseForm({ source, currencies }: { source: SplitwiseSource;
 
   return (
     <SubmitContext value={hasOpenQuestion ? undefined : form.submit}>
-      <TextField label={t('groupName')} {...form.getFieldProps('name')} />
-      <ListGroup>
-        <SelectRow
-          icon="person-outline"
-          label={t('ownMember')}
-          options={[...memberNames.map((label, value) => ({ label, value })), { label: t('noMember'), value: null }]}
-          {...form.getFieldProps('ownMemberIndex')}
-        />
-        {currencies.length > 1 && (
-          <SelectRow
-            icon="cash-outline"
-            label={tCommon('currency')}
-            options={currencies.map((value) => ({ value, label: value }))}
-            {...form.getFieldProps('currency')}
-          />
-        )}
-      </ListGroup>
+      <InvalidInputContext value={form.onInvalidInput}>
+        <TextField label={t('groupName')} {...form.getFieldProps('name')} />
+        <ListGroup>
+          <OwnMemberRow memberNames={memberNames} {...form.getFieldProps('ownMemberIndex')} />
+          {currencies.length > 1 && (
+            <SelectRow
+              icon="cash-outline"
+              label={tCommon('currency')}
+              options={currencies.map((value) => ({ value, label: value }))}
+              {...form.getFieldProps('currency')}
+            />
+          )}
+        </ListGroup>
+      </InvalidInputContext>
       <Section title={t('balances')}>
         <ListGroup>
           {netsMinor.map((netMinor, index) => (
