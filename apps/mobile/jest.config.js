@@ -12,6 +12,7 @@ const TRANSPILED_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
+  'saxen',
 ];
 
 function createProject(platform) {

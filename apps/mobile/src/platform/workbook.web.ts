@@ -1,7 +1,7 @@
 import { CodedError } from '@libreta/domain';
 import type { ReadWorkbook, WorkbookResponse, WriteWorkbook } from './workbook.types';
 
-/** The XLSX libraries cannot be paused, so they run in a worker, which Metro bundles separately. */
+/** Reading and writing XLSX cannot be paused, so they run in a worker, which Metro bundles separately. */
 function runInWorker<Result>(input: unknown): Promise<Result> {
   const worker = new Worker(new URL('./workbook-worker', window.location.href));
   return new Promise<Result>((resolve, reject) => {

@@ -17,4 +17,3 @@ export * from './statement-columns';
 export { listTitleRows } from './statement-format';
 export type { StatementRow, StatementRowError } from './statement-row';
 export * from './table';
-export * from './workbook-limits';
