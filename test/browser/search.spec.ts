@@ -12,8 +12,12 @@ test('one search finds every kind offline, and lists the rest of one kind', asyn
   });
   const group = await createApiGroup(user, ['Ramón'], 'Mendoza');
   await group.addExpense(group.memberIds[0], 9_000, group.memberIds, { description: 'Asado' });
+  // Without the server's search, the two matches show that the members and the expenses are stored for offline use.
+  await page.route('**/groups/expenses?*', (route) => route.abort());
   await signIn(page, user);
   await page.getByRole('link', { name: 'Search everything' }).click();
+  await page.getByRole('searchbox').fill('mendoza ramon');
+  await expect(page.getByRole('link', { name: /^Mendoza/ })).toBeVisible();
   await page.getByRole('searchbox').fill('asado 90');
   await expect(page.getByRole('link', { name: /^Asado Mendoza/ })).toBeVisible();
 
