@@ -4,6 +4,8 @@ import { pressDialogButton } from './support/actions';
 import { expect, getToday, signIn, test } from './support/fixtures';
 import { activateWithKeyboard, fillWithKeyboard } from './support/keyboard';
 
+test.beforeEach(({ user }) => user.buildFoodIndex());
+
 test('a day is logged by copying, editing, searching and deleting', async ({ page, user }) => {
   const yesterdayEntry = { date: addDaysToDate(getToday(), -1), source: 'search', grams: 100, kcalPer100g: 250 };
   await user.seedRecords({ mealEntries: [buildMealEntry(yesterdayEntry)] });

@@ -58,6 +58,8 @@ export async function signInApiUser(fetchPath, name = createUserName(), deviceSe
     requestBody,
     pushChanges,
     seedRecords,
+    /** The first search builds the index, which on a busy machine outlasts the app's search timeout. */
+    buildFoodIndex: () => requestBody('GET', '/foods'),
     pullRecords,
   };
 }

@@ -10,7 +10,9 @@ function listAncestorPaddings(element) {
 }
 
 it('logs a searched food and edits its weight', async () => {
-  renderApp(await createApiUser(), '/meals');
+  const user = await createApiUser();
+  await user.buildFoodIndex();
+  renderApp(user, '/meals');
   fireEvent.press(await screen.findByLabelText('Add food: Lunch'));
   fireEvent.changeText(await screen.findByLabelText('Search foods'), 'manzana');
   fireEvent.press(await screen.findByText('Apple'));
