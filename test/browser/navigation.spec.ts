@@ -1,7 +1,7 @@
 import { createApiGroup } from '../support/groups';
-import { buildMovement } from '../support/records';
+import { buildMovement, buildTask } from '../support/records';
 import { getMovementRows, pressDialogButton } from './support/actions';
-import { DESKTOP_VIEWPORT, expect, signIn, test } from './support/fixtures';
+import { DESKTOP_VIEWPORT, expect, getToday, signIn, test } from './support/fixtures';
 import { listAxeViolations, navigateInPage } from './support/page-audit';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
@@ -109,6 +109,43 @@ test('leaving a deep link leads through its parents, and later screens return to
   await page.getByRole('dialog').getByText('Task', { exact: true }).click();
   await pressDialogButton(page, 'New task', 'Close');
   await expect(page).toHaveURL('/more');
+});
+
+test('after a reload, leaving a screen returns to the one that opened it', async ({ page, user }) => {
+  await signIn(page, user, '/more');
+  await page.getByRole('link', { name: /^Settings/ }).click();
+  await expect(page).toHaveURL('/settings');
+  await page.reload();
+  await expect(page).toHaveTitle('Settings · Libreta');
+  await page.goBack();
+  await expect(page).toHaveTitle('More · Libreta');
+  await page.goForward();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveTitle('More · Libreta');
+
+  await page.getByRole('navigation').getByRole('link', { name: 'Metrics' }).click();
+  for (const isSaved of [false, true]) {
+    await page.getByTestId('add-button').click();
+    await expect(page).toHaveURL('/movements/new');
+    await page.reload();
+    await page.getByLabel('Amount', { exact: true }).fill('12');
+    await page.keyboard.press(isSaved ? 'Enter' : 'Escape');
+    if (!isSaved) await pressDialogButton(page, 'Discard your changes?', 'Discard');
+    await expect(page).toHaveTitle('Metrics · Libreta');
+  }
+  await page.goBack();
+  await expect(page).toHaveTitle('More · Libreta');
+});
+
+test('a toast clears the tab bar, and rests at the bottom where there is none', async ({ page, user }) => {
+  await user.seedRecords({ tasks: [buildTask({ date: getToday() })] });
+  await signIn(page, user, '/tasks');
+  await page.getByRole('checkbox').click();
+  // A focused toast has no timeout.
+  await page.getByRole('button', { name: 'Undo' }).focus();
+  await expect(page.getByRole('status')).toHaveCSS('bottom', '24px');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(page.getByRole('status')).toHaveCSS('bottom', '92px');
 });
 
 test("deleting a record from its form moves the focus to the list's title", async ({ page, user }) => {

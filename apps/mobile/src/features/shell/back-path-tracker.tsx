@@ -1,21 +1,35 @@
-import { usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { setBackPath } from '../../ui';
+import { setBackHandler } from '../../ui';
 import { getParentPath } from './navigation-routes';
 
+/** Tells whether the browser's previous history entry is a screen of this page. False without the Navigation API. */
+function hasPreviousHistoryEntry(): boolean {
+  if (typeof navigation === 'undefined' || !navigation.currentEntry) return false;
+  return navigation.entries()[navigation.currentEntry.index - 1]?.sameDocument === true;
+}
+
+function leaveRestoredScreen(pathname: string): void {
+  if (hasPreviousHistoryEntry()) history.back();
+  else router.dismissTo(getParentPath(pathname));
+}
+
 /**
- * A deep link or a reload opens its screen directly above a Home that the user has not seen. Leaving that screen leads
- * to its parent instead. This is a component so that a navigation does not render the whole layout.
+ * After a deep link, a reload or a visit to a history entry from before a reload, the router restores the stack from the
+ * URL: one screen above tabs that the user has not seen. Leaving that screen leads to its opener or else to its parent.
+ * This is a component so that a navigation does not render the whole layout.
  */
 export function BackPathTracker(): null {
   const pathname = usePathname();
   const stackDepth = useNavigationState(({ routes }) => routes[0]?.state?.routes.length ?? 1);
+  // A state that was parsed from a URL is stale until the next navigation.
+  const isRestored = useNavigationState(({ routes }) => routes[0]?.state?.stale !== false);
   const hasShownTabsRef = useRef(false);
   useEffect(() => {
-    if (stackDepth === 1) hasShownTabsRef.current = true;
-    if (stackDepth === 2 && !hasShownTabsRef.current) setBackPath(getParentPath(pathname));
-    return () => setBackPath(null);
-  }, [pathname, stackDepth]);
+    if (isRestored || stackDepth === 1) hasShownTabsRef.current = stackDepth === 1;
+    if (stackDepth === 2 && !hasShownTabsRef.current) setBackHandler(() => leaveRestoredScreen(pathname));
+    return () => setBackHandler(null);
+  }, [pathname, stackDepth, isRestored]);
   return null;
 }

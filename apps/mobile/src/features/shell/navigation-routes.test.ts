@@ -8,15 +8,15 @@ it.each([
   ['/join', '/groups'],
   ['/settings/sync', '/settings'],
   ['/transfers/1', '/movements'],
-  ['/movements/new', null],
-  ['/budgets', null],
-  ['/no/such/page', null],
+  ['/movements/new', '/'],
+  ['/budgets', '/'],
+  ['/no/such/page', '/'],
 ])('the parent of %s is %s', (pathname, expectedPath) => {
   expect(getParentPath(pathname)).toBe(expectedPath);
 });
 
 it('gives every nested route a parent that exists, except the forms that Home opens', () => {
-  const pathnames = APP_ROUTES.map(([route]) => route.split('?')[0]);
+  const pathnames = APP_ROUTES.map(([route]) => route.split('?')[0]).filter((pathname) => pathname !== '/');
   const nestedPathnames = pathnames.filter((pathname) => pathname.lastIndexOf('/') > 0);
   expect(new Set(nestedPathnames.filter((pathname) => !pathnames.includes(getParentPath(pathname))))).toEqual(
     new Set(['/movements/new', '/transfers/new']),

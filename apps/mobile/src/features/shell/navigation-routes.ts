@@ -30,12 +30,12 @@ export function getSectionPath({ routes, index = routes.length - 1 }: RouteState
   return !name || name === 'index' ? '/' : `/${name.split('/')[0]}`;
 }
 
-/** Returns the path of the screen that lists or contains the one at `pathname`, or null when that is Home. */
-export function getParentPath(pathname: string): string | null {
+/** Returns the path of the screen that lists or contains the one at `pathname`. */
+export function getParentPath(pathname: string): string {
   const [section = '', id, subpage] = pathname.split('/').slice(1);
   if (section === 'join') return '/groups';
-  if (!id) return null;
+  if (!id) return '/';
   if (section === 'groups' && subpage) return `/groups/${id}`;
-  if (section === 'movements' || section === 'transfers') return id === 'new' ? null : '/movements';
-  return PARENT_SECTIONS.includes(section) ? `/${section}` : null;
+  if (section === 'movements' || section === 'transfers') return id === 'new' ? '/' : '/movements';
+  return PARENT_SECTIONS.includes(section) ? `/${section}` : '/';
 }

@@ -71,7 +71,7 @@ function ToastView({ message, action, isUndo }: Toast): ReactNode {
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const toast = useHostedToast();
-  const restingBottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACING.xxxl;
+  const restingBottom = useSafeAreaInsets().bottom + (useIsWideLayout() ? SPACING.xxl : TAB_BAR_HEIGHT + SPACING.xxxl);
   const bottom = Math.max(restingBottom, useKeyboardHeight() + SPACING.sm);
   return (
     <View aria-live="polite" role={toast ? 'status' : undefined} style={[styles.host, { bottom }]}>

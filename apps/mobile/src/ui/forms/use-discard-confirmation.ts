@@ -24,10 +24,18 @@ export function useDiscardConfirmation({
   const navigation = useNavigation();
   useEffect(() => (isDirty ? browserPage?.guardUnload() : undefined), [isDirty]);
   // On the browser's Back the router resets its root state, which skips `usePreventRemove` in nested navigators.
-  useEffect(
-    () => (isDirty ? browserPage?.guardHistory(() => navigation.isFocused(), goBack) : undefined),
-    [isDirty, navigation],
-  );
+  useEffect(() => {
+    if (!isDirty) return undefined;
+    const leaveIfConfirmed = (isConfirmed: boolean): void => {
+      if (!isConfirmed) return;
+      isCompleteRef.current = true;
+      goBack();
+    };
+    return browserPage?.guardHistory(
+      () => navigation.isFocused() && !isCompleteRef.current,
+      () => void confirmDiscard().then(leaveIfConfirmed),
+    );
+  }, [isDirty, isCompleteRef, navigation]);
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isCompleteRef.current) return navigation.dispatch(data.action);

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 
-let backPath: string | null = null;
+let backHandler: (() => void) | null = null;
 
-/** Makes `goBack` open `path` in place of the previous screen, until it is called with null. */
-export function setBackPath(path: string | null): void {
-  backPath = path;
+/** Makes `goBack` call `handler` instead of popping the stack, until it is called with null. */
+export function setBackHandler(handler: (() => void) | null): void {
+  backHandler = handler;
 }
 
 export function goBack(): void {
-  if (backPath) router.dismissTo(backPath);
+  if (backHandler) backHandler();
   else if (router.canGoBack()) router.back();
   else router.replace('/');
 }
