@@ -1,6 +1,6 @@
 import { addDaysToDate, addMonthsToDate } from '@libreta/domain';
 import { buildDebt, buildRule } from '../support/records';
-import { chooseOption, getMovementRows, pressDialogButton } from './support/actions';
+import { chooseOption, getMovementRows, pressDialogButton, repeatClick } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, getToday, signIn, test } from './support/fixtures';
 
 function getVisible(page, testId) {
@@ -122,13 +122,12 @@ test('a loan is listed under type debt, marked paid and undone through its movem
 
   await page.getByRole('link', { name: 'Debts' }).click();
   await expect(getVisible(page, 'currency-totals')).toHaveText('I owe$ 5,000Owed to me$ 50,000');
-  // With the clock fixed, the second press is that of a double tap.
-  await page.clock.setFixedTime(Date.now());
   await page.getByRole('button', { name: 'Mark paid: Carla' }).click();
-  await page.getByRole('button', { name: 'Mark paid: Bruno' }).click();
+  await expect(getVisible(page, 'debt-row')).toHaveText([/Bruno/, /Carla/]);
+  await page.getByRole('button', { name: 'Mark paid: Bruno' }).hover();
+  await repeatClick(page);
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(getVisible(page, 'currency-totals')).toHaveText('I owe$ 5,000Owed to me$ 50,000');
-  await page.clock.setFixedTime(Date.now() + 1_000);
   await page.getByRole('button', { name: 'Mark paid: Bruno' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByTestId('balance')).toHaveText('$ 0');

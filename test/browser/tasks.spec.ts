@@ -1,6 +1,6 @@
 import { addDaysToDate, createTaskSeries, getMonthKey } from '@libreta/domain';
 import { buildTask } from '../support/records';
-import { chooseOption, pressDialogButton } from './support/actions';
+import { chooseOption, pressDialogButton, repeatClick } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, getToday, signIn, test } from './support/fixtures';
 import { activateWithKeyboard, fillWithKeyboard, focusWithKeyboard } from './support/keyboard';
 
@@ -186,8 +186,7 @@ test('a double click deletes one task, and History and a missing task open from 
   await signIn(page, user, '/tasks');
   await page.getByLabel('Delete: First').click();
   await expect(getTaskRows(page)).toHaveText([/Second/]);
-  await page.mouse.down({ clickCount: 2 });
-  await page.mouse.up({ clickCount: 2 });
+  await repeatClick(page);
   await page.getByRole('checkbox', { name: 'Second' }).click();
   await expect(page.getByRole('checkbox', { name: 'Second' })).toBeChecked();
 
@@ -195,6 +194,17 @@ test('a double click deletes one task, and History and a missing task open from 
   await expect(getTaskRows(page)).toHaveText([/Second/]);
   await page.goto(`/tasks/${tasks[0].id}`);
   await expect(page.getByText('Nothing here')).toBeVisible();
+});
+
+test('a double click on Home completes one task', async ({ page, user }) => {
+  const tasks = [3, 1].map((priority) => buildTask({ title: `Priority ${priority}`, priority, date: getToday() }));
+  await user.seedRecords({ tasks });
+  await signIn(page, user);
+  await page.getByRole('checkbox', { name: 'Priority 3' }).click();
+  await expect(getTaskRows(page)).toHaveText([/Priority 1/]);
+  await repeatClick(page);
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(getTaskRows(page)).toHaveCount(2);
 });
 
 test('tasks are added, rescheduled, completed and found in Calendar by keyboard', async ({ page, user }) => {

@@ -22,6 +22,12 @@ export async function chooseOption(page, buttonName, optionName) {
   await option.waitForElementState('hidden');
 }
 
+/** Sends the second click of a double click, at the position of the previous click. */
+export async function repeatClick(page) {
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+}
+
 export function pressDialogButton(page, dialogName, buttonName) {
   return page.getByRole('dialog', { name: dialogName }).getByRole('button', { name: buttonName, exact: true }).click();
 }

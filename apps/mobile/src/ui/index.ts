@@ -51,4 +51,5 @@ export * from './theme/record-color';
 export * from './theme/theme';
 export * from './theme/tokens';
 export * from './use-debounced-value';
+export * from './use-exclusive-runner';
 export * from './use-first-result';

@@ -1,8 +1,9 @@
 import { CodedError } from '@libreta/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { translateError } from '../../i18n';
 import { playHaptic } from '../../platform/haptics';
 import { useAccount, useConnectionState, usePreferences } from '../../state';
+import { useExclusiveRunner } from '../../ui';
 import { linkCalendar, unlinkCalendar } from './mutations';
 import { useIsCalendarRevoked } from './queries';
 
@@ -22,8 +23,7 @@ export function useCalendarLink(): CalendarLink {
   const storedStatus = usePreferences().calendarLinked ? 'linked' : 'unlinked';
   const status = useIsCalendarRevoked().data ? 'revoked' : storedStatus;
   const [state, setState] = useState<{ pendingAction?: CalendarLink['pendingAction']; error?: unknown }>({});
-  // A ref, because the second tap of a double tap arrives before a state update renders.
-  const isRunningRef = useRef(false);
+  const runExclusively = useExclusiveRunner();
 
   useEffect(() => {
     if (status !== 'linked' && !isOffline) account.services.calendarGrantProvider.prepare?.();
@@ -33,8 +33,6 @@ export function useCalendarLink(): CalendarLink {
     pendingAction: CalendarLink['pendingAction'],
     action: () => Promise<unknown>,
   ): Promise<boolean> {
-    if (isRunningRef.current) return false;
-    isRunningRef.current = true;
     setState({ pendingAction });
     try {
       // Without a connection Google's page would open on the browser's own error.
@@ -46,8 +44,6 @@ export function useCalendarLink(): CalendarLink {
     } catch (error) {
       setState({ error });
       return false;
-    } finally {
-      isRunningRef.current = false;
     }
   }
 
@@ -55,7 +51,8 @@ export function useCalendarLink(): CalendarLink {
     status,
     pendingAction: state.pendingAction,
     errorText: state.error ? translateError(state.error) : undefined,
-    connectCalendar: () => changeLink('connecting', () => linkCalendar(account)),
-    disconnectCalendar: () => changeLink('disconnecting', () => unlinkCalendar(account)),
+    connectCalendar: () => runExclusively(() => changeLink('connecting', () => linkCalendar(account))).then(Boolean),
+    disconnectCalendar: () =>
+      runExclusively(() => changeLink('disconnecting', () => unlinkCalendar(account))).then(Boolean),
   };
 }

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { browserPage } from '../../platform/browser-page';
+import { useExclusiveRunner } from '../../ui';
 import type { ProgressListener } from './event-loop';
 
 export interface Operation<Name extends string = string> {
@@ -17,8 +18,7 @@ export function useOperation<Name extends string>(): Operation<Name> {
   const [runningName, setRunningName] = useState<Name | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
   const [error, setError] = useState<unknown>(null);
-  // A ref, because the second tap of a double tap arrives before a state update renders.
-  const isRunningRef = useRef(false);
+  const runExclusively = useExclusiveRunner();
   const hasProgress = progress !== null;
   useEffect(() => (hasProgress ? browserPage?.guardUnload() : undefined), [hasProgress]);
 
@@ -26,18 +26,13 @@ export function useOperation<Name extends string>(): Operation<Name> {
     runningName,
     progress,
     error,
-    startOperation(name, work) {
-      if (isRunningRef.current) return;
-      isRunningRef.current = true;
-      setRunningName(name);
-      setError(null);
-      void work((fraction) => setProgress(Math.floor(fraction * 100) / 100))
-        .catch(setError)
-        .finally(() => {
-          isRunningRef.current = false;
-          setRunningName(null);
-          setProgress(null);
-        });
-    },
+    startOperation: (name, work) =>
+      void runExclusively(async () => {
+        setRunningName(name);
+        setError(null);
+        await work((fraction) => setProgress(Math.floor(fraction * 100) / 100)).catch(setError);
+        setRunningName(null);
+        setProgress(null);
+      }),
   };
 }

@@ -2,21 +2,23 @@ import { DEBT_DIRECTIONS, type Debt, type DebtDirection } from '@libreta/domain'
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAccount } from '../../state';
 import {
   Button,
   CurrencyTotals,
   EmptyState,
   IconButton,
   PagedList,
+  runAction,
   Screen,
   SPACING,
   TextButton,
   useIsWideLayout,
 } from '../../ui';
+import { markDebtPaid } from './debt-actions';
 import { DebtRow } from './debt-row';
 import { useDebtPages, useOpenDebtTotals } from './queries';
 import { useTranslate } from './translations';
-import { useMarkPaid } from './use-mark-paid';
 
 type SectionKey = DebtDirection | 'paid';
 
@@ -25,12 +27,14 @@ function getSectionKey({ status, direction }: Debt): SectionKey {
 }
 
 /** A phone has no room for both a tile and a button, so the button takes the position of the tile, as in a task's row. */
-function OpenDebtRow({ debt, onMarkPaid }: { debt: Debt; onMarkPaid: (debt: Debt) => void }): ReactNode {
+function OpenDebtRow({ debt }: { debt: Debt }): ReactNode {
   const t = useTranslate();
+  const account = useAccount();
   const buttonProps = {
     label: t('markPaid'),
     'aria-label': `${t('markPaid')}: ${debt.counterpart}`,
-    onPress: () => onMarkPaid(debt),
+    ignoresDoubleTap: true,
+    onPress: () => runAction(() => markDebtPaid(account, debt)),
   };
   return useIsWideLayout() ? (
     <DebtRow debt={debt} trailingControl={<TextButton {...buttonProps} containerStyle={styles.textButton} />} />
@@ -46,7 +50,6 @@ function OpenDebtRow({ debt, onMarkPaid }: { debt: Debt; onMarkPaid: (debt: Debt
 
 export function DebtsScreen(): ReactNode {
   const t = useTranslate();
-  const markPaid = useMarkPaid();
   const openTotals = useOpenDebtTotals().data ?? [];
   const totals = DEBT_DIRECTIONS.map((direction) => ({
     label: t(direction),
@@ -57,9 +60,7 @@ export function DebtsScreen(): ReactNode {
     <Screen title={t('title')} level="section" isScrollable={false} actions={<IconButton icon="add" {...addAction} />}>
       <PagedList
         query={useDebtPages()}
-        renderRow={(debt) =>
-          debt.status === 'open' ? <OpenDebtRow debt={debt} onMarkPaid={markPaid} /> : <DebtRow debt={debt} />
-        }
+        renderRow={(debt) => (debt.status === 'open' ? <OpenDebtRow debt={debt} /> : <DebtRow debt={debt} />)}
         getSectionKey={getSectionKey}
         formatSectionTitle={(sectionKey) => t(sectionKey as SectionKey)}
         header={openTotals.length > 0 && <CurrencyTotals totals={totals} />}

@@ -25,6 +25,7 @@ function TaskCheckbox({ task }: { task: ListedTask }): ReactNode {
   const isDone = task.status === 'done';
   return (
     <Touchable
+      ignoresDoubleTap
       role="checkbox"
       aria-checked={isDone}
       aria-label={task.title}

@@ -13,11 +13,14 @@ import { getKeyProps } from '../keyboard/key-props';
 import { TransitionView } from '../motion/transition-view';
 import { defineStyles } from '../theme/theme';
 import { DURATIONS_MS } from '../theme/tokens';
+import { detectDoubleTap } from './double-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
   /** Makes it an `<a>` in a browser, which can open it in another tab. `getLinkProps` sets it. */
   href?: string;
+  /** For a press that removes its row: the second tap would act on the row that takes its position. */
+  ignoresDoubleTap?: boolean;
   /** Buttons scale and rows tint. */
   feedback?: 'scale' | 'tint';
   style?: StyleProp<ViewStyle>;
@@ -35,6 +38,7 @@ function hasModifierKey(event: GestureResponderEvent): boolean {
 export function Touchable({
   feedback = 'scale',
   role = 'button',
+  ignoresDoubleTap,
   style,
   containerStyle,
   onPress,
@@ -48,7 +52,7 @@ export function Touchable({
       if (hasModifierKey(event)) return;
       event.preventDefault();
     }
-    onPress?.();
+    if (!(ignoresDoubleTap && event && detectDoubleTap(event.nativeEvent))) onPress?.();
   };
 
   return (

@@ -5,6 +5,7 @@ import type { Schema } from 'yup';
 import { translateError } from '../../i18n';
 import { playHaptic } from '../../platform/haptics';
 import { goBack } from '../screens/go-back';
+import { useExclusiveRunner } from '../use-exclusive-runner';
 
 export interface FieldProps<Value> {
   value: Value;
@@ -19,7 +20,7 @@ export interface FormStatus {
   isSubmitting: boolean;
   /** Why the last save or action failed. The draft is kept. */
   error: unknown;
-  /** True once the form has saved, so that leaving it no longer asks. */
+  /** True once the form has saved or was discarded, so that leaving it no longer asks. */
   isCompleteRef: RefObject<boolean>;
   /** Changes with each refused submission, and focuses the first input that it is then called with. */
   onInvalidInput?: InvalidInputHandler;
@@ -70,13 +71,11 @@ export function useForm<Values extends FormikValues>({
   const [error, setError] = useState<unknown>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [onInvalidInput, setOnInvalidInput] = useState<InvalidInputHandler>();
-  // Refs, because the second tap of a double tap arrives before a state update renders.
-  const isRunningRef = useRef(false);
+  const runExclusively = useExclusiveRunner();
   const isCompleteRef = useRef(false);
 
-  async function completeWith(action: () => Promise<unknown>): Promise<void> {
-    if (isRunningRef.current || isCompleteRef.current) return;
-    isRunningRef.current = true;
+  async function runFinalAction(action: () => Promise<unknown>): Promise<void> {
+    if (isCompleteRef.current) return;
     setError(null);
     try {
       if ((await action()) === false) return;
@@ -85,10 +84,9 @@ export function useForm<Values extends FormikValues>({
       onComplete();
     } catch (actionError) {
       setError(actionError);
-    } finally {
-      isRunningRef.current = false;
     }
   }
+  const completeWith = (action: () => Promise<unknown>): Promise<void> => runExclusively(() => runFinalAction(action));
 
   function validateValues(values: Values): FormikErrors<Values> {
     const issues = listValidationIssues(typeof schema === 'function' ? schema(values) : schema, values);

@@ -1,4 +1,4 @@
-import { useRef, useState, type CSSProperties, type MouseEvent, type PointerEvent, type ReactNode } from 'react';
+import { useRef, useState, type CSSProperties, type PointerEvent, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../basics/icon';
 import { Touchable } from '../basics/touchable';
@@ -14,13 +14,6 @@ const CONTAINER_STYLE: CSSProperties = { position: 'relative', touchAction: 'pan
 
 /** In a narrower window the buttons stack, which leaves the title more room. */
 const BUTTON_ROW_MIN_WINDOW_WIDTH = 340;
-
-/** The second click of a double click would act on the row that has replaced the first one. */
-function ignoreRepeatedClick(event: MouseEvent): void {
-  if (event.detail < 2) return;
-  event.stopPropagation();
-  event.preventDefault();
-}
 
 /** Uses pointer events, so the web app downloads no gesture library. Each action is also a visible button. */
 export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): ReactNode {
@@ -57,6 +50,7 @@ export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): Reac
   const actionButtons = actions.map((action) => (
     <Touchable
       key={action.label}
+      ignoresDoubleTap
       aria-label={`${action.label}: ${rowProps.title}`}
       style={[styles.button, offset !== 0 && styles.transparent]}
       onPress={offset === 0 ? action.onPress : closeRow}
@@ -73,7 +67,6 @@ export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): Reac
       onPointerCancel={endDrag}
       // The browser would drag a row that is a link, and cancel the pointer.
       onDragStart={(event) => event.preventDefault()}
-      onClickCapture={ignoreRepeatedClick}
     >
       {offset !== 0 && <SwipeRowActions actions={actions} onClose={closeRow} />}
       <TransitionView
@@ -82,6 +75,7 @@ export function SwipeRow({ actions, onPress, ...rowProps }: SwipeRowProps): Reac
       >
         <ListRow
           {...rowProps}
+          ignoresDoubleTap
           trailingControl={isNarrow ? <View>{actionButtons}</View> : actionButtons}
           onPress={offset === 0 ? onPress : closeRow}
         />
