@@ -1,6 +1,6 @@
 import { APP_ROUTES, fillRouteParameters } from '../support/app-routes';
-import { LONG_NAME, seedRouteRecords } from '../support/route-records';
-import { DESKTOP_VIEWPORT, expect, submitSignIn, test } from './support/fixtures';
+import { LONG_NAME, LONG_WORD, seedRouteRecords } from '../support/route-records';
+import { DESKTOP_VIEWPORT, expect, signIn, submitSignIn, test } from './support/fixtures';
 import { listLayoutFaults } from './support/layout-audit';
 import { listAxeViolations, navigateInPage, setFontScale } from './support/page-audit';
 
@@ -13,7 +13,7 @@ const PASSES = [
     colorScheme: 'light',
     displays: [
       { width: 320, height: 700, fontScale: 1 },
-      { width: 390, height: 844, fontScale: 2 },
+      { width: 320, height: 700, fontScale: 2 },
     ],
   },
   {
@@ -77,6 +77,34 @@ for (const { locale, colorScheme, displays } of PASSES) {
   });
 }
 
+test("on the narrowest phone a category's name clears its outline, and no default name is cut", async ({
+  page,
+  user,
+}) => {
+  const { movementId } = await seedRouteRecords(user);
+  await page.setViewportSize({ width: 320, height: 700 });
+  await signIn(page, user, `/movements/${movementId}`);
+  const choice = page.getByRole('radio', { name: LONG_WORD });
+  const outlineBounds = await choice.boundingBox();
+  const nameBounds = await choice.getByText(LONG_WORD).boundingBox();
+  expect(Math.round(nameBounds.x - outlineBounds.x)).toBe(6);
+  const defaultName = page.getByRole('radio').getByText('Transport');
+  expect(await defaultName.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+});
+
+test('no word breaks in a caption or an empty state with 200% text', async ({ openDevice, user }) => {
+  const page = await openDevice({ locale: 'es-AR', viewport: { width: 320, height: 700 } });
+  await setFontScale(page, 2);
+  await signIn(page, user);
+  await page.getByRole('radio', { name: 'Total' }).click();
+  await expect(page.getByText(/cotización/i)).toBeVisible();
+  await expect.poll(() => listLayoutFaults(page)).toEqual([]);
+  await page.getByRole('link', { name: 'Movimientos' }).click();
+  await page.getByPlaceholder('Buscar movimientos').fill('taxi');
+  await expect(page.getByText('No hay coincidencias')).toBeVisible();
+  await expect.poll(() => listLayoutFaults(page)).toEqual([]);
+});
+
 test("text follows the browser's default font size", async ({ page }) => {
   await page.goto('/');
   await setFontScale(page, 2);
@@ -88,6 +116,7 @@ test('the layout audit reports each kind of fault', async ({ page }) => {
     <p style="width: 10px">Wide</p>
     <p style="height: 2px; overflow: hidden">Tall</p>
     <p>First<span style="margin-left: -2em">Second</span></p>
+    <p style="width: 2em; overflow-wrap: anywhere">Broken</p>
     <p>{{count}} rows</p>
     <button>Tiny</button>
     <p style="position: fixed; bottom: 0">Last</p>
@@ -97,6 +126,7 @@ test('the layout audit reports each kind of fault', async ({ page }) => {
     'too tall: Tall',
     'overlapping: First',
     'overlapping: Second',
+    'broken word: Broken',
     'under the tab bar: Last',
     'unformatted: {{count}} rows',
     'small target: Tiny',

@@ -1,6 +1,7 @@
 /** Runs in the page, so it uses nothing outside its own body. */
 function findLayoutFaults() {
   const MIN_TARGET_SIZE = 44;
+  const MAX_UNBROKEN_WORD_LENGTH = 24;
   const CONTROL_SELECTOR = 'a, button, input, textarea, [role=checkbox], [role=radio], [role=switch], [role=tab]';
   const UNFORMATTED_TEXT_PATTERN = /{{|\b(undefined|null|NaN|Invalid Date)\b|\[object |^[a-z]+([A-Z]|_[a-z])\w*$/;
 
@@ -37,9 +38,10 @@ function findLayoutFaults() {
     const texts = [];
     const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
     while (walker.nextNode()) {
-      const { textContent: content, parentElement: element } = walker.currentNode;
+      const node = walker.currentNode;
+      const { textContent: content, parentElement: element } = node;
       if (!content.trim() || !isVisible(element)) continue;
-      texts.push({ content, element, lines: listLineBounds(walker.currentNode), scroller: getScroller(element) });
+      texts.push({ node, content, element, lines: listLineBounds(node), scroller: getScroller(element) });
     }
     return texts;
   }
@@ -53,6 +55,17 @@ function findLayoutFaults() {
       if (lines.some((line) => line[startSide] < bounds[startSide] || line[endSide] > bounds[endSide])) return true;
     }
     return false;
+  }
+
+  function hasBrokenWord({ node, content, lines }) {
+    if (lines.length < 2) return false;
+    return [...content.matchAll(/[^ \n–-]+/g)].some(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lineTops = [...range.getClientRects()].filter(({ width }) => width > 0).map(({ top }) => top);
+      return word.length <= MAX_UNBROKEN_WORD_LENGTH && new Set(lineTops).size > 1;
+    });
   }
 
   function isSmallTarget(control) {
@@ -81,6 +94,7 @@ function findLayoutFaults() {
     ...describeTexts('too wide', (text) => isOverflowing(text, 'overflowX', 'left', 'right')),
     ...describeTexts('too tall', (text) => isOverflowing(text, 'overflowY', 'top', 'bottom')),
     ...describeTexts('overlapping', isOverlapping),
+    ...describeTexts('broken word', hasBrokenWord),
     ...describeTexts('under the tab bar', isUnderTabBar),
     ...describeTexts('unformatted', ({ content }) => UNFORMATTED_TEXT_PATTERN.test(content)),
     ...[...root.querySelectorAll(CONTROL_SELECTOR)]
@@ -90,8 +104,9 @@ function findLayoutFaults() {
 }
 
 /**
- * Describes each text of the top dialog or the page that leaves its box, overlaps another, cannot scroll clear of the
- * tab bar or shows a key or a placeholder, and each control under 44 px. An ellipsis or a scroller is deliberate.
+ * Describes each text of the top dialog or the page that leaves its box, overlaps another, breaks inside a word or an
+ * amount, cannot scroll clear of the tab bar or shows a key or a placeholder, and each control under 44 px. An ellipsis
+ * or a scroller is deliberate.
  */
 export function listLayoutFaults(page) {
   return page.evaluate(findLayoutFaults);

@@ -1,6 +1,7 @@
 export { AmountText, LargeAmount } from './basics/amounts';
 export * from './basics/buttons';
 export * from './basics/currency-totals';
+export * from './basics/fitted-text';
 export * from './basics/icon';
 export * from './basics/icon-tile';
 export * from './basics/large-quantity';

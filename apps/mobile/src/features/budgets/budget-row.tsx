@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoney, formatNumber, useCommonTranslate } from '../../i18n';
-import { Column, getLinkProps, ProgressBar, Row, SPACING, Text, Touchable } from '../../ui';
+import { Column, FittedText, getLinkProps, ProgressBar, Row, SPACING, Text, Touchable } from '../../ui';
 import { CategoryTile } from '../categories';
 import type { ListedBudget } from './read-budgets';
 import { useTranslate } from './translations';
@@ -32,9 +32,9 @@ export function BudgetRow({ budget }: { budget: ListedBudget }): ReactNode {
           </Text>
         </Row>
         <ProgressBar ratio={usedPercent / 100} color={statusColors.bar} />
-        <Text variant="footnote" color={statusColors.text}>
+        <FittedText container="row" variant="footnote" color={statusColors.text}>
           {statusText}
-        </Text>
+        </FittedText>
       </Column>
     </Touchable>
   );

@@ -2,22 +2,23 @@ import type { Category } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { playHaptic } from '../../platform/haptics';
-import { RADII, SPACING, Text, Touchable, useFontScale, useRecordColor } from '../../ui';
+import { RADII, SPACING, Text, Touchable, useRecordColor } from '../../ui';
 import { CategoryTile } from './category-tile';
 
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
+/** The longest default name then fits half of the narrowest phone's row. */
+const MAX_CAPTION_FONT_SCALE = 1.8;
 
 interface CategoryChoiceProps {
   category: Pick<Category, 'icon' | 'color' | 'name'>;
-  hasCaption?: boolean;
+  /** Adds the name under the tile, in a column of about this part of the row. */
+  captionWidth?: 'half' | 'quarter';
   isSelected: boolean;
   onPress: () => void;
 }
 
 /** A tile that gets an outline in its own color when selected. */
-export function CategoryChoice({ category, hasCaption, isSelected, onPress }: CategoryChoiceProps): ReactNode {
+export function CategoryChoice({ category, captionWidth, isSelected, onPress }: CategoryChoiceProps): ReactNode {
   const borderColor = useRecordColor(category.color);
-  const hasLargeText = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE;
   const handlePress = (): void => {
     playHaptic('selection');
     onPress();
@@ -27,13 +28,13 @@ export function CategoryChoice({ category, hasCaption, isSelected, onPress }: Ca
       role="radio"
       aria-checked={isSelected}
       aria-label={category.name}
-      containerStyle={hasCaption && (hasLargeText ? styles.halfWidth : styles.quarterWidth)}
-      style={[styles.choice, hasCaption && styles.captionedChoice, isSelected && { borderColor }]}
+      containerStyle={captionWidth && styles[captionWidth]}
+      style={[styles.choice, captionWidth && styles.captionedChoice, isSelected && { borderColor }]}
       onPress={handlePress}
     >
       <CategoryTile category={category} />
-      {hasCaption && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>
+      {captionWidth && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
           {category.name}
         </Text>
       )}
@@ -43,8 +44,8 @@ export function CategoryChoice({ category, hasCaption, isSelected, onPress }: Ca
 
 const styles = StyleSheet.create({
   choice: { alignItems: 'center', padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADII.list },
-  quarterWidth: { width: '25%' },
-  halfWidth: { width: '50%' },
-  captionedChoice: { gap: SPACING.xs, paddingHorizontal: 0, paddingVertical: SPACING.sm },
-  caption: { maxWidth: '100%' },
+  // On a narrow phone a long name takes the width that the short ones leave.
+  quarter: { flexGrow: 1, flexShrink: 1, minWidth: '20%', maxWidth: '28.5%' },
+  half: { width: '50%' },
+  captionedChoice: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
 });

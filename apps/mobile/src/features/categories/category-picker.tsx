@@ -2,13 +2,24 @@ import { addMonthsToDate, getMonthKey, type Category, type CategoryKind } from '
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../state';
-import { Card, ErrorNotice, Row, SPACING, Text, TextButton, type FieldProps, type LoadState } from '../../ui';
+import {
+  Card,
+  ErrorNotice,
+  Row,
+  SPACING,
+  Text,
+  TextButton,
+  useFontScale,
+  type FieldProps,
+  type LoadState,
+} from '../../ui';
 import { CategoryChoice } from './category-choice';
 import { CategorySheet } from './category-sheet';
 import { useCategories, useCategoryUsage } from './queries';
 import { useTranslate } from './translations';
 
 const QUICK_CHOICE_COUNT = 4;
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
 const USAGE_MONTH_COUNT = 12;
 
 /** Returns the categories of `kind`, most used first, and `selectedId` even after its kind was changed. */
@@ -31,6 +42,7 @@ export function CategoryPicker({
 }: FieldProps<string | null> & { kind: CategoryKind }): ReactNode {
   const t = useTranslate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasLargeText = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE;
   const query = useRankedCategories(kind, value);
   const categories = query.data ?? [];
   const isLoading = !query.data && !query.error;
@@ -51,11 +63,16 @@ export function CategoryPicker({
         />
       </Row>
       <ErrorNotice error={query.error} onRetry={query.refetch} />
-      <Row isWrapping role="radiogroup" aria-label={t('category')} style={isLoading && styles.placeholder}>
+      <Row
+        isWrapping={hasLargeText}
+        role="radiogroup"
+        aria-label={t('category')}
+        style={isLoading && styles.placeholder}
+      >
         {quickChoices.map((category) => (
           <CategoryChoice
             key={category.id}
-            hasCaption
+            captionWidth={hasLargeText ? 'half' : 'quarter'}
             category={category}
             isSelected={category.id === value}
             onPress={() => onChange(category.id === value ? null : category.id)}

@@ -2,13 +2,25 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState, type ReactNode } from 'react';
 import { capitalizeText, useCommonTranslate, useDateFormatter } from '../../i18n';
 import { usePreferences, useToday } from '../../state';
-import { Column, defineStyles, QueryView, Row, SegmentedControl, SPACING, Text, useIsWideLayout } from '../../ui';
+import {
+  Column,
+  defineStyles,
+  QueryView,
+  Row,
+  SegmentedControl,
+  SPACING,
+  Text,
+  useIsWideLayout,
+  useScaledWidth,
+} from '../../ui';
 import { RateCaption, useCurrencyOptions, useCurrencyViews, type CurrencySelection } from '../rates';
 import { TransferMenuButton } from '../transfers';
 import { Balance, OtherBalance, ResultAndSavings } from './header-totals';
 import { useDashboardTotals } from './queries';
 
 const HEADER_RADIUS = 28;
+/** When the caption would get less than this, the transfer button moves under it. */
+const MIN_CAPTION_WIDTH = 140;
 
 export function DashboardHeader(): ReactNode {
   const tCommon = useCommonTranslate();
@@ -37,8 +49,8 @@ export function DashboardHeader(): ReactNode {
       </Row>
       <Column>
         <QueryView query={query}>{(loadedTotals) => <Balance totals={loadedTotals} />}</QueryView>
-        <Row gap="sm" style={styles.captionRow}>
-          <Column isFlexible>
+        <Row isWrapping gap="sm" style={styles.captionRow}>
+          <Column style={[styles.caption, { flexBasis: useScaledWidth(MIN_CAPTION_WIDTH) }]}>
             {selection === 'total' ? (
               <RateCaption color="headerTextSecondary" />
             ) : (
@@ -63,5 +75,6 @@ const useStyles = defineStyles((colors) => ({
     borderBottomLeftRadius: HEADER_RADIUS,
     borderBottomRightRadius: HEADER_RADIUS,
   },
+  caption: { flexGrow: 1, flexShrink: 1 },
   captionRow: { marginBottom: SPACING.sm },
 }));

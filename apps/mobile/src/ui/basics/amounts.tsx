@@ -2,9 +2,10 @@ import { formatAmountParts, type AmountFormatOptions, type Currency } from '@lib
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatMoney, NUMBER_SEPARATORS } from '../../i18n';
+import { useFontScale } from '../theme/font-scale';
 import type { ColorToken } from '../theme/tokens';
 import { Text, type TextProps } from './text';
-import { useFittedFontScale, useFittedFontSize } from './text-fitting';
+import { getFittedFontScale, useFittedFontSize } from './text-fitting';
 
 interface AmountProps extends AmountFormatOptions {
   amountMinor: number;
@@ -19,8 +20,9 @@ export function AmountText({
   ...props
 }: AmountProps & TextProps): ReactNode {
   const text = formatMoney(amountMinor, currency, { hasPlusSign });
+  const maxFontScale = getFittedFontScale(useFontScale(), text, variant, 'row');
   return (
-    <Text variant={variant} isTabular maxFontSizeMultiplier={useFittedFontScale(text, variant)} {...props}>
+    <Text variant={variant} isTabular maxFontSizeMultiplier={maxFontScale} {...props}>
       {text}
     </Text>
   );

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useFontScale } from '../theme/font-scale';
 import { useColors } from '../theme/theme';
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, RADII, SPACING, type ColorToken } from '../theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { useFittedFontScale } from './text-fitting';
+import { getFittedFontScale } from './text-fitting';
 import { Touchable, type TouchableProps } from './touchable';
 
 /** What a component draws as a text button. Spreading `getLinkProps` into it makes it a link. */
@@ -23,9 +24,6 @@ const BUTTON_COLORS = {
   destructive: ['dangerTint', 'danger'],
 } as const;
 
-/** What a button leaves for its label on the narrowest phone. */
-const LABEL_WIDTH = 232;
-
 interface ButtonProps extends BaseButtonProps {
   /** A screen has at most one `primary` button. */
   variant?: keyof typeof BUTTON_COLORS;
@@ -36,7 +34,7 @@ interface ButtonProps extends BaseButtonProps {
 export function Button({ label, variant = 'primary', icon, isBusy, onPress, ...props }: ButtonProps): ReactNode {
   const colors = useColors();
   const [fillColor, textColor] = BUTTON_COLORS[variant];
-  const maxFontScale = useFittedFontScale(label, 'heading', LABEL_WIDTH);
+  const maxFontScale = getFittedFontScale(useFontScale(), label, 'heading', 'button');
   return (
     <Touchable
       {...props}

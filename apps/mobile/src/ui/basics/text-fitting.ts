@@ -1,18 +1,26 @@
 import { useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
-import { useFontScale } from '../theme/font-scale';
+import { Dimensions, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { SPACING, TEXT_VARIANTS, type TextVariant } from '../theme/tokens';
 
-/** Upper bounds of the advance of Inter Bold's characters, in em. */
+/** Upper bounds of the mean advance of Inter's characters, in em. */
 const DIGIT_WIDTH_EM = 0.66;
+const LOWERCASE_WIDTH_EM = 0.55;
 const SEPARATOR_WIDTH_EM = 0.3;
 
-/** What a row with an icon leaves for its texts on the narrowest phone. */
-const ROW_TEXT_WIDTH = 196;
+const MIN_PHONE_WIDTH = 320;
+const MAX_PHONE_WIDTH = 430;
+/** What each container leaves for its text at `MIN_PHONE_WIDTH`. */
+const MIN_TEXT_WIDTHS = { card: 248, button: 232, row: 196, rowWithControl: 156 };
+export type TextContainer = keyof typeof MIN_TEXT_WIDTHS;
+
+/** A longer word is no amount. It breaks, because it would otherwise keep its whole text small. */
+const MAX_FITTED_WORD_LENGTH = 24;
 
 export function estimateWidthEm(text: string): number {
   const separatorCount = text.replace(/[^.,\s]/g, '').length;
-  return (text.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
+  const lowercaseCount = text.replace(/[^a-zá-ü]/g, '').length;
+  const otherCount = text.length - separatorCount - lowercaseCount;
+  return otherCount * DIGIT_WIDTH_EM + lowercaseCount * LOWERCASE_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
 }
 
 /** Returns the largest font size, up to the amount size, at which `text` fits the view that gets `onLayout`. */
@@ -26,13 +34,16 @@ export function useFittedFontSize(text: string): { fontSize: number; onLayout: (
   };
 }
 
-/** Returns the `maxFontSizeMultiplier` with which no word or amount of `text` outgrows `availableWidth` and breaks. */
-export function useFittedFontScale(
+/** Returns the `maxFontSizeMultiplier` with which no word or amount of `text` outgrows `container` and breaks. */
+export function getFittedFontScale(
+  fontScale: number,
   text: string,
   variant: TextVariant,
-  availableWidth = ROW_TEXT_WIDTH,
+  container: TextContainer,
 ): number | undefined {
-  if (useFontScale() <= 1) return undefined;
-  const widthEm = Math.max(...text.split(' ').map(estimateWidthEm));
-  return Math.max(1, availableWidth / (widthEm * TEXT_VARIANTS[variant].fontSize));
+  if (fontScale <= 1) return undefined;
+  const extraWidth = Math.min(Dimensions.get('window').width, MAX_PHONE_WIDTH) - MIN_PHONE_WIDTH;
+  const words = text.split(/[ \n]/).filter((word) => word.length <= MAX_FITTED_WORD_LENGTH);
+  const wordWidth = Math.max(1, ...words.map(estimateWidthEm)) * TEXT_VARIANTS[variant].fontSize;
+  return Math.max(1, (MIN_TEXT_WIDTHS[container] + extraWidth) / wordWidth);
 }

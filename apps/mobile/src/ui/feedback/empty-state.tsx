@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
 import { Button } from '../basics/buttons';
+import { FittedText } from '../basics/fitted-text';
 import type { IconName } from '../basics/icon';
 import { IconTile } from '../basics/icon-tile';
 import { Column } from '../basics/stack';
@@ -23,9 +24,9 @@ export function EmptyState({ icon, iconColor = 'brandText', title, message, chil
     <Card>
       <IconTile icon={icon} color={useColors()[iconColor]} />
       <Column gap="xs">
-        <Text variant="cardTitle" headingLevel={2}>
+        <FittedText container="card" variant="cardTitle" headingLevel={2}>
           {title}
-        </Text>
+        </FittedText>
         <Text variant="secondary" color="textSecondary">
           {message}
         </Text>

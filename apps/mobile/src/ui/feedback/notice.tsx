@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useCommonTranslate } from '../../i18n/common-texts';
 import { translateError } from '../../i18n/i18n';
 import { TextButton, type Action } from '../basics/buttons';
+import { FittedText } from '../basics/fitted-text';
 import { Row } from '../basics/stack';
-import { Text } from '../basics/text';
 import { useColors, useScaledWidth } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 
@@ -32,13 +32,14 @@ export function Notice({ message, tone = 'neutral', action }: NoticeProps): Reac
       aria-live="polite"
       style={[styles.notice, { backgroundColor: useColors()[fillColor] }]}
     >
-      <Text
+      <FittedText
+        container="card"
         variant="secondary"
         color={textColor}
         style={[styles.message, { flexBasis: useScaledWidth(MIN_MESSAGE_WIDTH) }]}
       >
         {message}
-      </Text>
+      </FittedText>
       {action && <TextButton {...action} color={textColor} />}
     </Row>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../platform/keyboard';
 import { TextButton } from '../basics/buttons';
+import { FittedText } from '../basics/fitted-text';
 import { Row } from '../basics/stack';
 import { Text } from '../basics/text';
 import { formatShortcut, useUndoShortcut } from '../keyboard/shortcuts';
@@ -40,13 +41,14 @@ function ToastView({ message, action, isUndo }: Toast): ReactNode {
       durationMs={DURATIONS_MS.segment}
       style={[styles.toast, { maxWidth: MAX_TOAST_WIDTH * fontScale }, !hasEntered && styles.enteringToast]}
     >
-      <Text
+      <FittedText
+        container="card"
         variant="secondary"
         color="tabBarIconSelected"
         style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
       >
         {message}
-      </Text>
+      </FittedText>
       {action && (
         <Row>
           <TextButton

@@ -42,7 +42,10 @@ export function ModalScreen({ title, footer, children }: ModalScreenProps): Reac
       >
         {children}
       </ScrollView>
-      <Column gap="sm" style={[styles.footer, isOverflowing && styles.separatedFooter, { paddingBottom }]}>
+      <Column
+        gap="sm"
+        style={[styles.footer, isOverflowing && Boolean(footer) && styles.separatedFooter, { paddingBottom }]}
+      >
         {footer}
       </Column>
     </FormFrame>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FittedText } from '../basics/fitted-text';
 import { Icon } from '../basics/icon';
 import { Text } from '../basics/text';
-import { useFittedFontScale } from '../basics/text-fitting';
+import { getFittedFontScale } from '../basics/text-fitting';
 import { Touchable, type TouchableProps } from '../basics/touchable';
 import { useFontScale } from '../theme/font-scale';
 import { RADII, SPACING, type ColorToken } from '../theme/tokens';
@@ -30,15 +31,6 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' 
   trailingControl?: ReactNode;
 }
 
-function ValueText({ text }: { text: string }): ReactNode {
-  const maxFontScale = useFittedFontScale(text, 'secondary');
-  return (
-    <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={maxFontScale} style={styles.valueText}>
-      {text}
-    </Text>
-  );
-}
-
 /** A row that assistive technology reads as one element. It is pressable when it has `onPress`. */
 export function ListRow({
   title,
@@ -56,6 +48,7 @@ export function ListRow({
   const isWrapping = fontScale > 1 && Boolean(leading);
   const isTitleShort = !subtitle && title.length <= MAX_SHORT_TITLE_LENGTH;
   const textsStyle = isTitleShort ? styles.shortTexts : fontScale > 1 && { flexBasis: MIN_TITLE_WIDTH * fontScale };
+  const container = trailingControl ? 'rowWithControl' : 'row';
   const contentStyle = [
     styles.content,
     isWrapping && styles.wrappingContent,
@@ -66,16 +59,35 @@ export function ListRow({
     <>
       <View style={styles.body}>
         <View style={[styles.texts, textsStyle]}>
-          <Text color={titleColor} numberOfLines={Math.ceil((trailingControl ? 4 : 2) * fontScale)}>
+          <Text
+            color={titleColor}
+            maxFontSizeMultiplier={getFittedFontScale(fontScale, title, 'body', container)}
+            numberOfLines={Math.ceil((trailingControl ? 4 : 2) * fontScale)}
+          >
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="footnote" color={subtitleColor} numberOfLines={Math.ceil(4 * fontScale)}>
+            <Text
+              variant="footnote"
+              color={subtitleColor}
+              maxFontSizeMultiplier={
+                typeof subtitle === 'string'
+                  ? getFittedFontScale(fontScale, subtitle, 'footnote', container)
+                  : undefined
+              }
+              numberOfLines={Math.ceil(4 * fontScale)}
+            >
               {subtitle}
             </Text>
           )}
         </View>
-        {typeof value === 'string' ? <ValueText text={value} /> : value}
+        {typeof value === 'string' ? (
+          <FittedText container="row" variant="secondary" weight="semibold" style={styles.valueText}>
+            {value}
+          </FittedText>
+        ) : (
+          value
+        )}
       </View>
       {hasChevron && <Icon name="chevron-forward" size={16} color="textTertiary" />}
     </>

@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TARGET_SIZE },
   trailingSide: { justifyContent: 'flex-end' },
   actions: { minWidth: MIN_TARGET_SIZE, justifyContent: 'flex-end' },
-  centeredTitle: { flexShrink: 1, textAlign: 'center' },
+  centeredTitle: { flexShrink: 1, paddingHorizontal: SPACING.xs, textAlign: 'center' },
   largeTitle: { flexShrink: 1, paddingLeft: SPACING.md },
 });

@@ -4,7 +4,18 @@ import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoney, useDateFormatter } from '../../../i18n';
 import { usePreferences, useToday } from '../../../state';
-import { Column, IconTile, MissingState, PagedList, Row, Screen, SPACING, Text, type IconName } from '../../../ui';
+import {
+  Column,
+  FittedText,
+  IconTile,
+  MissingState,
+  PagedList,
+  Row,
+  Screen,
+  SPACING,
+  Text,
+  type IconName,
+} from '../../../ui';
 import { StaleDataNotice, UnloadedGroupScreen, useRouteGroup } from '../load-states';
 import { getMemberName } from '../members';
 import { useGroupActivities } from '../server-data/queries';
@@ -39,7 +50,9 @@ function ActivityRow({ group, activity }: { group: GroupDetail; activity: GroupA
         <Text variant="footnote" weight="semibold" color="textSecondary">
           {`${getMemberName(group, activity.actorMemberId)} · ${format(activity.createdAt, 'HH:mm')}`}
         </Text>
-        <Text variant="secondary">{t(activity.kind, { ...values, changes })}</Text>
+        <FittedText container="row" variant="secondary">
+          {t(activity.kind, { ...values, changes })}
+        </FittedText>
       </Column>
     </Row>
   );

@@ -3,7 +3,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { browserPage } from '../../../platform/browser-page';
 import { useAccount } from '../../../state';
-import { Button, Card, confirmDestructiveAction, ModalScreen, runAction, Text, TextButton } from '../../../ui';
+import {
+  Button,
+  Card,
+  confirmDestructiveAction,
+  MAX_HEADER_FONT_SCALE,
+  ModalScreen,
+  runAction,
+  Text,
+  TextButton,
+} from '../../../ui';
 import { GroupFormLoader } from '../load-states';
 import { sendGroupWrite } from '../server-data/mutations';
 import { copyText, shareOrCopyText } from '../text-sharing';
@@ -27,7 +36,13 @@ function Invitation({ group }: { group: GroupDetail }): ReactNode {
         <Text variant="secondary" color="textSecondary" style={styles.centeredText}>
           {t('inviteHint', { name: group.name })}
         </Text>
-        <Text selectable testID="join-code" variant="largeTitle" style={[styles.centeredText, styles.code]}>
+        <Text
+          selectable
+          testID="join-code"
+          variant="largeTitle"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={[styles.centeredText, styles.code]}
+        >
           {formatJoinCode(group.joinCode)}
         </Text>
         <Text selectable testID="join-link" variant="footnote" color="textSecondary" style={styles.centeredText}>
