@@ -238,3 +238,10 @@ test('deleting the account signs out every device and leaves nothing on any', as
   await expect(page.getByText('No movements yet')).toBeVisible();
   expect((await user.sendRequest('GET', '/sync/pull')).status).toBe(401);
 });
+
+test('a group form warns about a missing connection before anything is typed', async ({ page, context, user }) => {
+  await signIn(page, user, '/groups/new');
+  await page.getByLabel('Name', { exact: true }).waitFor();
+  await context.setOffline(true);
+  await expect(page.getByText('Connect to add shared expenses')).toBeVisible();
+});

@@ -63,7 +63,7 @@ test('signing out warns about unsent changes and then removes the local data', a
   await signIn(page, user);
   await page.context().route('**/sync/push', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
   await addExpense(page, '700');
-  await expect(page.getByTestId('sync-status')).toContainText('Needs attention');
+  await expect(page.getByTestId('sync-status')).toContainText('Sync needs attention');
   const otherTab = await page.context().newPage();
   await otherTab.goto('/search?q=private');
   await expect(otherTab.getByRole('searchbox')).toHaveValue('private');

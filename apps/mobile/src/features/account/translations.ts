@@ -8,7 +8,7 @@ export const { translate, useTranslate } = defineTranslations('account', {
     waiting: '{{count}} waiting',
     offline: 'Offline',
     offlineWaiting: 'Offline · {{count}} waiting',
-    attention: 'Needs attention',
+    attention: 'Sync needs attention',
     syncedDetail: 'Everything on this device is also in your account.',
     waitingDetail: 'Your changes are saved on this device and on their way to your account.',
     offlineDetail: 'Keep using Libreta. Your changes are saved on this device and go out when you reconnect.',
@@ -45,7 +45,7 @@ export const { translate, useTranslate } = defineTranslations('account', {
     waiting: '{{count}} por enviar',
     offline: 'Sin conexión',
     offlineWaiting: 'Sin conexión · {{count}} por enviar',
-    attention: 'Requiere atención',
+    attention: 'Revisá la sincronización',
     syncedDetail: 'Todo lo que hay en este dispositivo también está en tu cuenta.',
     waitingDetail: 'Tus cambios están guardados en este dispositivo y en camino a tu cuenta.',
     offlineDetail:

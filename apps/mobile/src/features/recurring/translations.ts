@@ -14,7 +14,7 @@ export const { useTranslate, translate } = defineTranslations('recurring', {
     activeRuleCount_other: '{{count}} active',
     next30Days: 'Next 30 days',
     expenseTotal: 'Expenses',
-    incomeTotal: 'Incomes',
+    incomeTotal: 'Income',
     savingTotal: 'Savings',
     frequency: 'Frequency',
     weekly: 'Weekly',

@@ -1,10 +1,11 @@
 import { membershipSchema, type GroupDetail } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../../state';
-import { FormScreen, Text, TextField, useForm } from '../../../ui';
+import { Text, TextField, useForm } from '../../../ui';
 import { GroupFormLoader } from '../load-states';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
+import { GroupFormScreen } from './group-form-screen';
 
 function PaymentAliasForm({ group }: { group: GroupDetail }): ReactNode {
   const t = useTranslate();
@@ -15,7 +16,7 @@ function PaymentAliasForm({ group }: { group: GroupDetail }): ReactNode {
     onSubmit: (values) => sendGroupWrite(account, 'PATCH', `/groups/${group.id}/membership`, values),
   });
   return (
-    <FormScreen form={form} title={t('paymentAlias')}>
+    <GroupFormScreen form={form} title={t('paymentAlias')}>
       <TextField
         autoFocus
         autoCapitalize="none"
@@ -27,7 +28,7 @@ function PaymentAliasForm({ group }: { group: GroupDetail }): ReactNode {
       <Text variant="footnote" color="textSecondary">
         {t('aliasHint')}
       </Text>
-    </FormScreen>
+    </GroupFormScreen>
   );
 }
 

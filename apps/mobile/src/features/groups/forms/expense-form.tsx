@@ -20,7 +20,6 @@ import {
   confirmDestructiveAction,
   DateRow,
   FormLoader,
-  FormScreen,
   ListGroup,
   SelectRow,
   TextRow,
@@ -31,7 +30,7 @@ import { getMemberName, toMemberOption } from '../members';
 import { saveSharedExpense, sendGroupWrite } from '../server-data/mutations';
 import { useSharedExpense } from '../server-data/queries';
 import { translate, useTranslate } from '../translations';
-import { OfflineNotice } from './offline-notice';
+import { GroupFormScreen } from './group-form-screen';
 import { createSplitDraft, findDraftErrorCode, toSplit } from './split-draft';
 import { SplitEditor } from './split-editor';
 
@@ -103,13 +102,12 @@ function ExpenseForm({ group, expense }: { group: GroupDetail; expense?: GroupEn
 
   const amountMinor = parseAmountOrZero(form.values.amount);
   return (
-    <FormScreen
+    <GroupFormScreen
       form={form}
       title={t(expense ? 'editExpense' : 'newExpense')}
       submitLabel={formatLabelWithAmount(t('saveExpense'), amountMinor, group.currency)}
       onDelete={expense && confirmAndDelete}
     >
-      <OfflineNotice formError={form.error} />
       <AmountInput autoFocus={!expense} currency={group.currency} {...form.getFieldProps('amount')} />
       <ListGroup>
         <TextRow icon="create-outline" label={t('description')} {...form.getFieldProps('description')} />
@@ -127,7 +125,7 @@ function ExpenseForm({ group, expense }: { group: GroupDetail; expense?: GroupEn
         split={toSplit(form.values.splitDraft, amountMinor, members)}
         {...form.getFieldProps('splitDraft')}
       />
-    </FormScreen>
+    </GroupFormScreen>
   );
 }
 

@@ -2,10 +2,11 @@ import type { GroupDetail } from '@libreta/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import { useCommonTranslate } from '../../../i18n';
 import { useAccount, useRecordId } from '../../../state';
-import { Button, FormScreen, goBack, Notice, Text, TextField, useForm } from '../../../ui';
+import { Button, goBack, Notice, Text, TextField, useForm } from '../../../ui';
 import { GroupFormLoader } from '../load-states';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
+import { GroupFormScreen } from './group-form-screen';
 import { createGuestNameSchema } from './guest-name-schema';
 
 interface GuestFormProps {
@@ -34,7 +35,7 @@ function GuestForm({ group, addedNames, onAddAnother }: GuestFormProps): ReactNo
   const hasAddedGuests = addedNames.length > 0;
   const isFinished = hasAddedGuests && !form.isDirty;
   return (
-    <FormScreen
+    <GroupFormScreen
       form={{ ...form, submit: isFinished ? goBack : () => submitForm(false) }}
       title={t('addGuest')}
       submitLabel={isFinished ? tCommon('done') : undefined}
@@ -48,7 +49,7 @@ function GuestForm({ group, addedNames, onAddAnother }: GuestFormProps): ReactNo
         </Text>
       )}
       <Button label={t('saveAndAddAnother')} variant="secondary" onPress={() => submitForm(true)} />
-    </FormScreen>
+    </GroupFormScreen>
   );
 }
 

@@ -3,21 +3,11 @@ import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { mixed, object } from 'yup';
 import { useAccount } from '../../../state';
-import {
-  FieldError,
-  FormScreen,
-  Icon,
-  IconTile,
-  ListGroup,
-  ListRow,
-  Section,
-  Text,
-  useForm,
-  type FieldProps,
-} from '../../../ui';
+import { FieldError, Icon, IconTile, ListGroup, ListRow, Section, Text, useForm, type FieldProps } from '../../../ui';
 import { MemberTile } from '../members';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
+import { GroupFormScreen } from './group-form-screen';
 
 export interface Invitation {
   code: string;
@@ -75,7 +65,7 @@ export function JoinForm({ code, preview }: Invitation): ReactNode {
   });
   if (isMember) return <Redirect href={`/groups/${id}`} />;
   return (
-    <FormScreen form={form} title={t('joinGroup')} submitLabel={t('joinGroup')}>
+    <GroupFormScreen form={form} title={t('joinGroup')} submitLabel={t('joinGroup')}>
       <ListGroup>
         <ListRow
           title={name}
@@ -84,6 +74,6 @@ export function JoinForm({ code, preview }: Invitation): ReactNode {
         />
       </ListGroup>
       {guests.length > 0 && <GuestPicker guests={guests} {...form.getFieldProps('guestMemberId')} />}
-    </FormScreen>
+    </GroupFormScreen>
   );
 }

@@ -2,8 +2,9 @@ import { joinRequestSchema, normalizeJoinCode, type JoinPreview } from '@libreta
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAccount, type Account } from '../../../state';
-import { Button, ErrorNotice, FormScreen, LoadingIndicator, ModalScreen, TextField, useForm } from '../../../ui';
+import { Button, ErrorNotice, LoadingIndicator, ModalScreen, TextField, useForm } from '../../../ui';
 import { useTranslate } from '../translations';
+import { GroupFormScreen } from './group-form-screen';
 import { JoinForm, type Invitation } from './join-form';
 
 function fetchJoinPreview({ api }: Account, code: string): Promise<JoinPreview> {
@@ -23,7 +24,7 @@ function JoinCodeForm({ onFound }: { onFound: (invitation: Invitation) => void }
     },
   });
   return (
-    <FormScreen form={form} title={t('joinWithCode')} submitLabel={t('continue')}>
+    <GroupFormScreen form={form} title={t('joinWithCode')} submitLabel={t('continue')}>
       <TextField
         autoFocus
         autoCapitalize="characters"
@@ -31,7 +32,7 @@ function JoinCodeForm({ onFound }: { onFound: (invitation: Invitation) => void }
         label={t('codeField')}
         {...form.getFieldProps('code')}
       />
-    </FormScreen>
+    </GroupFormScreen>
   );
 }
 

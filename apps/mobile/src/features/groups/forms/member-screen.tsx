@@ -8,7 +8,6 @@ import {
   confirmDestructiveAction,
   ErrorNotice,
   FormLoader,
-  FormScreen,
   ListGroup,
   ListRow,
   ModalScreen,
@@ -21,6 +20,7 @@ import { MemberTile } from '../members';
 import { NetAmount } from '../net-amount';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
+import { GroupFormScreen } from './group-form-screen';
 import { createGuestNameSchema } from './guest-name-schema';
 
 function MemberForm({ group, member }: { group: GroupDetail; member: GroupMember }): ReactNode {
@@ -81,10 +81,10 @@ function MemberForm({ group, member }: { group: GroupDetail; member: GroupMember
       {details}
     </ModalScreen>
   ) : (
-    <FormScreen form={form} title={member.name}>
+    <GroupFormScreen form={form} title={member.name}>
       <TextField autoCapitalize="words" label={tCommon('name')} {...form.getFieldProps('guestName')} />
       {details}
-    </FormScreen>
+    </GroupFormScreen>
   );
 }
 

@@ -4,9 +4,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../../i18n';
 import { useAccount, usePreferences, useRecordId } from '../../../state';
-import { Card, CurrencyControl, FormScreen, Row, Text, TextField, useForm } from '../../../ui';
+import { Card, CurrencyControl, Row, Text, TextField, useForm } from '../../../ui';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
+import { GroupFormScreen } from './group-form-screen';
 
 const groupFormSchema = newGroupSchema.pick(['name', 'currency']);
 
@@ -23,7 +24,7 @@ export function NewGroupScreen(): ReactNode {
     onComplete: () => router.replace(`/groups/${id}`),
   });
   return (
-    <FormScreen form={form} title={t('newGroup')} submitLabel={t('createGroup')}>
+    <GroupFormScreen form={form} title={t('newGroup')} submitLabel={t('createGroup')}>
       <TextField
         autoFocus
         label={tCommon('name')}
@@ -39,6 +40,6 @@ export function NewGroupScreen(): ReactNode {
           {t('currencyHint')}
         </Text>
       </Card>
-    </FormScreen>
+    </GroupFormScreen>
   );
 }

@@ -11,12 +11,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { formatLabelWithAmount, formatMoney, useCommonTranslate } from '../../../i18n';
 import { useAccount, useRecordId, useToday } from '../../../state';
-import { AmountInput, DateRow, FormScreen, ListGroup, Notice, SelectRow, showUndoToast, useForm } from '../../../ui';
+import { AmountInput, DateRow, ListGroup, Notice, SelectRow, showUndoToast, useForm } from '../../../ui';
 import { GroupFormLoader } from '../load-states';
 import { toMemberOption } from '../members';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
-import { OfflineNotice } from './offline-notice';
+import { GroupFormScreen } from './group-form-screen';
 
 const paymentFormSchema = groupPaymentSchema
   .pick(['fromMemberId', 'toMemberId', 'date'])
@@ -56,8 +56,7 @@ function PaymentForm({ group }: { group: GroupDetail }): ReactNode {
   const isTransferOutdated = Boolean(parameters.to) && !requestedTransfer && !form.isSubmitting && !isRecorded;
   const title = t('recordPayment');
   return (
-    <FormScreen form={form} title={title} submitLabel={formatLabelWithAmount(title, amountMinor, currency)}>
-      <OfflineNotice formError={form.error} />
+    <GroupFormScreen form={form} title={title} submitLabel={formatLabelWithAmount(title, amountMinor, currency)}>
       <AmountInput autoFocus={!parameters.to} currency={currency} {...form.getFieldProps('amount')} />
       <ListGroup>
         <SelectRow
@@ -79,7 +78,7 @@ function PaymentForm({ group }: { group: GroupDetail }): ReactNode {
         <Notice tone="warning" message={t('overpaid', { amount: formatMoney(-remainingMinor, currency) })} />
       )}
       {isTransferOutdated && <Notice tone="warning" message={t('transferGone')} />}
-    </FormScreen>
+    </GroupFormScreen>
   );
 }
 

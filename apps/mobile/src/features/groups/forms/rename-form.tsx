@@ -2,10 +2,11 @@ import { groupNameSchema, type GroupDetail } from '@libreta/domain';
 import type { ReactNode } from 'react';
 import { useCommonTranslate } from '../../../i18n';
 import { useAccount } from '../../../state';
-import { FormScreen, TextField, useForm } from '../../../ui';
+import { TextField, useForm } from '../../../ui';
 import { GroupFormLoader } from '../load-states';
 import { sendGroupWrite } from '../server-data/mutations';
 import { useTranslate } from '../translations';
+import { GroupFormScreen } from './group-form-screen';
 
 function RenameForm({ group }: { group: GroupDetail }): ReactNode {
   const account = useAccount();
@@ -15,9 +16,9 @@ function RenameForm({ group }: { group: GroupDetail }): ReactNode {
     onSubmit: (values) => sendGroupWrite(account, 'PATCH', `/groups/${group.id}`, values),
   });
   return (
-    <FormScreen form={form} title={useTranslate()('rename')}>
+    <GroupFormScreen form={form} title={useTranslate()('rename')}>
       <TextField autoFocus label={useCommonTranslate()('name')} {...form.getFieldProps('name')} />
-    </FormScreen>
+    </GroupFormScreen>
   );
 }
 
