@@ -34,7 +34,7 @@ interface ButtonProps extends BaseButtonProps {
 export function Button({ label, variant = 'primary', icon, isBusy, onPress, ...props }: ButtonProps): ReactNode {
   const colors = useColors();
   const [fillColor, textColor] = BUTTON_COLORS[variant];
-  const maxFontScale = getFittedFontScale(useFontScale(), label, 'heading', 'button');
+  const maxFontScale = getFittedFontScale(useFontScale(), label, 'heading', icon ? 'buttonWithIcon' : 'button');
   return (
     <Touchable
       {...props}

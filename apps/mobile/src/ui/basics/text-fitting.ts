@@ -10,7 +10,7 @@ const SEPARATOR_WIDTH_EM = 0.3;
 const MIN_PHONE_WIDTH = 320;
 const MAX_PHONE_WIDTH = 430;
 /** What each container leaves for its text at `MIN_PHONE_WIDTH`. */
-const MIN_TEXT_WIDTHS = { card: 248, button: 232, row: 196, rowWithControl: 156 };
+const MIN_TEXT_WIDTHS = { card: 248, button: 216, buttonWithIcon: 180, row: 196, rowWithControl: 156 };
 export type TextContainer = keyof typeof MIN_TEXT_WIDTHS;
 
 /** A longer word is no amount. It breaks, because it would otherwise keep its whole text small. */
