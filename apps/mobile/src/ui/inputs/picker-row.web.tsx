@@ -1,5 +1,5 @@
 import { MAX_DATE, MIN_DATE } from '@libreta/domain';
-import { use, useState, type ChangeEvent, type CSSProperties, type ReactNode } from 'react';
+import { use, useRef, useState, type ChangeEvent, type CSSProperties, type KeyboardEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../basics/text';
 import { SubmitContext } from '../forms/use-form';
@@ -15,7 +15,6 @@ const VISIBLE_INPUT_STYLE: CSSProperties = {
   padding: SPACING.sm,
   border: 0,
   borderRadius: RADII.segment,
-  background: 'none',
   fontFamily: FONT_FAMILIES.semibold,
   fontSize: '1rem',
 };
@@ -39,7 +38,24 @@ export function PickerRow({
     setDraft(target.value);
     if (target.value && target.validity.valid) onChange(target.value);
   };
+  // React's `onFocus` listens for `focusin`, which WebKit does not fire on a date or time input.
+  const attachFocusHandler = (element: HTMLInputElement | null): void => {
+    if (element) element.onfocus = () => setDraft(value ?? '');
+  };
 
+  // The Escape that closes the browser's picker reaches the page only as `keyup`, on which `Modal` would close too.
+  const pressedKeyRef = useRef<string>(null);
+  const handleKeyDown = ({ key }: KeyboardEvent): void => {
+    pressedKeyRef.current = key;
+    if (key === 'Enter') submitForm?.();
+  };
+  const handleKeyUp = (event: KeyboardEvent): void => {
+    if (event.key === 'Escape' && pressedKeyRef.current !== 'Escape') event.stopPropagation();
+    pressedKeyRef.current = null;
+  };
+
+  // WebKit fills the empty parts of a time with "12:30", and dims them only against an opaque background.
+  const visibleStyle = { ...VISIBLE_INPUT_STYLE, color: colors.textPrimary, background: colors.surface };
   const input = (
     <View style={{ maxWidth: '100%' }}>
       {draft === null && (
@@ -48,16 +64,17 @@ export function PickerRow({
         </Text>
       )}
       <input
+        ref={attachFocusHandler}
         type={mode}
         aria-label={label}
         {...(mode === 'date' && { min: MIN_DATE, max: MAX_DATE })}
         value={draft ?? value ?? ''}
-        style={draft === null ? HIDDEN_INPUT_STYLE : { ...VISIBLE_INPUT_STYLE, color: colors.textPrimary }}
+        style={draft === null ? HIDDEN_INPUT_STYLE : visibleStyle}
         onChange={handleChange}
-        onFocus={() => setDraft(value ?? '')}
         onBlur={() => setDraft(null)}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
-        onKeyDown={({ key }) => key === 'Enter' && submitForm?.()}
+        onKeyDown={handleKeyDown}
+        onKeyUp={handleKeyUp}
       />
     </View>
   );
