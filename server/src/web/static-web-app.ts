@@ -16,6 +16,8 @@ const CONTENT_SECURITY_POLICY = {
 };
 
 const CONTENT_HASH_PATTERN = /[0-9a-f]{32}/;
+/** A navigation is rewritten to the first, and the service worker stores the second. */
+const PAGE_URLS = ['/', '/index.html'];
 
 /** Serves the exported web app in `outputDirectory`. */
 export function createStaticWebApp(outputDirectory: string): FastifyPluginAsync {
@@ -26,7 +28,9 @@ export function createStaticWebApp(outputDirectory: string): FastifyPluginAsync 
     });
     server.addHook('onSend', async (request, reply) => {
       const isImmutable = reply.statusCode < 400 && CONTENT_HASH_PATTERN.test(request.url);
-      reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+      // `no-store` keeps the page out of WebKit's back/forward cache, where its worker would hold the SQLite files.
+      const mutableCacheControl = PAGE_URLS.includes(request.url) ? 'no-store' : 'no-cache';
+      reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : mutableCacheControl);
       reply.header('vary', request.url === '/' ? 'Accept, Accept-Encoding' : 'Accept-Encoding');
     });
     await server.register(fastifyStatic, { root: outputDirectory, preCompressed: true, cacheControl: false });

@@ -3,20 +3,19 @@ import { createHost, type Host } from './host';
 import { HOST_CHANGED, type HostMessage, type HostRequest, type HostResult } from './host-protocol';
 import { waitForSqliteFiles } from './wait-for-files';
 
-const channel = new BroadcastChannel('libreta.sqlite');
 const pendingRequests = new Map<string, { resolve(result: HostResult): void; reject(error: Error): void }>();
 let localHost: Host | undefined;
-let hostLockRequest: Promise<unknown> | undefined;
+let channel: BroadcastChannel | undefined;
 
 function postMessage(message: HostMessage): void {
-  channel.postMessage(message);
+  channel?.postMessage(message);
 }
 
 function rejectPendingRequests(): void {
   for (const pendingRequest of pendingRequests.values()) pendingRequest.reject(new Error(HOST_CHANGED));
 }
 
-channel.onmessage = ({ data: message }: MessageEvent<HostMessage>) => {
+function handleMessage({ data: message }: MessageEvent<HostMessage>): void {
   if (message.kind === 'ready') return rejectPendingRequests();
   const { requestId } = message;
   if (message.kind === 'result') return pendingRequests.get(requestId)?.resolve(message.result);
@@ -25,7 +24,7 @@ channel.onmessage = ({ data: message }: MessageEvent<HostMessage>) => {
     (result) => postMessage({ kind: 'result', requestId, result }),
     (error: Error) => postMessage({ kind: 'failure', requestId, errorMessage: error.message }),
   );
-};
+}
 
 /** Never resolves: expo-sqlite releases its files only when the page closes, so the lock is held until then. */
 async function serveAsHost(): Promise<never> {
@@ -37,9 +36,18 @@ async function serveAsHost(): Promise<never> {
   return new Promise(() => undefined);
 }
 
-/** Sends `request` to the tab that holds the host lock, and queues this tab to take over from it. */
+/** Queues this tab for the host lock. Not run on load: with cookies blocked, Firefox's `BroadcastChannel` throws. */
+function connectTab(): void {
+  channel = new BroadcastChannel('libreta.sqlite');
+  channel.onmessage = handleMessage;
+  void navigator.locks.request('libreta.sqlite.host', serveAsHost);
+  // WebKit restores a page from its back/forward cache without the page's locks, which would allow two hosts.
+  window.addEventListener('pageshow', ({ persisted }) => persisted && window.location.reload());
+}
+
+/** Sends `request` to the tab that holds the host lock. */
 export function sendToHost(request: HostRequest): Promise<HostResult> {
-  hostLockRequest ??= navigator.locks.request('libreta.sqlite.host', serveAsHost);
+  if (!channel) connectTab();
   if (localHost) return localHost(request);
   const requestId = crypto.randomUUID();
   return new Promise<HostResult>((resolve, reject) => {
