@@ -12,6 +12,8 @@ export type SqlExecutor = (sql: string, parameters?: SqlValue[]) => Promise<SqlV
 export type SqlConnection = <Result>(work: (execute: SqlExecutor) => Promise<Result>) => Promise<Result>;
 
 export interface SqliteStorage {
+  /** Rejects with `storage_unavailable` in a browser that lacks or denies an API that SQLite needs. */
+  checkAvailability?(): Promise<void>;
   openConnection(databaseName: string): Promise<SqlConnection>;
   deleteDatabase(databaseName: string): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { CodedError } from '@libreta/domain';
 import { createTabLock } from '../platform/tabs';
 import type { SqliteStorage } from './sql-connection';
 import { sendToHost } from './web/host-client';
@@ -28,6 +29,15 @@ function runLease<Result>(
 
 /** Only one tab can open the SQLite files, so every tab sends its statements to that one. */
 export const deviceSqliteStorage: SqliteStorage = {
+  async checkAvailability() {
+    try {
+      // Private windows of Firefox and WebKit deny OPFS. Outside a secure context both APIs are undefined.
+      await navigator.storage.getDirectory();
+      await navigator.locks.query();
+    } catch (cause) {
+      throw new CodedError('storage_unavailable', 'OPFS or Web Locks is unavailable', { cause });
+    }
+  },
   async openConnection(databaseName) {
     await runLease((send) => send({ kind: 'open', databaseName }));
     return (work) =>

@@ -8,6 +8,8 @@ defineErrorTexts({
     rate_limited: 'Too many attempts. Wait a few minutes and try again.',
     storage_failed:
       'This change was not saved on the device. Your earlier data is safe. Free up some space and try again.',
+    storage_unavailable:
+      'Libreta cannot store your data in this browser. If this is a private window, open Libreta in a normal one. Otherwise allow cookies and site data for this site, or use an up-to-date browser.',
     app_outdated: 'Your data was saved by a newer version of Libreta and is safe. Update the app to open it.',
     not_found: 'This no longer exists. It may have been deleted on another device.',
     body_too_large: 'It is larger than the server accepts.',
@@ -30,6 +32,8 @@ defineErrorTexts({
     rate_limited: 'Demasiados intentos. Esperá unos minutos y probá de nuevo.',
     storage_failed:
       'Este cambio no se guardó en el dispositivo. Tus datos anteriores están a salvo. Liberá espacio y probá de nuevo.',
+    storage_unavailable:
+      'Libreta no puede guardar tus datos en este navegador. Si estás en una ventana privada, abrí Libreta en una normal. Si no, permití las cookies y los datos de este sitio, o usá un navegador actualizado.',
     app_outdated:
       'Tus datos se guardaron con una versión más nueva de Libreta y están a salvo. Actualizá la app para abrirlos.',
     not_found: 'Esto ya no existe. Puede que se haya eliminado en otro dispositivo.',

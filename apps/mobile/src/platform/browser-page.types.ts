@@ -2,6 +2,7 @@
 export interface BrowserPage {
   getUrl(): URL;
   resetUrl(): void;
+  reloadPage: () => void;
   setTitle(title: string): void;
   setAppearance(appearance: { language: string; colorScheme: 'light' | 'dark' }): void;
   /** Makes the browser ask before the tab closes or reloads, until the returned function is called. */

@@ -7,6 +7,7 @@ window.addEventListener('popstate', (event) => historyGuards.forEach((guard) => 
 export const browserPage: BrowserPage = {
   getUrl: () => new URL(window.location.href),
   resetUrl: () => window.history.replaceState(null, '', '/'),
+  reloadPage: () => window.location.reload(),
   setTitle(title) {
     document.title = title;
   },

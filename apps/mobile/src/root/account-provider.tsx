@@ -8,12 +8,14 @@ import { useNoteDraftRecovery } from '../features/notes';
 import { useReminders } from '../features/reminders';
 import { useWalkRecorder } from '../features/walks';
 import { useTasksWidget } from '../features/widget';
+import { browserPage } from '../platform/browser-page';
 import { deleteCachedFiles } from '../platform/files';
 import { useDataRemover, useHasCompletedPull, usePreferences } from '../state';
 import { AccountContext } from '../state/account';
 import { openAccount, type AccountOptions, type OpenAccount } from '../state/open-account';
-import { DialogHost, ErrorNotice, LoadingIndicator, ToastHost } from '../ui';
+import { DialogHost, ErrorNotice, ToastHost } from '../ui';
 import { ApplyAppearanceContext } from './appearance-provider';
+import { OpeningIndicator } from './opening-indicator';
 import { StartupScreen } from './startup-screen';
 
 /** What runs for as long as a user is signed in, whichever screen is open. */
@@ -72,13 +74,11 @@ export function AccountProvider({
   }, [services, session, endSession, isNewSession, attemptCount]);
 
   if (!state.openedAccount) {
+    // After a failed first open, expo-sqlite's web worker fails every later one.
+    const retryOpen = browserPage?.reloadPage ?? (() => setAttemptCount(attemptCount + 1));
     return (
       <StartupScreen>
-        {state.error ? (
-          <ErrorNotice error={state.error} onRetry={() => setAttemptCount(attemptCount + 1)} />
-        ) : (
-          <LoadingIndicator />
-        )}
+        {state.error ? <ErrorNotice error={state.error} onRetry={retryOpen} /> : <OpeningIndicator />}
       </StartupScreen>
     );
   }

@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SignInScreen, useSession } from '../features/auth';
+import { browserPage } from '../platform/browser-page';
 import type { AppServices } from '../state/services';
 import { ErrorNotice } from '../ui/feedback/notice';
 import { useAreFontsReady } from '../ui/theme/fonts';
@@ -41,6 +42,13 @@ function useSignedInApp(hasSession: boolean): LoadState & { retryLoad: () => voi
   return { ...state, retryLoad: () => setAttemptCount(attemptCount + 1) };
 }
 
+/** Returns why this browser cannot store an account. The check does not delay the first screen. */
+function useStorageError({ sqliteStorage }: AppServices): unknown {
+  const [error, setError] = useState<unknown>();
+  useEffect(() => void sqliteStorage.checkAvailability?.().catch(setError), [sqliteStorage]);
+  return error;
+}
+
 interface AppProps {
   services: AppServices;
   /** Drawn under the sign-in button. */
@@ -50,6 +58,7 @@ interface AppProps {
 function SessionGate({ services, signInFooter }: AppProps): ReactNode {
   const { session, hasExpired, signIn, endSession } = useSession(services);
   const { bundle, error, retryLoad } = useSignedInApp(Boolean(session));
+  const storageError = useStorageError(services);
   const areFontsReady = useAreFontsReady();
   const [hasShownSignIn, setHasShownSignIn] = useState(false);
   if (session === null && !hasShownSignIn) setHasShownSignIn(true);
@@ -63,6 +72,13 @@ function SessionGate({ services, signInFooter }: AppProps): ReactNode {
   }, [areFontsReady, session]);
 
   if (!areFontsReady || session === undefined) return null;
+  if (storageError) {
+    return (
+      <StartupScreen>
+        <ErrorNotice error={storageError} onRetry={browserPage?.reloadPage} />
+      </StartupScreen>
+    );
+  }
   if (!session) return <SignInScreen hasExpired={hasExpired} onSignIn={signIn} footer={signInFooter} />;
   if (bundle)
     return (

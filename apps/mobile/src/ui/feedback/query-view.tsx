@@ -13,14 +13,14 @@ export interface LoadState<Data> {
   refetch: () => unknown;
 }
 
-/** Turns true once `isLoading` has lasted long enough to be shown. */
-export function useIsLoadingSlow(isLoading: boolean): boolean {
+/** Turns true once `isLoading` has lasted `delayMs`. */
+export function useIsLoadingSlow(isLoading: boolean, delayMs = SPINNER_DELAY_MS): boolean {
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
     if (!isLoading) return undefined;
-    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+    const timer = setTimeout(() => setIsSlow(true), delayMs);
     return () => clearTimeout(timer);
-  }, [isLoading]);
+  }, [isLoading, delayMs]);
   return isSlow;
 }
 
