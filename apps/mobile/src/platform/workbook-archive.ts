@@ -12,7 +12,7 @@ const MAX_TOKEN_BYTES = 4 * 1024 * 1024;
 /** Names have no namespace prefix. */
 interface XmlVisitor {
   onOpen?: (name: string, attributes: Record<string, string>, parentName: string | undefined) => void;
-  /** `text` is what stands directly before the end tag. */
+  /** `text` is the character data directly before the end tag. */
   onClose?: (name: string, text: string, parentName: string | undefined) => void;
 }
 
@@ -25,20 +25,31 @@ function removePrefix(name: string): string {
   return index < 0 || name.startsWith('xmlns:') ? name : name.slice(index + 1);
 }
 
+/** saxen truncates a character reference to 16 bits, and openpyxl writes an emoji as one reference. */
+function decodeSupplementaryCharacters(text: string): string {
+  if (!text.includes('&#')) return text;
+  return text.replace(/&#(\d+|x[\da-f]+);/gi, (reference, digits: string) => {
+    const codePoint = Number(`0${digits}`);
+    return codePoint > 0xffff ? String.fromCodePoint(codePoint) : reference;
+  });
+}
+
 function visitXml(bytes: Uint8Array, { onOpen, onClose }: XmlVisitor): void {
   const openNames: string[] = [];
   let [text, offset, lastTagOffset] = ['', 0, 0];
   const parser = new Parser()
     .on('openTag', (qualifiedName, getAttributes, decodeEntities) => {
       const attributes = getAttributes();
-      for (const key in attributes) attributes[removePrefix(key)] = decodeEntities(attributes[key] ?? '');
+      for (const key in attributes) {
+        attributes[removePrefix(key)] = decodeEntities(decodeSupplementaryCharacters(attributes[key] ?? ''));
+      }
       const name = removePrefix(qualifiedName);
       onOpen?.(name, attributes, openNames.at(-1));
       if (openNames.push(name) > MAX_DEPTH) throw new RangeError(`The element depth exceeds ${MAX_DEPTH}`);
       text = '';
       lastTagOffset = offset;
     })
-    .on('text', (value, decodeEntities) => (text += decodeEntities(value)))
+    .on('text', (value, decodeEntities) => (text += decodeEntities(decodeSupplementaryCharacters(value))))
     .on('cdata', (value) => (text += value))
     .on('closeTag', () => {
       const name = openNames.pop() ?? '';

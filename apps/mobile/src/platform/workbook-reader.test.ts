@@ -36,6 +36,7 @@ it.each([
   ['<c t="d"><v>2027-01-15T23:30:00</v></c>', '2027-01-15'],
   ['<c t="s"><v>1</v></c>', 'Café & té'],
   ['<c t="s"/>', ''],
+  ['<c t="str"><v>&#127829;&#x1F355;&#241;&amp;#127829;</v></c>', '🍕🍕ñ&#127829;'],
   ['<c t="inlineStr"><v>1</v><is><t>a_x000A_<![CDATA[<b>]]></t></is></c>', 'a\n<b>'],
   ['<x:c t="inlineStr" xmlns:r="Z"><x:is><x:t>Pan</x:t></x:is></x:c>', 'Pan'],
 ])('reads the cell %s', async (cellXml, expectedText) => {

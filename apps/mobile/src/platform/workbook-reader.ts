@@ -3,6 +3,9 @@ import { assertTableSize, MAX_ROW_NUMBER, type Table, type Worksheet } from '@li
 import { openArchive, type VisitPart } from './workbook-archive';
 import { formatCell, formatText, isDateFormat, type CellContext, type RawCell } from './workbook-cells';
 
+// The project has its own reader because read-excel-file drops CDATA text, misreads 1904 dates of current Excel versions
+// and refuses workbooks with a chart sheet or without cell addresses.
+
 /** Of all sheets together, each counted as the rectangle up to its last value. */
 const MAX_CELL_COUNT = 20_000_000;
 const MAX_SHARED_STRING_COUNT = 4_000_000;
