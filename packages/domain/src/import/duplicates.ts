@@ -17,7 +17,7 @@ export interface RowMatch {
   alternativeIds: string[];
 }
 
-export type StoredMovement = MovementContent & Pick<Movement, 'id' | 'importId' | 'groupId'>;
+export type StoredMovement = MovementContent & Pick<Movement, 'id' | 'importId' | 'groupId' | 'debtId'>;
 
 function computeFingerprint(content: MovementContent): string {
   const { date, type, currency, amountMinor, counterAmountMinor, installmentLabel, note } = content;

@@ -5,14 +5,17 @@ import { parseCsv } from './csv';
 import { createDateCellParser, detectDateOrder, type AmbiguousDate, type DateOrder } from './date-cell';
 import { runToCompletion, visitIncrementally, type IncrementalTask } from './incremental-task';
 import { detectColumns, hasRequiredColumns } from './statement-columns';
-import { applyUndatedRow, detectFormat, type FormatOptions } from './statement-format';
+import { applyUndatedRow, detectFormat, listTitleRows, type FormatOptions } from './statement-format';
 import { parseStatementRow, type StatementRow, type StatementRowError } from './statement-row';
 import { assertRowCount, type RowError, type Table } from './table';
+import { isCardTitle } from './transfer-notes';
 
 export interface StatementOptions extends FormatOptions {
   timeZone: string;
   /** Applies when the file's dates do not settle the order. */
   dateOrder?: DateOrder;
+  /** The names of the file and of its worksheet. */
+  sourceNames?: string[];
 }
 
 export interface Statement {
@@ -23,6 +26,17 @@ export interface Statement {
   isTypedBySign: boolean;
   /** True of a card statement and of a list of expenses, where positive amounts are not incomes. */
   isMostlyPositive: boolean;
+  isCardStatement: boolean;
+}
+
+/** A card's statement lists its previous payment, names the card, or has installments and no user-made categories. */
+function detectCardStatement(table: Table, options: StatementOptions, errors: Statement['errors']): boolean {
+  const { columnIndexes, sourceNames = [] } = options;
+  return (
+    errors.some(({ code }) => code === 'card_payment') ||
+    [...sourceNames, ...listTitleRows(table, options).map((cells) => cells.join(' '))].some(isCardTitle) ||
+    (columnIndexes.installment !== undefined && columnIndexes.category === undefined)
+  );
 }
 
 export function* readStatement(table: Table, options: StatementOptions): IncrementalTask<Statement> {
@@ -50,7 +64,8 @@ export function* readStatement(table: Table, options: StatementOptions): Increme
   assertRowCount(rows.length + errors.length);
   const isTypedBySign =
     columnIndexes.type === undefined && (columnIndexes.amount ?? columnIndexes.usdAmount) !== undefined;
-  return { rows, errors, ambiguousDate, isTypedBySign, isMostlyPositive: format.isMostlyPositive };
+  const isCardStatement = detectCardStatement(table, options, errors);
+  return { rows, errors, ambiguousDate, isTypedBySign, isMostlyPositive: format.isMostlyPositive, isCardStatement };
 }
 
 interface ParsedStatement {

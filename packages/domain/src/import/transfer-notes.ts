@@ -19,10 +19,18 @@ const OWN_ACCOUNT_LABEL = /\b(?:(?<!\bpor )(?:cuentas?|ctas?) propias?|entre (?:
 
 const CARD = String.raw`(?:tarj(?:etas?)?|tc|visa|master(?:card)?|amex|american express|cabal|naranja)\b`;
 
-/** "Pago con tarjeta" is a purchase, and a debit or prepaid card has no statement to pay. */
+/** A debit or prepaid card has no statement to pay. */
+const NOT_DEBIT_OR_PREPAID = String.raw`(?! (?:(?:de|visa|mastercard) )?(?:deb|electron|prepaga|sube))`;
+
+/** In a title, "TC" is an exchange rate and "Naranja" is also a wallet. */
+const CARD_TITLE = new RegExp(
+  String.raw`\b(?!tc\b|naranja\b)${CARD}${NOT_DEBIT_OR_PREPAID}|\b(?:credit card|pago minimo)\b`,
+);
+
+/** "Pago con tarjeta" is a purchase. */
 const CARD_PAYMENT_LABEL = new RegExp(
   [
-    String.raw`\b(?:pago(?: minimo| total)?|(?:pago|db|deb|debito) aut[a-z]*|resumen) (?:(?:de|la|mi|tu) )*${CARD}(?! (?:(?:de|visa) )?(?:deb|electron|prepaga|sube))`,
+    String.raw`\b(?:pago(?: minimo| total)?|(?:pago|db|deb|debito) aut[a-z]*|resumen) (?:(?:de|la|mi|tu) )*${CARD}${NOT_DEBIT_OR_PREPAID}`,
     String.raw`\bpago (?:del? )?resumen\b|\bcuenta ${CARD}|\b(?:db|deb) tarj(?:eta)? (?:de )?cred`,
     String.raw`\bcredit card (?:bill|payment)\b`,
   ].join('|'),
@@ -41,6 +49,10 @@ export function findTransferKind(text: string): TransferKind | undefined {
   if (EXCHANGE_LABEL.test(label)) return 'exchange';
   if (OWN_ACCOUNT_LABEL.test(label)) return 'own_account';
   return CARD_PAYMENT_LABEL.test(label) ? 'card_payment' : undefined;
+}
+
+export function isCardTitle(text: string): boolean {
+  return CARD_TITLE.test(normalizeLabel(text));
 }
 
 /**

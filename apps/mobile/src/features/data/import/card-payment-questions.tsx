@@ -12,7 +12,7 @@ interface CardPaymentQuestionsProps extends CardPaymentPlan {
   onChange: (isOmittedByPaymentId: Record<string, boolean>) => void;
 }
 
-/** One question for the payments that equal no statement's total, and a switch for each payment. */
+/** One question for the payments that match no statement exactly, and a switch for each payment. */
 export function CardPaymentQuestions({
   origin,
   payments,

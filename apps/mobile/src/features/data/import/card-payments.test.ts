@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildCsv, importFile, planFile } from '../../../../../../test/support/import-actions';
-import { buildMovement } from '../../../../../../test/support/records';
+import { buildDebt, buildMovement } from '../../../../../../test/support/records';
 import { createTestDevice } from '../../../../../../test/support/test-device';
 import { createTestServer } from '../../../../../../test/support/test-server';
 import { commitImport, undoImport } from './mutations';
@@ -8,7 +8,8 @@ import { commitImport, undoImport } from './mutations';
 const testServer = await createTestServer();
 const SALARY = '01/02/2027;Sueldo;9000';
 const PURCHASES = ['03/01/2027;Coto;-1000', '27/01/2027;YPF;-500'];
-const CARD_CSV = buildCsv('05/01/2027;SU PAGO EN PESOS;2500', ...PURCHASES);
+const CARD_CREDIT = '05/01/2027;SU PAGO EN PESOS;2500';
+const CARD_CSV = buildCsv(CARD_CREDIT, ...PURCHASES);
 const BANK_CSV = buildCsv('05/01/2027;Pago Visa diciembre;-2500', SALARY, '05/02/2027;Pago Visa enero;-1500');
 const CARD_NOTES = ['Coto', 'YPF'];
 const BANK_NOTES = ['Pago Visa diciembre', 'Pago Visa enero', 'Sueldo'];
@@ -24,8 +25,8 @@ async function listNotes(device) {
   return (await device.listLiveRecords('movements')).map(({ note }) => note).sort();
 }
 
-async function listChoices(device, csv) {
-  const { payments } = (await planFile(device, csv)).cardPayments;
+async function listChoices(device, csv, options) {
+  const { payments } = (await planFile(device, csv, options)).cardPayments;
   return payments.map(({ note, isOmitted }) => [note, isOmitted]);
 }
 
@@ -116,7 +117,88 @@ it.each([
 ])('matches %s', async (_, lines, expectedNotes) => {
   const device = await createDevice();
   await importStatement(device, `${BANK_CSV}\n06/02/2027;Pago Visa USD;-US$ 3`);
-  expect((await listChoices(device, buildCsv(...lines))).map(([note]) => note)).toEqual(expectedNotes);
+  expect((await listChoices(device, buildCsv(CARD_CREDIT, ...lines))).map(([note]) => note)).toEqual(expectedNotes);
+});
+
+it.each([
+  ['an expense sheet', buildCsv(...PURCHASES), 'gastos.csv', false],
+  ['a debit card’s statement', `Tarjeta Visa Débito\n${buildCsv(...PURCHASES)}`, 'naranja-x.csv', false],
+  ['a file named after a card', buildCsv(...PURCHASES), 'resumen_visa.csv', true],
+  ['a file titled after a card', `Tarjeta de crédito\n${buildCsv(...PURCHASES)}`, 'enero.csv', true],
+  ['a file with installments', buildCsv(...PURCHASES).replace('Categoría', 'Cuota'), 'enero.csv', true],
+])('decides whether %s asks about a payment of another amount', async (_, csv, fileName, isAsked) => {
+  const device = await createDevice();
+  await importStatement(device, buildCsv(SALARY, '05/02/2027;Pago Visa;-1200'));
+  const choices = await listChoices(device, csv, { sourceNames: [fileName] });
+  expect(choices).toEqual(isAsked ? [['Pago Visa', undefined]] : []);
+});
+
+it('preselects no payment, and offers no other expense, for the round total of an expense sheet', async () => {
+  const sheetCsv = buildCsv('20/01/2027;Plomero;-60000', '21/01/2027;Pintor;-40000');
+  const bankCsv = buildCsv(SALARY, '05/02/2027;Pago Visa;-100000');
+  const device = await createDevice();
+  for (const [storedCsv, csv, expectedChoices] of [
+    [bankCsv, sheetCsv, [['Pago Visa', undefined]]],
+    [sheetCsv, bankCsv, [['Pago Visa', undefined]]],
+    [bankCsv.replace('Pago Visa', 'Alquiler'), sheetCsv, []],
+    [bankCsv, `${sheetCsv}\n${CARD_CREDIT}`, [['Pago Visa', true]]],
+  ]) {
+    const importId = await importStatement(device, storedCsv);
+    expect(await listChoices(device, csv)).toEqual(expectedChoices);
+    await undoImport(device, importId);
+  }
+});
+
+it.each([
+  ['no charge of the same subscription a month later', ['20/02/2027;Spotify;-US$ 3'], []],
+  [
+    'a renamed payment in pesos beside the exact one in dollars',
+    ['05/02/2027;Tarjeta;-1500', '05/02/2027;Pago Visa;-US$ 3'],
+    ['Pago Visa', 'Tarjeta'],
+  ],
+])('offers, for a statement in two currencies, %s', async (_, lines, expectedNotes) => {
+  const device = await createDevice();
+  await importStatement(device, buildCsv(...lines));
+  const choices = await listChoices(device, `${CARD_CSV}\n20/01/2027;Spotify;-US$ 3`);
+  expect(choices.map(([note]) => note)).toEqual(expectedNotes);
+});
+
+it('offers no minimum payment of an earlier statement', async () => {
+  const device = await createDevice();
+  const payments = ['05/11/2026;Pago Visa 10;-200', '05/01/2027;Pago Visa 12;-200', '05/02/2027;Pago Visa 1;-200'];
+  await importStatement(device, buildCsv(...payments));
+  const csv = buildCsv('15/10/2026;Heladera;-900;4/6', ...PURCHASES).replace('Categoría', 'Cuota');
+  expect(await listChoices(device, csv)).toEqual([['Pago Visa 1', undefined]]);
+});
+
+it('restores the minimum payment of the undone one of two cards', async () => {
+  const device = await createDevice();
+  const importId = await importStatement(device, CARD_CSV);
+  await importStatement(device, buildCsv('14/01/2027;Farmacia;-900'));
+  const bankCsv = buildCsv('25/01/2027;Pago Amex;-90', SALARY, '05/02/2027;Pago Visa;-150');
+  const { payments } = (await planFile(device, bankCsv)).cardPayments;
+  await importFile(device, bankCsv, { isOmittedByPaymentId: Object.fromEntries(payments.map(({ id }) => [id, true])) });
+  await undoImport(device, importId);
+  expect(await listNotes(device)).toEqual(['Farmacia', 'Pago Visa', 'Sueldo']);
+});
+
+it('never replaces the movement of a paid debt', async () => {
+  const device = await createDevice();
+  const debt = { direction: 'i_owe', counterpart: 'Resumen Visa', amountMinor: 150_000, currency: 'ARS' };
+  await device.saveRecord('debts', buildDebt({ ...debt, status: 'paid', paidAt: '2027-02-05T15:00:00.000Z' }));
+  await importStatement(device, CARD_CSV, 'Resumen Visa');
+  expect(await listNotes(device)).toEqual(['Coto', 'Resumen Visa', 'YPF']);
+});
+
+it('does not import a replaced payment again, whatever its note says', async () => {
+  const device = await createDevice();
+  const bankCsv = buildCsv(SALARY, '05/02/2027;Transferencia Naranja X;-1500');
+  await importStatement(device, bankCsv);
+  const [{ id }] = (await planFile(device, CARD_CSV)).cardPayments.payments;
+  await importStatement(device, CARD_CSV, 'Transferencia Naranja X');
+  for (const csv of [bankCsv, `Fecha;Tipo;Monto;Nota;Libreta ID\n2027-02-05;Gasto;-1500;Naranja;${id}`]) {
+    expect((await planFile(device, csv)).newMovements).toEqual([]);
+  }
 });
 
 it('restores a payment that was entered by hand with all its fields', async () => {

@@ -45,7 +45,7 @@ export function ImportPreview({
   const createOptions = ({ name, table }: Worksheet): ImportOptions => {
     const columns = detectColumns(table);
     const currency = detectCurrency(listTitleRows(table, columns), name) ?? defaultCurrency;
-    return { ...columns, importId, currency, timeZone };
+    return { ...columns, importId, currency, timeZone, sourceNames: [fileProps.fileName, name] };
   };
   const [worksheet, setWorksheet] = useState(
     () => worksheets.find((candidate) => hasRequiredColumns(createOptions(candidate).columnIndexes)) ?? worksheets[0],

@@ -1,9 +1,9 @@
 import {
   listCardPayments,
-  listExpensesOfTotal,
   matchCardPayments,
-  sumByDate,
+  matchStoredPayments,
   type DatedAmount,
+  type Statement,
   type StatementMatch,
   type StatementRow,
   type StoredMovement,
@@ -15,7 +15,7 @@ import { listImportAmounts } from './stored-movements';
 
 export interface CardPaymentOptions {
   importId: string;
-  /** The user's choices. Without one, a payment that equals a statement's total is omitted. */
+  /** The user's choices. Without one, a payment that matches a statement exactly is omitted. */
   isOmittedByPaymentId?: Record<string, boolean>;
 }
 
@@ -36,8 +36,7 @@ export interface CardPaymentPlan {
   omittedRowIds: Set<string>;
 }
 
-interface ComparedFile {
-  rows: StatementRow[];
+interface ComparedFile extends Pick<Statement, 'rows' | 'isCardStatement'> {
   newRows: (StatementRow & { id: string })[];
   storedMovements: StoredMovement[];
 }
@@ -45,7 +44,7 @@ interface ComparedFile {
 /** Finds the card payments that would count a card's purchases a second time, whichever of the two is stored already. */
 export async function planCardPayments(
   reader: Reader,
-  { rows, newRows, storedMovements }: ComparedFile,
+  { rows, isCardStatement, newRows, storedMovements }: ComparedFile,
   { importId, isOmittedByPaymentId }: CardPaymentOptions,
   signal?: AbortSignal,
 ): Promise<CardPaymentPlan> {
@@ -54,32 +53,27 @@ export async function planCardPayments(
     statement,
     isOmitted: isOmittedByPaymentId?.[payment.id] ?? (statement?.isExact || undefined),
   });
-  if (newRows.every(({ sourceId }) => sourceId)) return { origin: 'file', payments: [], omittedRowIds: new Set() };
-
-  const storedPayments = await runInTimeSlices(listCardPayments(storedMovements), signal);
-  if (!rows.some((row) => row.isCardPayment)) {
-    const amounts = await runInTimeSlices(sumByDate(rows), signal);
-    const matches = await runInTimeSlices(matchCardPayments(storedPayments, [{ importId, amounts }]), signal);
-    if (rows.length > 1 && ![...matches.values()].some(({ isExact }) => isExact)) {
-      for (const expense of listExpensesOfTotal(storedMovements, amounts))
-        matches.set(expense, { importId, isExact: false });
-    }
-    return {
-      origin: 'account',
-      payments: [...matches].map((match) => planPayment(...match)),
-      omittedRowIds: new Set(),
-    };
-  }
-
   const replacedPayments = await listReplacedPayments(reader);
   const replacedIds = new Set(replacedPayments.map(({ id }) => id));
-  const newPayments = newRows.filter((row) => row.isCardPayment && !replacedIds.has(row.id));
+  const replacedRows = newRows.filter(({ id, sourceId }) => replacedIds.has(id) || replacedIds.has(sourceId));
+  const omittedRowIds = new Set(replacedRows.map(({ id }) => id));
+  const externalRows = newRows.filter(({ id, sourceId }) => !sourceId && !omittedRowIds.has(id));
+  if (externalRows.length === 0) return { origin: 'file', payments: [], omittedRowIds };
+
+  if (!rows.some((row) => row.isCardPayment)) {
+    const file = { importId, amounts: rows, isCardStatement };
+    const matches = await runInTimeSlices(matchStoredPayments(storedMovements, file), signal);
+    return { origin: 'account', payments: [...matches].map((match) => planPayment(...match)), omittedRowIds };
+  }
+
+  const newPayments = externalRows.filter((row) => row.isCardPayment);
+  const storedPayments = await runInTimeSlices(listCardPayments(storedMovements), signal);
   // An earlier payment takes part in the matching, because a statement that it paid in full has no other.
   const earlierPayments = [...replacedPayments, ...storedPayments];
   const bankImportIds = new Set(earlierPayments.map((payment) => payment.importId));
   const candidates = (await listImportAmounts(reader)).filter((candidate) => !bankImportIds.has(candidate.importId));
   const matches = await runInTimeSlices(matchCardPayments([...earlierPayments, ...newPayments], candidates), signal);
   const payments = newPayments.map((payment) => planPayment(payment, matches.get(payment)));
-  const omittedIds = payments.filter(({ isOmitted }) => isOmitted).map(({ id }) => id);
-  return { origin: 'file', payments, omittedRowIds: new Set([...replacedIds, ...omittedIds]) };
+  for (const { id, isOmitted } of payments) if (isOmitted) omittedRowIds.add(id);
+  return { origin: 'file', payments, omittedRowIds };
 }

@@ -66,7 +66,12 @@ export async function planImport(
     newRows.push({ ...row, id: isDuplicate ? getRepeatedRowId(row, importId) : id, categoryId: null });
   });
   await runInTimeSlices(selectionTask, signal);
-  const cardPayments = await planCardPayments(reader, { rows, newRows, storedMovements }, options, signal);
+  const cardPayments = await planCardPayments(
+    reader,
+    { ...statement, rows, newRows, storedMovements },
+    options,
+    signal,
+  );
   onProgress?.(0.9);
 
   const suggestCategory = await runInTimeSlices(

@@ -24,6 +24,7 @@ const COMPARED_FIELDS = [
   'installmentLabel',
   'importId',
   'groupId',
+  'debtId',
 ] as const;
 
 type ComparableMovement = StoredMovement & { createdAt: string };
@@ -82,18 +83,19 @@ export async function readComparableMovements(
 }
 
 export async function listImportAmounts(reader: Reader): Promise<StatementCandidate[]> {
-  const { date, type, currency } = movements;
+  const { date, type, currency, installmentLabel } = movements;
   const sums = await reader
     .select({
       importId: sql<string>`${movements.importId}`,
       date,
       type,
       currency,
+      installmentLabel,
       amountMinor: sql<number>`sum(${movements.amountMinor})`,
     })
     .from(movements)
     .where(and(isNotNull(movements.importId), isLive(movements)))
-    .groupBy(movements.importId, date, type, currency);
+    .groupBy(movements.importId, date, type, currency, installmentLabel);
   return [...groupByKey(sums, ({ importId }) => importId)].map(([importId, amounts]) => ({ importId, amounts }));
 }
 
