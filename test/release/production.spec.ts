@@ -15,6 +15,17 @@ function readScripts(outputDirectory) {
   return fileNames.map((name) => readFileSync(path.join(directory, name), 'utf8')).join('\n');
 }
 
+/** Runs in the page. Like WebKit, it allows a new window only while a click is being dispatched. */
+function blockLatePopups() {
+  const computeDigest = crypto.subtle.digest.bind(crypto.subtle);
+  crypto.subtle.digest = (...parameters) => computeDigest(...parameters).finally(() => (window.hasDigest = true));
+  const openWindow = window.open.bind(window);
+  window.open = (...parameters) => (window.event?.type === 'click' ? openWindow(...parameters) : null);
+}
+
+/** The digest is the last asynchronous step of preloading a request to Google. */
+const waitForPreload = (page) => expect.poll(() => page.evaluate(() => window.hasDigest)).toBe(true);
+
 test('only the dev bundle holds the test logins', () => {
   const matches = ['dev/dist', 'apps/mobile/dist', 'server/dist'].map((directory) =>
     TEST_LOGIN_PATTERN.test(readScripts(directory)),
@@ -39,8 +50,10 @@ test("the production build signs in and links the calendar through Google's popu
     const testLoginResponse = await page.request.post(`${server.url}/auth/google`, { data: { idToken: 'dev:Ana' } });
     expect(testLoginResponse.status()).toBe(401);
 
+    await page.addInitScript(blockLatePopups);
     const response = await page.goto(server.url);
     expect(response.headers()['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");
+    await waitForPreload(page);
     await page.getByRole('button', { name: 'Sign in with Google' }).click();
     await addExpense(page, '1500');
     await expect(page.getByTestId('balance')).toHaveText('−$ 1,500');
@@ -48,6 +61,7 @@ test("the production build signs in and links the calendar through Google's popu
     await page.goto(`${server.url}/tasks/new`);
     await page.getByLabel('Title').fill('Dentist');
     await page.getByRole('switch', { name: 'Sync to Google Calendar' }).click();
+    await waitForPreload(page);
     await pressDialogButton(page, 'Connect Google Calendar?', 'Connect');
     await page.getByRole('button', { name: 'Save' }).click();
     await expect.poll(google.listEvents).toMatchObject([{ summary: 'Dentist' }]);
