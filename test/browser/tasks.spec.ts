@@ -236,3 +236,29 @@ test('tasks are added, rescheduled, completed and found in Calendar by keyboard'
   await activateControl('button', 'Move to tomorrow: Call Ana');
   await expect(getTaskRows(page)).toHaveText([/Pay rent/]);
 });
+
+test('a partial time or an impossible date keeps the form from saving', async ({ page, user }) => {
+  await signIn(page, user, '/tasks/new');
+  await page.getByLabel('Title').fill('Dentist');
+  const saveButton = page.getByRole('button', { name: 'Save', exact: true });
+  const [dateInput, timeInput] = ['Date', 'Time'].map((label) => page.getByLabel(label, { exact: true }));
+
+  await timeInput.pressSequentially('09');
+  await saveButton.click();
+  await expect(page.getByText('Choose a valid time.')).toBeVisible();
+  await expect(timeInput).toBeFocused();
+  await timeInput.fill('09:30');
+  await timeInput.press('Backspace');
+  await page.getByRole('button', { name: /^Clear/ }).click();
+
+  for (const keys of ['02312090', '030126']) {
+    await dateInput.pressSequentially(keys);
+    await dateInput.press('Enter');
+    await expect(page.getByText('Choose a date from 1970 to 2100.')).toBeVisible();
+    await dateInput.fill('2090-03-01');
+    await expect(page.getByText('Choose a date from 1970 to 2100.')).toBeHidden();
+    await dateInput.blur();
+  }
+  await saveButton.click();
+  await expect.poll(() => user.pullRecords('tasks')).toMatchObject([{ date: '2090-03-01', time: null }]);
+});

@@ -57,7 +57,7 @@ function DebtForm({ debt }: { debt: Debt }): ReactNode {
 
   const saveAndToggleStatus = (): void => {
     // Submitting invalid values shows their errors and saves nothing.
-    if (!debtFormSchema.isValidSync(form.values)) return form.submit();
+    if (!form.validate()) return;
     form.completeWith(async () => {
       if (form.isDirty) await saveValues(form.values);
       return payment

@@ -8,7 +8,7 @@ import { useFontScale } from '../theme/font-scale';
 import { useFirstResult } from '../use-first-result';
 import { ModalScreen } from './modal-screen';
 import { useDiscardConfirmation } from './use-discard-confirmation';
-import { InvalidInputContext, SubmitContext, type FormStatus } from './use-form';
+import { InputChecksContext, InvalidInputContext, SubmitContext, type FormStatus } from './use-form';
 
 /** Above this scale a notice in the footer would leave the fields no room, so it scrolls with them. */
 const MAX_FOOTER_NOTICE_FONT_SCALE = 1.3;
@@ -36,7 +36,9 @@ export function FormScreen({ form, title, submitLabel, notice, onDelete, childre
   return (
     <ModalScreen title={title} footer={footer}>
       <SubmitContext value={form.submit}>
-        <InvalidInputContext value={form.onInvalidInput}>{children}</InvalidInputContext>
+        <InvalidInputContext value={form.onInvalidInput}>
+          <InputChecksContext value={form.inputChecks}>{children}</InputChecksContext>
+        </InvalidInputContext>
       </SubmitContext>
       {!isNoticeInFooter && notice}
       {onDelete && <Button label={t('delete')} variant="destructive" onPress={() => form.completeWith(onDelete)} />}

@@ -15,6 +15,9 @@ export interface FieldProps<Value> {
 
 type InvalidInputHandler = (input: { focus: () => void }) => void;
 
+/** Each returns false, and shows its error, while its input holds text that it cannot pass to the form as a value. */
+type InputChecks = Set<() => boolean>;
+
 export interface FormStatus {
   isDirty: boolean;
   isSubmitting: boolean;
@@ -24,6 +27,7 @@ export interface FormStatus {
   isCompleteRef: RefObject<boolean>;
   /** Changes with each refused submission, and focuses the first input that it is then called with. */
   onInvalidInput?: InvalidInputHandler;
+  inputChecks: InputChecks;
   submit: () => void;
   /** Runs another action that ends the form, such as deleting. It resolves to false when the user backs out. */
   completeWith: (action: () => Promise<unknown>) => void;
@@ -32,6 +36,8 @@ export interface FormStatus {
 export interface Form<Values> extends FormStatus {
   values: Values;
   setValues: (changedValues: Partial<Values>) => void;
+  /** Shows the errors of an invalid form, and returns whether it is valid. */
+  validate: () => boolean;
   getFieldProps: <Name extends keyof Values & string>(name: Name) => FieldProps<Values[Name]>;
 }
 
@@ -54,6 +60,8 @@ export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 /** Lets an input that shows an error ask for the focus, which also scrolls it into view. */
 export const InvalidInputContext = createContext<InvalidInputHandler | undefined>(undefined);
 
+export const InputChecksContext = createContext<InputChecks | undefined>(undefined);
+
 function createInvalidInputHandler(): InvalidInputHandler {
   let hasFocused = false;
   return (input) => {
@@ -71,6 +79,7 @@ export function useForm<Values extends FormikValues>({
   const [error, setError] = useState<unknown>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [onInvalidInput, setOnInvalidInput] = useState<InvalidInputHandler>();
+  const [inputChecks] = useState<InputChecks>(() => new Set());
   const runExclusively = useExclusiveRunner();
   const isCompleteRef = useRef(false);
 
@@ -106,12 +115,14 @@ export function useForm<Values extends FormikValues>({
   }
 
   const formik = useFormik<Values>({ initialValues, onSubmit: saveValues, validate: validateValues });
-  // Formik's own submission renders the form several times before it saves, so it is used to show the errors.
-  const submitForm = (): Promise<unknown> => {
-    if (Object.keys(validateValues(formik.values)).length === 0) return saveValues(formik.values);
+  function validateForm(): boolean {
+    if (![...inputChecks].every((checkInput) => checkInput())) return false;
+    if (Object.keys(validateValues(formik.values)).length === 0) return true;
     setOnInvalidInput(() => createInvalidInputHandler());
-    return formik.submitForm();
-  };
+    // Formik's own submission renders the form several times before it saves, so it is used only to show the errors.
+    void formik.submitForm();
+    return false;
+  }
   const setValues = (changedValues: Partial<Values>): void =>
     void formik.setValues((values) => ({ ...values, ...changedValues }));
 
@@ -123,7 +134,9 @@ export function useForm<Values extends FormikValues>({
     isCompleteRef,
     onInvalidInput,
     setValues,
-    submit: () => void submitForm(),
+    inputChecks,
+    validate: validateForm,
+    submit: () => void (validateForm() && saveValues(formik.values)),
     completeWith: (action) => void completeWith(action),
     getFieldProps: (name) => ({
       value: formik.values[name],

@@ -1,12 +1,14 @@
 import { MAX_DATE, MIN_DATE } from '@libreta/domain';
-import { use, useRef, useState, type ChangeEvent, type CSSProperties, type KeyboardEvent, type ReactNode } from 'react';
+import { use, useRef, type CSSProperties, type KeyboardEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { translateError } from '../../i18n';
 import { Text } from '../basics/text';
 import { SubmitContext } from '../forms/use-form';
 import { ListRow } from '../lists/list-row';
 import { useColors } from '../theme/theme';
 import { FONT_FAMILIES, RADII, SPACING } from '../theme/tokens';
 import type { PickerRowProps } from './picker-row.types';
+import { usePickerDraft } from './use-picker-draft';
 
 const HIDDEN_INPUT_STYLE: CSSProperties = { position: 'absolute', right: 0, width: 1, opacity: 0 };
 const VISIBLE_INPUT_STYLE: CSSProperties = {
@@ -32,16 +34,7 @@ export function PickerRow({
 }: PickerRowProps): ReactNode {
   const colors = useColors();
   const submitForm = use(SubmitContext);
-  // What is being typed; a partial or out-of-range value never reaches `onChange`.
-  const [draft, setDraft] = useState<string | null>(null);
-  const handleChange = ({ target }: ChangeEvent<HTMLInputElement>): void => {
-    setDraft(target.value);
-    if (target.value && target.validity.valid) onChange(target.value);
-  };
-  // React's `onFocus` listens for `focusin`, which WebKit does not fire on a date or time input.
-  const attachFocusHandler = (element: HTMLInputElement | null): void => {
-    if (element) element.onfocus = () => setDraft(value ?? '');
-  };
+  const { isEditing, isRefused, inputKey, inputProps } = usePickerDraft(value, onChange);
 
   // The Escape that closes the browser's picker reaches the page only as `keyup`, on which `Modal` would close too.
   const pressedKeyRef = useRef<string>(null);
@@ -58,20 +51,19 @@ export function PickerRow({
   const visibleStyle = { ...VISIBLE_INPUT_STYLE, color: colors.textPrimary, background: colors.surface };
   const input = (
     <View style={{ maxWidth: '100%' }}>
-      {draft === null && (
+      {!isEditing && (
         <Text aria-hidden variant="secondary" weight="semibold">
           {valueText}
         </Text>
       )}
       <input
-        ref={attachFocusHandler}
+        key={inputKey}
+        {...inputProps}
         type={mode}
         aria-label={label}
+        aria-invalid={isRefused || Boolean(error)}
         {...(mode === 'date' && { min: MIN_DATE, max: MAX_DATE })}
-        value={draft ?? value ?? ''}
-        style={draft === null ? HIDDEN_INPUT_STYLE : visibleStyle}
-        onChange={handleChange}
-        onBlur={() => setDraft(null)}
+        style={isEditing ? visibleStyle : HIDDEN_INPUT_STYLE}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onKeyDown={handleKeyDown}
         onKeyUp={handleKeyUp}
@@ -81,9 +73,9 @@ export function PickerRow({
   return (
     <label style={{ cursor: 'pointer' }}>
       <ListRow
-        hasChevron={hasChevron && draft === null}
+        hasChevron={hasChevron && !isEditing}
         title={label}
-        subtitle={error}
+        subtitle={isRefused ? translateError({ code: `${mode}_invalid` }) : error}
         subtitleColor="danger"
         leading={leading}
         value={input}
