@@ -251,13 +251,12 @@ test('a partial time or an impossible date keeps the form from saving', async ({
   await timeInput.press('Backspace');
   await page.getByRole('button', { name: /^Clear/ }).click();
 
-  for (const keys of ['02312090', '030126']) {
-    await dateInput.pressSequentially(keys);
+  for (const enterInvalidDate of [() => dateInput.press('Backspace'), () => dateInput.fill('0026-03-01')]) {
+    await enterInvalidDate();
     await dateInput.press('Enter');
     await expect(page.getByText('Choose a date from 1970 to 2100.')).toBeVisible();
     await dateInput.fill('2090-03-01');
     await expect(page.getByText('Choose a date from 1970 to 2100.')).toBeHidden();
-    await dateInput.blur();
   }
   await saveButton.click();
   await expect.poll(() => user.pullRecords('tasks')).toMatchObject([{ date: '2090-03-01', time: null }]);
