@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { writeWorkbook } from '@libreta/mobile/src/platform/workbook-codec';
+import { writeWorkbook } from '@libreta/mobile/src/platform/xlsx/workbook-codec';
 import { unzipSync, zipSync } from 'fflate';
 import { afterAll, expect, it } from 'vitest';
 

@@ -1,6 +1,6 @@
 import { getErrorCode } from '@libreta/domain';
 import type { ExportCell } from '@libreta/domain/import';
-import { readWorkbook, writeWorkbook } from './workbook-codec';
+import { readWorkbook, writeWorkbook } from './xlsx/workbook-codec';
 import type { WorkbookResponse } from './workbook.types';
 
 function postResponse(response: WorkbookResponse<unknown>): void {

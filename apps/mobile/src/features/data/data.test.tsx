@@ -3,7 +3,7 @@ import { createApiUser, pressAlertButton, renderApp } from '../../../../../test/
 import { SPLITWISE_CSV, STATEMENT_CSV } from '../../../../../test/support/import-files';
 import { buildMovement } from '../../../../../test/support/records';
 import { pickFile, shareFile } from '../../platform/files';
-import { readWorkbook, writeWorkbook } from '../../platform/workbook-codec';
+import { readWorkbook, writeWorkbook } from '../../platform/xlsx/workbook-codec';
 
 jest.mock('../../platform/files', () => ({ pickFile: jest.fn(), shareFile: jest.fn(), deleteCachedFiles: jest.fn() }));
 

@@ -2,7 +2,7 @@ import { CodedError } from '@libreta/domain';
 import type { ExportCell } from '@libreta/domain/import';
 import writeXlsxFile, { type Cell } from 'write-excel-file/universal-single-thread';
 import { parseWorkbook } from './workbook-reader';
-import type { ReadWorkbook, WriteWorkbook } from './workbook.types';
+import type { ReadWorkbook, WriteWorkbook } from '../workbook.types';
 
 const COLUMN_WIDTHS = { min: 14, max: 48 };
 
