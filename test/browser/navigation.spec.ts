@@ -1,5 +1,5 @@
 import { createApiGroup } from '../support/groups';
-import { buildMovement, buildTask } from '../support/records';
+import { buildMovement, buildTask, buildWalk } from '../support/records';
 import { getMovementRows, pressDialogButton } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, getToday, signIn, test } from './support/fixtures';
 import { listAxeViolations, navigateInPage } from './support/page-audit';
@@ -134,6 +134,41 @@ test('after a reload, leaving a screen returns to the one that opened it', async
     await expect(page).toHaveTitle('Metrics · Libreta');
   }
   await page.goBack();
+  await expect(page).toHaveTitle('More · Libreta');
+});
+
+test('a double click on Close after a reload goes back once', async ({ page, user }) => {
+  await page.goto('/auth/fake-calendar');
+  await signIn(page, user);
+  await page.getByTestId('add-button').click();
+  await expect(page).toHaveURL('/movements/new');
+  await page.reload();
+  // In one task, so that both clicks precede the traversal.
+  await page.getByRole('button', { name: 'Close' }).evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await expect(page).toHaveTitle('Home · Libreta');
+  await page.goForward();
+  await expect(page).toHaveURL('/movements/new');
+});
+
+test('after a reload and the deletion of a walk, Back leaves the list', async ({ page, user }) => {
+  const walk = buildWalk();
+  await user.seedRecords({ walks: [walk] });
+  await signIn(page, user, '/more');
+  await page
+    .getByRole('main')
+    .getByRole('link', { name: /^Walks/ })
+    .click();
+  await page.locator(`a[href="/walks/${walk.id}"]`).click();
+  await expect(page).toHaveURL(`/walks/${walk.id}`);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.reload();
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await pressDialogButton(page, /^Delete/, 'Delete');
+  await expect(page).toHaveTitle('Walks · Libreta');
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(page).toHaveTitle('More · Libreta');
 });
 

@@ -4,14 +4,16 @@ import { useEffect, useRef } from 'react';
 import { setBackHandler } from '../../ui';
 import { getParentPath } from './navigation-routes';
 
-/** Tells whether the browser's previous history entry is a screen of this page. False without the Navigation API. */
-function hasPreviousHistoryEntry(): boolean {
-  if (typeof navigation === 'undefined' || !navigation.currentEntry) return false;
-  return navigation.entries()[navigation.currentEntry.index - 1]?.sameDocument === true;
+/** Returns undefined on a phone and in a browser without the Navigation API. */
+function getPreviousHistoryEntry(): NavigationHistoryEntry | undefined {
+  if (typeof navigation === 'undefined' || !navigation.currentEntry) return undefined;
+  return navigation.entries()[navigation.currentEntry.index - 1];
 }
 
 function leaveRestoredScreen(pathname: string): void {
-  if (hasPreviousHistoryEntry()) history.back();
+  const previousEntry = getPreviousHistoryEntry();
+  // Both clicks of a double click arrive before the traversal, so `history.back()` would go back twice.
+  if (previousEntry?.sameDocument) navigation.traverseTo(previousEntry.key);
   else router.dismissTo(getParentPath(pathname));
 }
 

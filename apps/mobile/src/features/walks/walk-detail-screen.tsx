@@ -1,10 +1,10 @@
 import { formatGpx, type Walk } from '@libreta/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommonTranslate, useDateFormatter } from '../../i18n';
 import { shareFile } from '../../platform/files';
 import { useAccount, useToday } from '../../state';
-import { Button, confirmDestructiveAction, MissingState, QueryView, runAction, Screen } from '../../ui';
+import { Button, confirmDestructiveAction, goBack, MissingState, QueryView, runAction, Screen } from '../../ui';
 import { RouteMap } from './map/route-map';
 import { deleteWalk } from './mutations';
 import { useStoredWalk } from './queries';
@@ -30,7 +30,7 @@ function WalkDetail({ walk }: { walk: Walk }): ReactNode {
   const confirmAndDelete = async (): Promise<void> => {
     if (!(await confirmDestructiveAction({ title: t('deleteTitle'), message: t('deleteMessage') }))) return;
     await deleteWalk(account, walk.id);
-    router.dismissTo('/walks');
+    goBack();
   };
   return (
     <>
