@@ -1,5 +1,5 @@
 import { createApiGroup } from '../support/groups';
-import { buildMovement, buildTask, buildWalk } from '../support/records';
+import { buildMovement, buildNote, buildTask, buildWalk } from '../support/records';
 import { getMovementRows, pressDialogButton } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, getToday, signIn, test } from './support/fixtures';
 import { listAxeViolations, navigateInPage } from './support/page-audit';
@@ -181,6 +181,25 @@ test('a toast clears the tab bar, and rests at the bottom where there is none', 
   await expect(page.getByRole('status')).toHaveCSS('bottom', '24px');
   await page.setViewportSize({ width: 390, height: 844 });
   await expect(page.getByRole('status')).toHaveCSS('bottom', '92px');
+});
+
+test("a toast clears an open note's toolbar, also when that wraps", async ({ page, user }) => {
+  await user.seedRecords({ notes: ['First', 'Second'].map((title) => buildNote({ title })) });
+  await signIn(page, user, '/notes');
+  await page.getByText('First').click();
+  await page.getByRole('toolbar').waitFor();
+  await page.getByRole('button', { name: 'Options: Second' }).click();
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  const toast = page.getByRole('status').filter({ hasText: 'Undo' });
+  await toast.getByRole('button').focus();
+  const measureGap = async () => {
+    const toastBounds = await toast.boundingBox();
+    return (await page.getByRole('toolbar').boundingBox()).y - toastBounds.y - toastBounds.height;
+  };
+  await expect.poll(measureGap).toBe(8);
+  await page.setViewportSize({ width: 1030, height: 800 });
+  await expect(page.getByRole('toolbar')).toHaveCSS('height', '96px');
+  await expect.poll(measureGap).toBe(8);
 });
 
 test("deleting a record from its form moves the focus to the list's title", async ({ page, user }) => {

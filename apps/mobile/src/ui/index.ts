@@ -12,7 +12,7 @@ export * from './feedback/empty-state';
 export * from './feedback/notice';
 export * from './feedback/progress-bar';
 export * from './feedback/query-view';
-export { runAction, showToast, showUndoToast } from './feedback/toast';
+export { reserveToastClearance, runAction, showToast, showUndoToast } from './feedback/toast';
 export * from './feedback/toast-host';
 export * from './forms/form-fields';
 export * from './forms/form-screen';

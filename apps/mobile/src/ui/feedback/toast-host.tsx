@@ -12,7 +12,7 @@ import { useDelayedVisibility } from '../motion/use-delayed-visibility';
 import { useFontScale } from '../theme/font-scale';
 import { defineStyles, useIsWideLayout } from '../theme/theme';
 import { DURATIONS_MS, RADII, SPACING, TAB_BAR_HEIGHT } from '../theme/tokens';
-import { hideToast, useHostedToast, type Toast } from './toast';
+import { hideToast, useHostedToast, useToastClearance, type Toast } from './toast';
 
 const TOAST_DURATION_MS = 7_000;
 const MAX_TOAST_WIDTH = 480;
@@ -74,7 +74,7 @@ export function ToastHost(): ReactNode {
   const styles = useStyles();
   const toast = useHostedToast();
   const restingBottom = useSafeAreaInsets().bottom + (useIsWideLayout() ? SPACING.xxl : TAB_BAR_HEIGHT + SPACING.xxxl);
-  const bottom = Math.max(restingBottom, useKeyboardHeight() + SPACING.sm);
+  const bottom = Math.max(restingBottom, useKeyboardHeight() + useToastClearance() + SPACING.sm);
   return (
     <View aria-live="polite" role={toast ? 'status' : undefined} style={[styles.host, { bottom }]}>
       {toast && <ToastView key={toast.id} {...toast} />}

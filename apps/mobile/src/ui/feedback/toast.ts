@@ -18,6 +18,7 @@ const changeChannel = createLocalChannel<void>();
 const mountedHostIds = new Set<string>();
 let current: { toast: Toast; hostIds: string[] } | null = null;
 let toastCount = 0;
+let clearance = 0;
 
 function publishToast(toast: Omit<Toast, 'id'>): void {
   current = { toast: { ...toast, id: ++toastCount }, hostIds: [...mountedHostIds] };
@@ -46,6 +47,20 @@ export function runAction(action: () => Promise<unknown>): void {
 export function showUndoToast(message: string, undoWrite: () => Promise<unknown>): void {
   const action = { label: translateCommon('undo'), onPress: () => runAction(undoWrite) };
   publishToast({ message, action, isUndo: true });
+}
+
+/** Keeps toasts `height` points above the keyboard or the window's edge, until the returned function is called. */
+export function reserveToastClearance(height: number): () => void {
+  const setClearance = (value: number): void => {
+    clearance = value;
+    changeChannel.publish();
+  };
+  setClearance(height);
+  return () => setClearance(0);
+}
+
+export function useToastClearance(): number {
+  return useSyncExternalStore(changeChannel.subscribe, () => clearance);
 }
 
 /**

@@ -1,4 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, View, type TextStyle } from 'react-native';
 import { useKeyboardHeight } from '../../../platform/keyboard';
 import {
@@ -7,6 +8,7 @@ import {
   IconButton,
   MIN_TARGET_SIZE,
   RADII,
+  reserveToastClearance,
   Row,
   SPACING,
   Text,
@@ -61,6 +63,12 @@ export function FormatToolbar({ ref, formatState, onPress, onHideKeyboard }: For
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const marginBottom = useBottomInset() + SPACING.md;
+  const [height, setHeight] = useState(0);
+  const isFocused = useIsFocused();
+  useEffect(
+    () => (isFocused ? reserveToastClearance(marginBottom + height) : undefined),
+    [isFocused, marginBottom, height],
+  );
   // An iPhone's keyboard has no key that closes it, and TenTap removes the WebView's own button.
   const hasHideButton = useKeyboardHeight() > 0 && Platform.OS === 'ios';
   const [scrollerWidth, setScrollerWidth] = useState(0);
@@ -102,6 +110,7 @@ export function FormatToolbar({ ref, formatState, onPress, onHideKeyboard }: For
       aria-label={t('formatting')}
       {...FOCUS_RETAINING_PROPS}
       style={[styles.bar, { marginBottom }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       {isWide ? (
         <Row isFlexible isWrapping style={styles.wrappedButtons}>
