@@ -1,4 +1,5 @@
 import { APP_ROUTES, fillRouteParameters } from '../support/app-routes';
+import { buildMovement } from '../support/records';
 import { LONG_NAME, LONG_WORD, seedRouteRecords } from '../support/route-records';
 import { DESKTOP_VIEWPORT, expect, signIn, submitSignIn, test } from './support/fixtures';
 import { listLayoutFaults } from './support/layout-audit';
@@ -46,6 +47,10 @@ async function openRoute(page, path) {
   await page.waitForFunction((pattern) => !pattern.test(document.title), NOT_FOUND_TITLE_PATTERN);
 }
 
+function measureOverflow(locator) {
+  return locator.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth);
+}
+
 for (const { locale, colorScheme, displays } of PASSES) {
   test.describe(`${locale}, ${colorScheme}`, () => {
     test.use({ locale, colorScheme, serviceWorkers: 'allow' });
@@ -85,11 +90,34 @@ test("on the narrowest phone a category's name clears its outline, and no defaul
   await page.setViewportSize({ width: 320, height: 700 });
   await signIn(page, user, `/movements/${movementId}`);
   const choice = page.getByRole('radio', { name: LONG_WORD });
-  const outlineBounds = await choice.boundingBox();
-  const nameBounds = await choice.getByText(LONG_WORD).boundingBox();
-  expect(Math.round(nameBounds.x - outlineBounds.x)).toBe(6);
-  const defaultName = page.getByRole('radio').getByText('Transport');
-  expect(await defaultName.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+  const measureInset = async () => (await choice.getByText(LONG_WORD).boundingBox()).x - (await choice.boundingBox()).x;
+  await expect.poll(measureInset).toBeCloseTo(6, 0);
+  await expect.poll(() => measureOverflow(page.getByRole('radio').getByText('Transport'))).toBe(0);
+});
+
+test.describe('on the narrowest phone with 200% text', () => {
+  test.use({ viewport: { width: 320, height: 700 } });
+  test.beforeEach(({ page }) => setFontScale(page, 2));
+
+  test('a checkmark stays beside a long option', async ({ page, user }) => {
+    await user.seedRecords({ movements: [buildMovement()] });
+    await signIn(page, user, '/movements');
+    await page.getByRole('button', { name: 'Category' }).click();
+    const option = page.getByRole('radio', { name: 'All categories' });
+    const measureGap = async () => {
+      const labelBounds = await option.getByText('All categories').boundingBox();
+      return (await option.locator('[aria-hidden]').boundingBox()).x - labelBounds.x - labelBounds.width;
+    };
+    await expect.poll(measureGap).toBeGreaterThan(0);
+  });
+
+  test('the largest amount fits its field', async ({ page, user }) => {
+    await signIn(page, user, '/transfers/new?kind=exchange');
+    const pesosField = page.getByLabel('Pesos paid');
+    await pesosField.fill('999999999.99');
+    await expect(pesosField).toHaveValue('999,999,999.99');
+    await expect.poll(() => measureOverflow(pesosField)).toBe(0);
+  });
 });
 
 test('no word breaks in a caption or an empty state with 200% text', async ({ openDevice, user }) => {

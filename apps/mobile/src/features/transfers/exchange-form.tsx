@@ -12,14 +12,13 @@ import {
 import type { ReactNode } from 'react';
 import { useAccount, useRecordId, useToday } from '../../state';
 import {
+  AmountField,
   AmountInput,
   Column,
   ListGroup,
   Row,
   SegmentedControl,
   SwitchRow,
-  TextField,
-  useAmountInputProps,
   useFontScale,
   useForm,
   type FieldProps,
@@ -92,10 +91,10 @@ export function ExchangeForm({ movement }: { movement?: Movement }): ReactNode {
       <AmountInput autoFocus={!movement} label={t('dollars')} currency="USD" {...usdField} />
       <Row isWrapping gap="md" style={{ alignItems: 'flex-start' }}>
         <Column style={{ flexGrow: 3, flexShrink: 1, flexBasis: PESOS_FIELD_WIDTH * fontScale }}>
-          <TextField label={t(`${operation}Pesos`)} placeholder="0" {...useAmountInputProps(arsField)} />
+          <AmountField label={t(`${operation}Pesos`)} {...arsField} />
         </Column>
         <Column style={{ flexGrow: 2, flexShrink: 1, flexBasis: RATE_FIELD_WIDTH * fontScale }}>
-          <TextField label={t('rate')} placeholder="0" {...useAmountInputProps(rateField)} />
+          <AmountField label={t('rate')} {...rateField} />
         </Column>
       </Row>
       <ListGroup>

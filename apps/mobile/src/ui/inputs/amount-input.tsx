@@ -4,12 +4,13 @@ import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { NUMBER_SEPARATORS, useCommonTranslate } from '../../i18n';
 import { Column, Row } from '../basics/stack';
 import { Text } from '../basics/text';
-import { estimateWidthEm, useFittedFontSize } from '../basics/text-fitting';
+import { estimateWidthEm, getFittedFontScale, useFittedFontSize } from '../basics/text-fitting';
 import type { FieldProps } from '../forms/use-form';
+import { useFontScale } from '../theme/font-scale';
 import { FONT_FAMILIES, RADII } from '../theme/tokens';
 import { FieldError } from './field-error';
 import { SegmentedControl } from './segmented-control';
-import { PlainInput } from './text-field';
+import { PlainInput, TextField } from './text-field';
 import { useStableCaret } from './use-stable-caret';
 
 const MAX_DISPLAYED_LENGTH = 32;
@@ -40,6 +41,13 @@ export function useAmountInputProps({ value: draft, onChange, error }: FieldProp
       isAllSelectedRef.current = false;
     },
   };
+}
+
+/** A boxed field for an amount draft. Its text grows with the font scale only as far as the amount fits. */
+export function AmountField({ label, ...field }: FieldProps<string> & { label: string }): ReactNode {
+  const inputProps = useAmountInputProps(field);
+  const maxFontScale = getFittedFontScale(useFontScale(), inputProps.value, 'body', 'card');
+  return <TextField label={label} placeholder="0" maxFontSizeMultiplier={maxFontScale} {...inputProps} />;
 }
 
 export function CurrencyControl(props: FieldProps<Currency>): ReactNode {

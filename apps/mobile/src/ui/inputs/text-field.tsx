@@ -23,6 +23,7 @@ export function PlainInput({ label, onChange, error, style, ref, ...props }: Inp
   const colors = useColors();
   const submitForm = use(SubmitContext);
   const onInvalidInput = use(InvalidInputContext);
+  const fontSize = toFontLength(TEXT_VARIANTS.body.fontSize, props.maxFontSizeMultiplier);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   useEffect(() => {
@@ -44,7 +45,7 @@ export function PlainInput({ label, onChange, error, style, ref, ...props }: Inp
       onChangeText={(text) => onChange(removeUnstorableCharacters(text))}
       onSubmitEditing={props.multiline ? undefined : submitForm}
       {...props}
-      style={[useStyles().input, style]}
+      style={[useStyles().input, { fontSize }, style]}
     />
   );
 }
@@ -112,7 +113,6 @@ const useStyles = defineStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     minWidth: 0,
     fontFamily: FONT_FAMILIES.regular,
-    fontSize: toFontLength(TEXT_VARIANTS.body.fontSize),
     color: colors.textPrimary,
   },
   box: {

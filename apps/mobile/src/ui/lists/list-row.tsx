@@ -25,6 +25,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' 
   leading?: ReactNode;
   /** An amount or a short text, at the right. */
   value?: ReactNode;
+  /** An icon at the right, which unlike `value` never moves under the title. */
+  trailing?: ReactNode;
   hasChevron?: boolean;
   /** Controls with their own action. They sit beside the pressable area, never inside it. */
   leadingControl?: ReactNode;
@@ -39,6 +41,7 @@ export function ListRow({
   subtitleColor = 'textSecondary',
   leading,
   value,
+  trailing,
   hasChevron,
   leadingControl,
   trailingControl,
@@ -89,6 +92,7 @@ export function ListRow({
           value
         )}
       </View>
+      {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="textTertiary" />}
     </>
   );

@@ -45,7 +45,7 @@ export function OptionSheet<Value>({
             title={option.label}
             subtitle={option.subtitle}
             leading={option.leading}
-            value={option.value === value && <Icon name="checkmark" color="brandText" />}
+            trailing={option.value === value && <Icon name="checkmark" color="brandText" />}
             onPress={() => selectOption(option)}
           />
         ))}

@@ -39,7 +39,9 @@ function GuestPicker({
               {...rowProps}
               role="radio"
               aria-checked={id === value}
-              value={<Icon name={id === value ? 'radio-button-on' : 'radio-button-off'} size={24} color="brandText" />}
+              trailing={
+                <Icon name={id === value ? 'radio-button-on' : 'radio-button-off'} size={24} color="brandText" />
+              }
               onPress={() => onChange(id)}
             />
           ))}

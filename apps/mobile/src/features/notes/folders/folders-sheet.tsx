@@ -37,7 +37,7 @@ export function FoldersSheet({ value, onChange, isVisible, onClose }: FoldersShe
         title={folder?.name ?? t('allNotes')}
         subtitle={t('noteCount', { count: countNotes(folderId) })}
         leading={<IconTile icon={folder ? 'folder-outline' : 'albums-outline'} color={folder?.color} />}
-        value={folderId === value && <Icon name="checkmark" color="brandText" />}
+        trailing={folderId === value && <Icon name="checkmark" color="brandText" />}
         trailingControl={
           folder && (
             <IconButton
