@@ -15,6 +15,7 @@ export * from './feedback/query-view';
 export { reserveToastClearance, runAction, showToast, showUndoToast } from './feedback/toast';
 export * from './feedback/toast-host';
 export * from './forms/form-fields';
+export * from './forms/form-provider';
 export * from './forms/form-screen';
 export * from './forms/modal-screen';
 export * from './forms/use-discard-confirmation';

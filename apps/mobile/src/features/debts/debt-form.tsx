@@ -56,8 +56,7 @@ function DebtForm({ debt }: { debt: Debt }): ReactNode {
   const submitLabel = formatLabelWithAmount(t('saveDebt'), parseAmountOrZero(amount), currency);
 
   const saveAndToggleStatus = (): void => {
-    // Submitting invalid values shows their errors and saves nothing.
-    if (!form.validate()) return;
+    if (!form.validateForm()) return;
     form.completeWith(async () => {
       if (form.isDirty) await saveValues(form.values);
       return payment

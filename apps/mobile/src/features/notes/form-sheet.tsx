@@ -1,15 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useCommonTranslate } from '../../i18n';
-import {
-  Button,
-  Column,
-  confirmDiscard,
-  ErrorNotice,
-  InvalidInputContext,
-  Sheet,
-  SubmitContext,
-  type FormStatus,
-} from '../../ui';
+import { Button, Column, confirmDiscard, ErrorNotice, FormProvider, Sheet, type FormStatus } from '../../ui';
 
 interface FormSheetProps extends PropsWithChildren {
   form: FormStatus;
@@ -26,9 +17,7 @@ export function FormSheet({ form, title, actions, onClose, children }: FormSheet
   };
   return (
     <Sheet isVisible title={title} onClose={() => void confirmAndClose()}>
-      <SubmitContext value={form.submit}>
-        <InvalidInputContext value={form.onInvalidInput}>{children}</InvalidInputContext>
-      </SubmitContext>
+      <FormProvider form={form}>{children}</FormProvider>
       <ErrorNotice error={form.error} />
       <Column gap="sm">
         <Button label={useCommonTranslate()('save')} isBusy={form.isSubmitting} onPress={form.submit} />

@@ -6,9 +6,10 @@ import { ErrorNotice } from '../feedback/notice';
 import { QueryView, useIsLoadingSlow, type LoadState } from '../feedback/query-view';
 import { useFontScale } from '../theme/font-scale';
 import { useFirstResult } from '../use-first-result';
+import { FormProvider } from './form-provider';
 import { ModalScreen } from './modal-screen';
 import { useDiscardConfirmation } from './use-discard-confirmation';
-import { InputChecksContext, InvalidInputContext, SubmitContext, type FormStatus } from './use-form';
+import type { FormStatus } from './use-form';
 
 /** Above this scale a notice in the footer would leave the fields no room, so it scrolls with them. */
 const MAX_FOOTER_NOTICE_FONT_SCALE = 1.3;
@@ -35,11 +36,7 @@ export function FormScreen({ form, title, submitLabel, notice, onDelete, childre
   );
   return (
     <ModalScreen title={title} footer={footer}>
-      <SubmitContext value={form.submit}>
-        <InvalidInputContext value={form.onInvalidInput}>
-          <InputChecksContext value={form.inputChecks}>{children}</InputChecksContext>
-        </InvalidInputContext>
-      </SubmitContext>
+      <FormProvider form={form}>{children}</FormProvider>
       {!isNoticeInFooter && notice}
       {onDelete && <Button label={t('delete')} variant="destructive" onPress={() => form.completeWith(onDelete)} />}
     </ModalScreen>

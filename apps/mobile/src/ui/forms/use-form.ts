@@ -37,7 +37,7 @@ export interface Form<Values> extends FormStatus {
   values: Values;
   setValues: (changedValues: Partial<Values>) => void;
   /** Shows the errors of an invalid form, and returns whether it is valid. */
-  validate: () => boolean;
+  validateForm: () => boolean;
   getFieldProps: <Name extends keyof Values & string>(name: Name) => FieldProps<Values[Name]>;
 }
 
@@ -135,7 +135,7 @@ export function useForm<Values extends FormikValues>({
     onInvalidInput,
     setValues,
     inputChecks,
-    validate: validateForm,
+    validateForm,
     submit: () => void (validateForm() && saveValues(formik.values)),
     completeWith: (action) => void completeWith(action),
     getFieldProps: (name) => ({

@@ -17,20 +17,18 @@ import {
   AmountText,
   Button,
   ErrorNotice,
-  InvalidInputContext,
+  FormProvider,
   ListGroup,
   ListRow,
   Notice,
   Section,
   SelectRow,
-  SubmitContext,
   TextField,
   useDiscardConfirmation,
   useForm,
 } from '../../../ui';
 import { RowErrors } from '../row-errors';
 import { useTranslate as useDataTranslate } from '../translations';
-import { OwnMemberRow } from './own-member-row';
 import { useTranslate } from './translations';
 
 const IMPORT_TIMEOUT_MS = 90_000;
@@ -90,21 +88,25 @@ export function SplitwiseForm({ source, currencies }: { source: SplitwiseSource;
   const hasOpenQuestion = source.ambiguousDate !== null && !source.dateOrder;
 
   return (
-    <SubmitContext value={hasOpenQuestion ? undefined : form.submit}>
-      <InvalidInputContext value={form.onInvalidInput}>
-        <TextField label={t('groupName')} {...form.getFieldProps('name')} />
-        <ListGroup>
-          <OwnMemberRow memberNames={memberNames} {...form.getFieldProps('ownMemberIndex')} />
-          {currencies.length > 1 && (
-            <SelectRow
-              icon="cash-outline"
-              label={tCommon('currency')}
-              options={currencies.map((value) => ({ value, label: value }))}
-              {...form.getFieldProps('currency')}
-            />
-          )}
-        </ListGroup>
-      </InvalidInputContext>
+    <FormProvider form={form} submitsOnEnter={!hasOpenQuestion}>
+      <TextField label={t('groupName')} {...form.getFieldProps('name')} />
+      <ListGroup>
+        <SelectRow
+          opensWhenInvalid
+          icon="person-outline"
+          label={t('ownMember')}
+          options={[...memberNames.map((label, value) => ({ label, value })), { label: t('noMember'), value: null }]}
+          {...form.getFieldProps('ownMemberIndex')}
+        />
+        {currencies.length > 1 && (
+          <SelectRow
+            icon="cash-outline"
+            label={tCommon('currency')}
+            options={currencies.map((value) => ({ value, label: value }))}
+            {...form.getFieldProps('currency')}
+          />
+        )}
+      </ListGroup>
       <Section title={t('balances')}>
         <ListGroup>
           {netsMinor.map((netMinor, index) => (
@@ -143,6 +145,6 @@ export function SplitwiseForm({ source, currencies }: { source: SplitwiseSource;
         isBusy={form.isSubmitting}
         onPress={form.submit}
       />
-    </SubmitContext>
+    </FormProvider>
   );
 }
